@@ -1,0 +1,73 @@
+from collections.abc import Sequence
+from dataclasses import dataclass
+from datetime import date, datetime
+from typing import TypeVar
+from uuid import UUID
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import ColumnElement
+from sqlmodel import Session, select
+
+from lampstand.auth.models import AuthSession
+from lampstand.clock import format_month
+from lampstand.config import Settings
+from lampstand.congregations.models import Congregation
+from lampstand.errors import NotFoundError
+from lampstand.people.models import Person, Right, Role
+from lampstand.tables import CongregationRow
+
+RowT = TypeVar("RowT", bound=CongregationRow)
+
+
+@dataclass(kw_only=True)
+class CongregationContext:
+    """One transaction, confined to one congregation."""
+
+    database: Session
+    settings: Settings
+    now: datetime
+    congregation: Congregation
+
+    @property
+    def today(self) -> date:
+        return self.now.astimezone(ZoneInfo(self.congregation.time_zone)).date()
+
+    @property
+    def current_month(self) -> str:
+        return format_month(self.today)
+
+    def find_row(self, model: type[RowT], row_id: UUID) -> RowT | None:
+        """Return the row, or None if `row_id` is unused. Another congregation's id is a 404."""
+        row = self.database.get(model, row_id)
+        if row is not None and row.congregation_id != self.congregation.id:
+            raise NotFoundError(model.__name__, row_id)
+        return row
+
+    def get_row(self, model: type[RowT], row_id: UUID) -> RowT:
+        row = self.find_row(model, row_id)
+        if row is None:
+            raise NotFoundError(model.__name__, row_id)
+        return row
+
+    def list_rows(self, model: type[RowT], *conditions: ColumnElement[bool] | bool) -> Sequence[RowT]:
+        query = select(model).where(model.congregation_id == self.congregation.id, *conditions)
+        return self.database.exec(query).all()
+
+
+@dataclass(kw_only=True)
+class RequestContext(CongregationContext):
+    """The transaction of a request by the signed-in `person`."""
+
+    person: Person
+    session: AuthSession
+
+    @property
+    def is_elder(self) -> bool:
+        return self.person.role != Role.PUBLISHER
+
+    @property
+    def is_admin(self) -> bool:
+        return self.person.role == Role.ADMIN
+
+    def has_right(self, right: Right) -> bool:
+        return self.person.has_right(right)

@@ -1,0 +1,46 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from lampstand.body_limit import BodyLimitMiddleware
+from lampstand.config import Settings
+from lampstand.database import create_database_engine
+from lampstand.errors import ErrorResponse, register_error_handlers
+from lampstand.jobs import repeat_periodic_job
+from lampstand.routes import ROUTERS
+from lampstand.sync.transaction import RepeatedWriteError, handle_repeated_write
+
+
+@asynccontextmanager
+async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    job = asyncio.create_task(repeat_periodic_job(app.state.engine, settings=app.state.settings))
+    yield
+    job.cancel()
+    app.state.engine.dispose()
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    settings = settings or Settings()
+    app = FastAPI(
+        title="Lampstand",
+        version="1.0.0",
+        lifespan=run_lifespan,
+        docs_url=None,
+        redoc_url=None,
+        separate_input_output_schemas=False,
+        generate_unique_id_function=lambda route: route.name,
+        responses={"4XX": {"model": ErrorResponse}},
+    )
+    app.state.settings = settings
+    app.state.engine = create_database_engine(settings.database_url, settings.database_pool_size)
+    app.state.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=5)
+    register_error_handlers(app)
+    app.exception_handler(RepeatedWriteError)(handle_repeated_write)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

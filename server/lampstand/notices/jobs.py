@@ -1,0 +1,5 @@
+from lampstand.sync.write import Write
+
+
+def delete_expired_notices(write: Write) -> None:
+    pass

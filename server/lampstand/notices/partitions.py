@@ -1,0 +1,3 @@
+from lampstand.sync.sources import PartitionSource
+
+SOURCES: list[PartitionSource] = []

@@ -1,0 +1,5 @@
+from lampstand.schemas import ResponseModel
+
+
+class NoticeCollections(ResponseModel):
+    pass

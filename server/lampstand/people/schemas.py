@@ -1,0 +1,73 @@
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import Field
+
+from lampstand.people.models import Eligibility, Gender, Privilege, Right, Role
+from lampstand.schemas import (
+    Month,
+    Name,
+    OptionalName,
+    RequestModel,
+    ResponseModel,
+    constrain_text,
+    declare_collection,
+)
+
+
+class PersonInput(RequestModel):
+    first_name: Name
+    last_name: Name
+    gender: Gender | None
+    privileges: list[Privilege] = Field(max_length=len(Privilege))
+    eligibility: list[Eligibility] = Field(max_length=len(Eligibility))
+    group_id: UUID | None
+    household_id: UUID | None
+    publisher_since: Month | None
+    phone: Annotated[str, constrain_text(40)]
+    email: OptionalName
+
+
+class NewPerson(PersonInput):
+    id: UUID
+
+
+class PersonRecord(ResponseModel):
+    """What every member of the congregation sees of a person."""
+
+    id: UUID
+    first_name: str
+    last_name: str
+    group_id: UUID | None
+    active: bool
+    is_erased: bool
+
+
+class ProfileRecord(ResponseModel):
+    """What only elders, and the person with this `id`, see of that person."""
+
+    id: UUID
+    gender: Gender | None
+    role: Role
+    rights: list[Right]
+    privileges: list[Privilege]
+    eligibility: list[Eligibility]
+    household_id: UUID | None
+    publisher_since: str | None
+    phone: str
+    email: str
+    has_code: bool
+    has_signed_in: bool
+
+
+class GroupRecord(ResponseModel):
+    id: UUID
+    name: str
+    overseer_id: UUID | None
+    assistant_id: UUID | None
+
+
+class PeopleCollections(ResponseModel):
+    people: list[PersonRecord] = declare_collection()
+    profiles: list[ProfileRecord] = declare_collection()
+    groups: list[GroupRecord] = declare_collection()

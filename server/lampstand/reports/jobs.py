@@ -1,0 +1,5 @@
+from lampstand.sync.write import Write
+
+
+def send_automatic_reminders(write: Write) -> None:
+    pass

@@ -1,0 +1,5 @@
+from lampstand.sync.write import Write
+
+
+def extend_repeating_slots(write: Write) -> None:
+    pass

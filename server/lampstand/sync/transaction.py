@@ -1,0 +1,120 @@
+"""The start and the commit of a write."""
+
+from datetime import datetime
+from typing import Annotated, Any
+from uuid import UUID
+
+from fastapi import Depends, Header, Query, Request
+from fastapi.responses import JSONResponse
+from sqlalchemy import bindparam
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col, select
+
+from lampstand.auth.access import Access, Credentials, authorize_caller, get_token_hash
+from lampstand.auth.models import AuthSession
+from lampstand.clock import Now
+from lampstand.config import Settings
+from lampstand.congregations.models import Congregation
+from lampstand.database import Database
+from lampstand.people.models import Role
+from lampstand.schemas import ResponseModel
+from lampstand.sync.models import AppliedWrite, PartitionVersion
+from lampstand.sync.write import RequestWrite, Write
+
+LOCK_QUERY = (
+    select(Congregation.id)
+    .join(AuthSession, col(AuthSession.congregation_id) == Congregation.id)
+    .where(AuthSession.token_hash == bindparam("token_hash"))
+    .with_for_update(of=Congregation, key_share=True)
+)
+
+
+class WriteResult(ResponseModel):
+    congregation_version: int
+
+
+class RepeatedWriteError(Exception):
+    """Ends a request whose `Idempotency-Key` has already been committed."""
+
+    def __init__(self, version: int) -> None:
+        self.version = version
+
+
+async def handle_repeated_write(_request: Request, error: RepeatedWriteError) -> JSONResponse:
+    return JSONResponse({"congregationVersion": error.version})
+
+
+def authorize_write(access: Access) -> Any:
+    """Return the dependency of a route that writes: a `RequestWrite`, to be ended by `commit_write`."""
+
+    def begin_request_write(
+        request: Request,
+        database: Database,
+        credentials: Credentials,
+        now: Now,
+        base_version: Annotated[int, Query(alias="baseVersion", ge=0, le=2**31 - 1)] = 0,
+        idempotency_key: Annotated[UUID | None, Header()] = None,
+    ) -> RequestWrite:
+        token_hash = get_token_hash(credentials)
+        # The lock precedes authorization, so that the caller's role is read after any concurrent write.
+        database.exec(LOCK_QUERY, params={"token_hash": token_hash})
+        settings = request.app.state.settings
+        context = authorize_caller(database, settings=settings, now=now, token_hash=token_hash, access=access)
+        if idempotency_key and (
+            applied := database.get(AppliedWrite, (context.congregation.id, idempotency_key))
+        ):
+            raise RepeatedWriteError(applied.version)
+        return RequestWrite(
+            **vars(context),
+            author_id=context.person.id,
+            device_id=context.session.device_id,
+            base_version=base_version,
+            idempotency_key=idempotency_key,
+        )
+
+    return Depends(begin_request_write)
+
+
+def begin_write(database: Session, *, settings: Settings, now: datetime, congregation_id: UUID) -> Write:
+    """Start a write that no signed-in person requested."""
+    congregation = database.get_one(
+        Congregation, congregation_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+    return Write(database=database, settings=settings, now=now, congregation=congregation)
+
+
+def publish_changes(write: Write) -> None:
+    """Increment the congregation's version and set it on the partitions that `write` changed."""
+    write.congregation.version += 1
+    rows = [
+        {"congregation_id": write.congregation.id, "key": key, "version": write.congregation.version}
+        for key in write.changed_partition_keys
+    ]
+    statement = insert(PartitionVersion)
+    write.database.exec(
+        statement.on_conflict_do_update(
+            index_elements=["congregation_id", "key"], set_={"version": statement.excluded.version}
+        ),
+        params=rows,
+    )
+
+
+def commit_write(write: Write) -> WriteResult:
+    if write.changed_partition_keys:
+        publish_changes(write)
+    if isinstance(write, RequestWrite) and write.idempotency_key:
+        write.database.add(
+            AppliedWrite(
+                congregation_id=write.congregation.id,
+                idempotency_key=write.idempotency_key,
+                version=write.congregation.version,
+                created_at=write.now,
+            )
+        )
+    write.database.commit()
+    return WriteResult(congregation_version=write.congregation.version)
+
+
+MemberWrite = Annotated[RequestWrite, authorize_write(Access())]
+ElderWrite = Annotated[RequestWrite, authorize_write(Access(role=Role.ELDER))]
+AdminWrite = Annotated[RequestWrite, authorize_write(Access(role=Role.ADMIN))]

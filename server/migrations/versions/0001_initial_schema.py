@@ -1,0 +1,424 @@
+"""Initial schema"""
+
+import sqlalchemy as sa
+from alembic import op
+from sqlalchemy.dialects import postgresql
+
+revision = "0001"
+down_revision = None
+
+
+def upgrade() -> None:
+    op.create_table(
+        "congregations",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("code_hash", sa.String(), nullable=False),
+        sa.Column("encrypted_code", sa.String(), nullable=False),
+        sa.Column("language", sa.String(), nullable=False),
+        sa.Column("time_zone", sa.String(), nullable=False),
+        sa.Column("midweek_day", sa.Integer(), nullable=False),
+        sa.Column("midweek_time", sa.String(), nullable=False),
+        sa.Column("weekend_day", sa.Integer(), nullable=False),
+        sa.Column("weekend_time", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("is_pending", sa.Boolean(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("epoch", sa.Uuid(), nullable=False),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_congregations")),
+        sa.UniqueConstraint("code_hash", name=op.f("uq_congregations_code_hash")),
+    )
+    op.create_table(
+        "applied_writes",
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("idempotency_key", sa.Uuid(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_applied_writes_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("congregation_id", "idempotency_key", name=op.f("pk_applied_writes")),
+    )
+    op.create_index(op.f("ix_applied_writes_created_at"), "applied_writes", ["created_at"], unique=False)
+    op.create_table(
+        "groups",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("overseer_id", sa.Uuid(), nullable=True),
+        sa.Column("assistant_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_groups_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_groups")),
+    )
+    op.create_index(op.f("ix_groups_congregation_id"), "groups", ["congregation_id"], unique=False)
+    op.create_table(
+        "meetings",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("kind", sa.String(40), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("time", sa.String(), nullable=False),
+        sa.Column("type", sa.String(40), nullable=False),
+        sa.Column("status", sa.String(40), nullable=False),
+        sa.Column("no_meeting_reason", sa.String(), nullable=False),
+        sa.Column("bible_reading", sa.String(), nullable=False),
+        sa.Column("classroom_count", sa.Integer(), nullable=False),
+        sa.Column("part_order", sa.ARRAY(sa.Uuid()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_meetings_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_meetings")),
+        sa.UniqueConstraint(
+            "congregation_id", "week_start", "kind", name=op.f("uq_meetings_congregation_id_week_start_kind")
+        ),
+    )
+    op.create_index(op.f("ix_meetings_congregation_id"), "meetings", ["congregation_id"], unique=False)
+    op.create_index(op.f("ix_meetings_week_start"), "meetings", ["week_start"], unique=False)
+    op.create_table(
+        "partition_versions",
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("version", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_partition_versions_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("congregation_id", "key", name=op.f("pk_partition_versions")),
+    )
+    op.create_table(
+        "people",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("first_name", sa.String(), nullable=False),
+        sa.Column("last_name", sa.String(), nullable=False),
+        sa.Column("gender", sa.String(40), nullable=True),
+        sa.Column("role", sa.String(40), nullable=False),
+        sa.Column("rights", sa.ARRAY(sa.String(40)), nullable=False),
+        sa.Column("privileges", sa.ARRAY(sa.String(40)), nullable=False),
+        sa.Column("eligibility", sa.ARRAY(sa.String(40)), nullable=False),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.Column("household_id", sa.Uuid(), nullable=True),
+        sa.Column("publisher_since", sa.String(), nullable=True),
+        sa.Column("phone", sa.String(), nullable=False),
+        sa.Column("email", sa.String(), nullable=False),
+        sa.Column("active", sa.Boolean(), nullable=False),
+        sa.Column("is_erased", sa.Boolean(), nullable=False),
+        sa.Column("personal_code_hash", sa.String(), nullable=True),
+        sa.Column("has_signed_in", sa.Boolean(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_people_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["groups.id"],
+            name=op.f("fk_people_group_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_people")),
+        sa.UniqueConstraint(
+            "congregation_id", "personal_code_hash", name=op.f("uq_people_congregation_id_personal_code_hash")
+        ),
+    )
+    op.create_index(op.f("ix_people_congregation_id"), "people", ["congregation_id"], unique=False)
+    op.create_index(op.f("ix_people_group_id"), "people", ["group_id"], unique=False)
+    op.create_table(
+        "audit_entries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.String(40), nullable=False),
+        sa.Column("author_id", sa.Uuid(), nullable=True),
+        sa.Column("person_id", sa.Uuid(), nullable=True),
+        sa.Column("detail", sa.String(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["people.id"],
+            name=op.f("fk_audit_entries_author_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_audit_entries_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"],
+            ["people.id"],
+            name=op.f("fk_audit_entries_person_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_audit_entries")),
+    )
+    op.create_index(op.f("ix_audit_entries_author_id"), "audit_entries", ["author_id"], unique=False)
+    op.create_index(
+        op.f("ix_audit_entries_congregation_id"), "audit_entries", ["congregation_id"], unique=False
+    )
+    op.create_index(op.f("ix_audit_entries_person_id"), "audit_entries", ["person_id"], unique=False)
+    op.create_table(
+        "auth_sessions",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.String(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.String(), nullable=False),
+        sa.Column("mfa_passed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_auth_sessions_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"],
+            ["people.id"],
+            name=op.f("fk_auth_sessions_person_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_auth_sessions")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_auth_sessions_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_auth_sessions_congregation_id"), "auth_sessions", ["congregation_id"], unique=False
+    )
+    op.create_index(op.f("ix_auth_sessions_person_id"), "auth_sessions", ["person_id"], unique=False)
+    op.create_table(
+        "duties",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("type", sa.String(40), nullable=False),
+        sa.Column("meeting_kinds", sa.ARRAY(sa.String(40)), nullable=False),
+        sa.Column("date", sa.Date(), nullable=True),
+        sa.Column("time", sa.String(), nullable=True),
+        sa.Column("person_id", sa.Uuid(), nullable=True),
+        sa.Column("group_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_duties_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["group_id"],
+            ["groups.id"],
+            name=op.f("fk_duties_group_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"],
+            ["people.id"],
+            name=op.f("fk_duties_person_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_duties")),
+    )
+    op.create_index(op.f("ix_duties_congregation_id"), "duties", ["congregation_id"], unique=False)
+    op.create_index(op.f("ix_duties_group_id"), "duties", ["group_id"], unique=False)
+    op.create_index(op.f("ix_duties_person_id"), "duties", ["person_id"], unique=False)
+    op.create_index(op.f("ix_duties_week_start"), "duties", ["week_start"], unique=False)
+    op.create_table(
+        "notifications",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.String(40), nullable=False),
+        sa.Column("parameters", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_notifications_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["people.id"], name=op.f("fk_notifications_person_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notifications")),
+    )
+    op.create_index(
+        op.f("ix_notifications_congregation_id"), "notifications", ["congregation_id"], unique=False
+    )
+    op.create_index(op.f("ix_notifications_person_id"), "notifications", ["person_id"], unique=False)
+    op.create_table(
+        "parts",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("week_start", sa.Date(), nullable=False),
+        sa.Column("meeting_id", sa.Uuid(), nullable=False),
+        sa.Column("type", sa.String(40), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("minutes", sa.Integer(), nullable=False),
+        sa.Column("song_number", sa.Integer(), nullable=True),
+        sa.Column("outline_number", sa.Integer(), nullable=True),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("assistant_id", sa.Uuid(), nullable=True),
+        sa.Column("classrooms", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("speaker_external", sa.String(), nullable=False),
+        sa.Column("external_congregation", sa.String(), nullable=False),
+        sa.CheckConstraint("minutes BETWEEN 0 AND 120", name=op.f("ck_parts_minutes")),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"],
+            ["people.id"],
+            name=op.f("fk_parts_assignee_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["assistant_id"],
+            ["people.id"],
+            name=op.f("fk_parts_assistant_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_parts_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["meeting_id"],
+            ["meetings.id"],
+            name=op.f("fk_parts_meeting_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_parts")),
+    )
+    op.create_index(op.f("ix_parts_assignee_id"), "parts", ["assignee_id"], unique=False)
+    op.create_index(op.f("ix_parts_assistant_id"), "parts", ["assistant_id"], unique=False)
+    op.create_index(op.f("ix_parts_congregation_id"), "parts", ["congregation_id"], unique=False)
+    op.create_index(op.f("ix_parts_meeting_id"), "parts", ["meeting_id"], unique=False)
+    op.create_index(op.f("ix_parts_week_start"), "parts", ["week_start"], unique=False)
+    op.create_table(
+        "shift_slots",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("kind", sa.String(40), nullable=False),
+        sa.Column("location", sa.String(), nullable=False),
+        sa.Column("start_time", sa.String(), nullable=False),
+        sa.Column("end_time", sa.String(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("conductor_id", sa.Uuid(), nullable=True),
+        sa.Column("repeat_rule_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["conductor_id"],
+            ["people.id"],
+            name=op.f("fk_shift_slots_conductor_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_shift_slots_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_slots")),
+    )
+    op.create_index(op.f("ix_shift_slots_conductor_id"), "shift_slots", ["conductor_id"], unique=False)
+    op.create_index(op.f("ix_shift_slots_congregation_id"), "shift_slots", ["congregation_id"], unique=False)
+    op.create_index(op.f("ix_shift_slots_date"), "shift_slots", ["date"], unique=False)
+    op.create_table(
+        "shift_signups",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("slot_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_shift_signups_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"],
+            ["people.id"],
+            name=op.f("fk_shift_signups_person_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["slot_id"],
+            ["shift_slots.id"],
+            name=op.f("fk_shift_signups_slot_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_signups")),
+        sa.UniqueConstraint("slot_id", "person_id", name=op.f("uq_shift_signups_slot_id_person_id")),
+    )
+    op.create_index(
+        op.f("ix_shift_signups_congregation_id"), "shift_signups", ["congregation_id"], unique=False
+    )
+    op.create_index(op.f("ix_shift_signups_date"), "shift_signups", ["date"], unique=False)
+    op.create_index(op.f("ix_shift_signups_person_id"), "shift_signups", ["person_id"], unique=False)
+    op.create_index(op.f("ix_shift_signups_slot_id"), "shift_signups", ["slot_id"], unique=False)

@@ -1,0 +1,56 @@
+from datetime import UTC, datetime
+
+import pytest
+import time_machine
+from fastapi.testclient import TestClient
+
+from lampstand.config import Settings
+from lampstand.main import create_app
+from lampstand.migration import migrate_database
+from lampstand.people.models import Role
+from tests.databases import create_temporary_database
+from tests.factories import CongregationFactory
+
+# A Monday, 10:00 in Berlin.
+NOW = datetime(2027, 1, 11, 9, tzinfo=UTC)
+
+
+@pytest.fixture(scope="session")
+def client():
+    with create_temporary_database() as database_url:
+        migrate_database(database_url)
+        settings = Settings(database_url=database_url, secret_key="test" * 8, job_interval_seconds=0)
+        with TestClient(create_app(settings)) as test_client:
+            yield test_client
+
+
+@pytest.fixture(autouse=True)
+def clock():
+    """Freezes the time at NOW; `clock.shift(timedelta(...))` and `clock.move_to(...)` change it."""
+    with time_machine.travel(NOW, tick=False) as traveller:
+        yield traveller
+
+
+@pytest.fixture
+def congregation(client):
+    return CongregationFactory(client)
+
+
+@pytest.fixture
+def other_congregation(client):
+    return CongregationFactory(client)
+
+
+@pytest.fixture
+def admin(congregation):
+    return congregation.sign_in(congregation.add_person(role=Role.ADMIN))
+
+
+@pytest.fixture
+def elder(congregation):
+    return congregation.sign_in(congregation.add_person(role=Role.ELDER))
+
+
+@pytest.fixture
+def publisher(congregation):
+    return congregation.sign_in(congregation.add_person())

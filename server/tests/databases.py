@@ -1,0 +1,25 @@
+"""Creates and drops throwaway databases on the PostgreSQL server that DATABASE_URL names."""
+
+import os
+from contextlib import contextmanager
+from uuid import uuid4
+
+import psycopg
+from sqlalchemy import make_url
+
+SERVER_URL = os.environ.get("DATABASE_URL", "postgresql:///postgres")
+
+
+def execute_on_server(statement):
+    with psycopg.connect(SERVER_URL, autocommit=True) as connection:
+        connection.execute(statement)
+
+
+@contextmanager
+def create_temporary_database():
+    name = f"lampstand_test_{uuid4().hex[:12]}"
+    execute_on_server(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'")
+    try:
+        yield make_url(SERVER_URL).set(database=name).render_as_string(hide_password=False)
+    finally:
+        execute_on_server(f"DROP DATABASE {name} WITH (FORCE)")
