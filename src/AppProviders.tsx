@@ -1,0 +1,33 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { ToastHost } from './components/toast';
+import { PreferencesProvider } from './features/settings/PreferencesProvider';
+import { PlatformContext } from './platform/context';
+import type { PlatformAdapters } from './platform/types';
+
+/** What every screen needs, whether or not anyone is signed in. */
+export function AppProviders({
+  platform,
+  children,
+}: {
+  platform: PlatformAdapters;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <PlatformContext value={platform}>
+          <PreferencesProvider>
+            {children}
+            <ToastHost />
+          </PreferencesProvider>
+        </PlatformContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

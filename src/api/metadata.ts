@@ -1,0 +1,161 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+
+export const COLLECTION_NAMES = [
+  "shiftSlots",
+  "shiftSignups",
+  "meetings",
+  "parts",
+  "people",
+  "profiles",
+  "groups",
+  "duties",
+  "congregations"
+] as const;
+
+export const ENUM_VALUES = {
+  "DutyType": [
+    "attendant",
+    "sound",
+    "microphone",
+    "platform",
+    "video",
+    "cleaning"
+  ],
+  "Eligibility": [
+    "midweek_chairman",
+    "counselor",
+    "prayer",
+    "treasures_talk",
+    "spiritual_gems",
+    "bible_reading",
+    "starting_conversation",
+    "following_up",
+    "making_disciples",
+    "explaining_beliefs",
+    "student_talk",
+    "assistant",
+    "ministry_discussion",
+    "living_part",
+    "local_needs",
+    "bible_study_conductor",
+    "bible_study_reader",
+    "weekend_chairman",
+    "public_talk",
+    "outgoing_talk",
+    "watchtower_conductor",
+    "watchtower_reader",
+    "attendant",
+    "sound",
+    "microphone",
+    "platform",
+    "video",
+    "cleaning",
+    "field_service_conductor"
+  ],
+  "Gender": [
+    "male",
+    "female"
+  ],
+  "MeetingKind": [
+    "midweek",
+    "weekend"
+  ],
+  "MeetingStatus": [
+    "draft",
+    "published"
+  ],
+  "MeetingType": [
+    "regular",
+    "circuit_visit",
+    "assembly",
+    "convention",
+    "cancelled"
+  ],
+  "PartType": [
+    "song",
+    "song_and_prayer",
+    "opening_comments",
+    "counselor",
+    "treasures_talk",
+    "spiritual_gems",
+    "bible_reading",
+    "starting_conversation",
+    "following_up",
+    "making_disciples",
+    "explaining_beliefs",
+    "explaining_beliefs_talk",
+    "student_talk",
+    "ministry_discussion",
+    "living_part",
+    "local_needs",
+    "bible_study",
+    "concluding_comments",
+    "circuit_talk",
+    "weekend_opening",
+    "public_talk",
+    "watchtower_study",
+    "outgoing_talk"
+  ],
+  "Privilege": [
+    "elder",
+    "ministerial_servant",
+    "unbaptized_publisher"
+  ],
+  "Right": [
+    "schedules",
+    "duties",
+    "shifts",
+    "territories",
+    "reports",
+    "people",
+    "notices"
+  ],
+  "Role": [
+    "admin",
+    "elder",
+    "publisher"
+  ],
+  "ShiftKind": [
+    "public_witnessing",
+    "field_service_meeting"
+  ]
+} as const;
+
+export const FIELD_RULES = {
+  "NewPerson": {
+    "firstName": {
+      "minLength": 1,
+      "maxLength": 100
+    },
+    "lastName": {
+      "minLength": 1,
+      "maxLength": 100
+    },
+    "phone": {
+      "minLength": 0,
+      "maxLength": 40
+    },
+    "email": {
+      "minLength": 0,
+      "maxLength": 100
+    }
+  },
+  "PersonInput": {
+    "firstName": {
+      "minLength": 1,
+      "maxLength": 100
+    },
+    "lastName": {
+      "minLength": 1,
+      "maxLength": 100
+    },
+    "phone": {
+      "minLength": 0,
+      "maxLength": 40
+    },
+    "email": {
+      "minLength": 0,
+      "maxLength": 100
+    }
+  }
+} as const;

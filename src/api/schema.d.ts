@@ -1,0 +1,586 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+export interface paths {
+    "/sync": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /**
+         * Get Changes
+         * @description Return every partition that changed after the cursor `since`, whole and filtered for the caller.
+         */
+        get: operations["get_changes"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/people": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Create Person */
+        post: operations["create_person"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/people/{person_id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        /** Update Person */
+        put: operations["update_person"];
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
+export type webhooks = Record<string, never>;
+export interface components {
+    schemas: {
+        /**
+         * Collections
+         * @description The content of one partition. Every record has an `id` that is unique in its collection.
+         */
+        Collections: {
+            /** Shiftslots */
+            shiftSlots?: components["schemas"]["ShiftSlotRecord"][];
+            /** Shiftsignups */
+            shiftSignups?: components["schemas"]["ShiftSignupRecord"][];
+            /** Meetings */
+            meetings?: components["schemas"]["MeetingRecord"][];
+            /** Parts */
+            parts?: components["schemas"]["PartRecord"][];
+            /** People */
+            people?: components["schemas"]["PersonRecord"][];
+            /** Profiles */
+            profiles?: components["schemas"]["ProfileRecord"][];
+            /** Groups */
+            groups?: components["schemas"]["GroupRecord"][];
+            /** Duties */
+            duties?: components["schemas"]["DutyRecord"][];
+            /** Congregations */
+            congregations?: components["schemas"]["CongregationRecord"][];
+        };
+        /** CongregationRecord */
+        CongregationRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Code */
+            code: string | null;
+            /**
+             * Language
+             * @enum {string}
+             */
+            language: "en" | "de" | "es" | "fr";
+            /** Timezone */
+            timeZone: string;
+            /** Midweekday */
+            midweekDay: number;
+            /** Midweektime */
+            midweekTime: string;
+            /** Weekendday */
+            weekendDay: number;
+            /** Weekendtime */
+            weekendTime: string;
+        };
+        /** DutyRecord */
+        DutyRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Weekstart
+             * Format: date
+             */
+            weekStart: string;
+            type: components["schemas"]["DutyType"];
+            /** Meetingkinds */
+            meetingKinds: components["schemas"]["MeetingKind"][];
+            /** Date */
+            date: string | null;
+            /** Time */
+            time: string | null;
+            /** Personid */
+            personId: string | null;
+            /** Groupid */
+            groupId: string | null;
+        };
+        /**
+         * DutyType
+         * @enum {string}
+         */
+        DutyType: "attendant" | "sound" | "microphone" | "platform" | "video" | "cleaning";
+        /**
+         * Eligibility
+         * @description A kind of assignment that a person may be given.
+         * @enum {string}
+         */
+        Eligibility: "midweek_chairman" | "counselor" | "prayer" | "treasures_talk" | "spiritual_gems" | "bible_reading" | "starting_conversation" | "following_up" | "making_disciples" | "explaining_beliefs" | "student_talk" | "assistant" | "ministry_discussion" | "living_part" | "local_needs" | "bible_study_conductor" | "bible_study_reader" | "weekend_chairman" | "public_talk" | "outgoing_talk" | "watchtower_conductor" | "watchtower_reader" | "attendant" | "sound" | "microphone" | "platform" | "video" | "cleaning" | "field_service_conductor";
+        /**
+         * ErrorResponse
+         * @description The body of every error. The app translates `code` and fills the text in from `details`.
+         */
+        ErrorResponse: {
+            /** Code */
+            code: string;
+            /** Message */
+            message: string;
+            /** Details */
+            details: {
+                [key: string]: unknown;
+            };
+        };
+        /**
+         * Gender
+         * @enum {string}
+         */
+        Gender: "male" | "female";
+        /** GroupRecord */
+        GroupRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Name */
+            name: string;
+            /** Overseerid */
+            overseerId: string | null;
+            /** Assistantid */
+            assistantId: string | null;
+        };
+        /**
+         * MeetingKind
+         * @enum {string}
+         */
+        MeetingKind: "midweek" | "weekend";
+        /** MeetingRecord */
+        MeetingRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Weekstart
+             * Format: date
+             */
+            weekStart: string;
+            kind: components["schemas"]["MeetingKind"];
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /** Time */
+            time: string;
+            type: components["schemas"]["MeetingType"];
+            status: components["schemas"]["MeetingStatus"];
+            /** Nomeetingreason */
+            noMeetingReason: string;
+            /** Biblereading */
+            bibleReading: string;
+            /** Classroomcount */
+            classroomCount: number;
+            /** Partorder */
+            partOrder: string[];
+        };
+        /**
+         * MeetingStatus
+         * @enum {string}
+         */
+        MeetingStatus: "draft" | "published";
+        /**
+         * MeetingType
+         * @enum {string}
+         */
+        MeetingType: "regular" | "circuit_visit" | "assembly" | "convention" | "cancelled";
+        /** NewPerson */
+        NewPerson: {
+            /** Firstname */
+            firstName: string;
+            /** Lastname */
+            lastName: string;
+            gender: components["schemas"]["Gender"] | null;
+            /** Privileges */
+            privileges: components["schemas"]["Privilege"][];
+            /** Eligibility */
+            eligibility: components["schemas"]["Eligibility"][];
+            /** Groupid */
+            groupId: string | null;
+            /** Householdid */
+            householdId: string | null;
+            /** Publishersince */
+            publisherSince: string | null;
+            /** Phone */
+            phone: string;
+            /** Email */
+            email: string;
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+        };
+        /** PartRecord */
+        PartRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Weekstart
+             * Format: date
+             */
+            weekStart: string;
+            /**
+             * Meetingid
+             * Format: uuid
+             */
+            meetingId: string;
+            type: components["schemas"]["PartType"];
+            /** Title */
+            title: string;
+            /** Minutes */
+            minutes: number;
+            /** Songnumber */
+            songNumber: number | null;
+            /** Outlinenumber */
+            outlineNumber: number | null;
+            /** Assigneeid */
+            assigneeId: string | null;
+            /** Assistantid */
+            assistantId: string | null;
+            /** Classrooms */
+            classrooms: components["schemas"]["RoomRecord"][];
+            /** Speakerexternal */
+            speakerExternal: string;
+            /** Externalcongregation */
+            externalCongregation: string;
+        };
+        /**
+         * PartType
+         * @enum {string}
+         */
+        PartType: "song" | "song_and_prayer" | "opening_comments" | "counselor" | "treasures_talk" | "spiritual_gems" | "bible_reading" | "starting_conversation" | "following_up" | "making_disciples" | "explaining_beliefs" | "explaining_beliefs_talk" | "student_talk" | "ministry_discussion" | "living_part" | "local_needs" | "bible_study" | "concluding_comments" | "circuit_talk" | "weekend_opening" | "public_talk" | "watchtower_study" | "outgoing_talk";
+        /** PersonInput */
+        PersonInput: {
+            /** Firstname */
+            firstName: string;
+            /** Lastname */
+            lastName: string;
+            gender: components["schemas"]["Gender"] | null;
+            /** Privileges */
+            privileges: components["schemas"]["Privilege"][];
+            /** Eligibility */
+            eligibility: components["schemas"]["Eligibility"][];
+            /** Groupid */
+            groupId: string | null;
+            /** Householdid */
+            householdId: string | null;
+            /** Publishersince */
+            publisherSince: string | null;
+            /** Phone */
+            phone: string;
+            /** Email */
+            email: string;
+        };
+        /**
+         * PersonRecord
+         * @description What every member of the congregation sees of a person.
+         */
+        PersonRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /** Firstname */
+            firstName: string;
+            /** Lastname */
+            lastName: string;
+            /** Groupid */
+            groupId: string | null;
+            /** Active */
+            active: boolean;
+            /** Iserased */
+            isErased: boolean;
+        };
+        /**
+         * Privilege
+         * @description An appointment in the congregation. Unlike `Role`, it grants no access.
+         * @enum {string}
+         */
+        Privilege: "elder" | "ministerial_servant" | "unbaptized_publisher";
+        /**
+         * ProfileRecord
+         * @description What only elders, and the person with this `id`, see of that person.
+         */
+        ProfileRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            gender: components["schemas"]["Gender"] | null;
+            role: components["schemas"]["Role"];
+            /** Rights */
+            rights: components["schemas"]["Right"][];
+            /** Privileges */
+            privileges: components["schemas"]["Privilege"][];
+            /** Eligibility */
+            eligibility: components["schemas"]["Eligibility"][];
+            /** Householdid */
+            householdId: string | null;
+            /** Publishersince */
+            publisherSince: string | null;
+            /** Phone */
+            phone: string;
+            /** Email */
+            email: string;
+            /** Hascode */
+            hasCode: boolean;
+            /** Hassignedin */
+            hasSignedIn: boolean;
+        };
+        /**
+         * Right
+         * @description An area that an elder may manage.
+         * @enum {string}
+         */
+        Right: "schedules" | "duties" | "shifts" | "territories" | "reports" | "people" | "notices";
+        /**
+         * Role
+         * @enum {string}
+         */
+        Role: "admin" | "elder" | "publisher";
+        /** RoomRecord */
+        RoomRecord: {
+            /** Assigneeid */
+            assigneeId: string | null;
+            /** Assistantid */
+            assistantId: string | null;
+        };
+        /**
+         * ShiftKind
+         * @enum {string}
+         */
+        ShiftKind: "public_witnessing" | "field_service_meeting";
+        /** ShiftSignupRecord */
+        ShiftSignupRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            /**
+             * Slotid
+             * Format: uuid
+             */
+            slotId: string;
+            /**
+             * Personid
+             * Format: uuid
+             */
+            personId: string;
+            /**
+             * Createdat
+             * Format: date-time
+             */
+            createdAt: string;
+        };
+        /** ShiftSlotRecord */
+        ShiftSlotRecord: {
+            /**
+             * Id
+             * Format: uuid
+             */
+            id: string;
+            /**
+             * Date
+             * Format: date
+             */
+            date: string;
+            kind: components["schemas"]["ShiftKind"];
+            /** Location */
+            location: string;
+            /** Starttime */
+            startTime: string;
+            /** Endtime */
+            endTime: string;
+            /** Capacity */
+            capacity: number;
+            /** Conductorid */
+            conductorId: string | null;
+            /** Repeatruleid */
+            repeatRuleId: string | null;
+        };
+        /** SyncResponse */
+        SyncResponse: {
+            /** Cursor */
+            cursor: string;
+            /** Congregationversion */
+            congregationVersion: number;
+            /** Isfull */
+            isFull: boolean;
+            /** Partitions */
+            partitions: {
+                [key: string]: components["schemas"]["Collections"];
+            };
+        };
+        /** WriteResult */
+        WriteResult: {
+            /** Congregationversion */
+            congregationVersion: number;
+        };
+    };
+    responses: never;
+    parameters: never;
+    requestBodies: never;
+    headers: never;
+    pathItems: never;
+}
+export type $defs = Record<string, never>;
+export interface operations {
+    get_changes: {
+        parameters: {
+            query?: {
+                since?: string;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["SyncResponse"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    create_person: {
+        parameters: {
+            query?: {
+                baseVersion?: number;
+            };
+            header?: {
+                "idempotency-key"?: string | null;
+            };
+            path?: never;
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["NewPerson"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+    update_person: {
+        parameters: {
+            query?: {
+                baseVersion?: number;
+            };
+            header?: {
+                "idempotency-key"?: string | null;
+            };
+            path: {
+                person_id: string;
+            };
+            cookie?: never;
+        };
+        requestBody: {
+            content: {
+                "application/json": components["schemas"]["PersonInput"];
+            };
+        };
+        responses: {
+            /** @description Successful Response */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["WriteResult"];
+                };
+            };
+            /** @description Client Error */
+            "4XX": {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["ErrorResponse"];
+                };
+            };
+        };
+    };
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type ColorName, MIN_TOUCH_SIZE, RADIUS, SPACING, tintColor, useTheme } from '../theme';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+  /** A status colour, which the chip also shows while it is not selected. */
+  color?: ColorName;
+  role?: 'radio' | 'checkbox';
+}
+
+export function Chip({ label, isSelected, onPress, color, role = 'radio' }: ChipProps): ReactElement {
+  const { colors } = useTheme();
+  const activeColor = color ?? 'accent';
+  const isTinted = isSelected || color !== undefined;
+  const backgroundColor = isTinted ? tintColor(colors[activeColor]) : colors.surfaceRaised;
+  const borderColor = isSelected ? colors[activeColor] : 'transparent';
+  return (
+    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
+      <View style={[styles.chip, { backgroundColor, borderColor }]}>
+        <Text variant="secondaryStrong" color={isTinted ? activeColor : 'text'}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  chip: { paddingHorizontal: SPACING.md, paddingVertical: 7, borderRadius: RADIUS.control, borderWidth: 1 },
+});

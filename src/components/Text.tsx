@@ -1,0 +1,55 @@
+import { type ReactElement, useContext } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+
+import { type ColorName, TextScaleContext, type TextVariant, TYPOGRAPHY, useTheme } from '../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: TextStyle['textAlign'];
+  /** Lowers the variant's limit on large text, for text in a box of fixed size. */
+  maxScale?: number;
+}
+
+interface FontProps {
+  style: TextStyle;
+  maxFontSizeMultiplier: number;
+}
+
+/** The font of `variant` at the user's text size, for `Text` and for text inputs. */
+export function useFontProps(
+  variant: TextVariant,
+  maxScale: number = TYPOGRAPHY[variant].maxScale,
+): FontProps {
+  const { fontFamily, fontSize, lineHeight } = TYPOGRAPHY[variant];
+  const scale = Math.min(useContext(TextScaleContext), maxScale);
+  return {
+    style: {
+      fontFamily,
+      fontSize: fontSize * scale,
+      lineHeight: lineHeight * scale,
+      fontVariant: ['lining-nums'],
+    },
+    maxFontSizeMultiplier: maxScale / scale,
+  };
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  maxScale,
+  style,
+  ...props
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  const font = useFontProps(variant, maxScale);
+  return (
+    <NativeText
+      maxFontSizeMultiplier={font.maxFontSizeMultiplier}
+      android_hyphenationFrequency="normal"
+      style={[font.style, { color: colors[color], textAlign: align }, style]}
+      {...props}
+    />
+  );
+}

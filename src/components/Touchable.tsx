@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The base of every control: a button by default, which dims while it is pressed. */
+export function Touchable({ style, role = 'button', ...props }: TouchableProps): ReactElement {
+  return <Pressable role={role} style={({ pressed }) => [style, pressed && styles.pressed]} {...props} />;
+}
+
+const styles = StyleSheet.create({ pressed: { opacity: 0.6 } });

@@ -1,0 +1,79 @@
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../theme';
+import { RowCardCell } from './Card';
+import { SectionLabel } from './Headings';
+import { BottomSpaceContext, useRefreshControl } from './screenContext';
+import { Stack } from './Stack';
+
+export interface ListSection<Item> {
+  label?: string;
+  items: Item[];
+}
+
+interface VirtualListProps<Item> {
+  /** Each non-empty section is one card. */
+  sections: ListSection<Item>[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactNode;
+  /** Scrolls with the list: a search box, filters, a map. */
+  header?: ReactNode;
+  footer?: ReactNode;
+  emptyState: ReactElement;
+  onEndReached?: () => void;
+}
+
+/** A list of any length, inside a `Screen` or `Sheet` with `hasList`. */
+export function VirtualList<Item>({
+  sections,
+  getKey,
+  renderItem,
+  header,
+  footer,
+  emptyState,
+  onEndReached,
+}: VirtualListProps<Item>): ReactElement {
+  const bottomSpace = useContext(BottomSpaceContext);
+  const rows = sections.flatMap(({ label, items }, sectionIndex) =>
+    items.map((item, index) => ({
+      item,
+      label,
+      sectionIndex,
+      isFirst: index === 0,
+      isLast: index === items.length - 1,
+    })),
+  );
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={row => `${row.sectionIndex}:${getKey(row.item)}`}
+      renderItem={({ item: { item, label, isFirst, isLast } }) => (
+        <View style={isLast && styles.spaced}>
+          {isFirst && label ? (
+            <View style={styles.spaced}>
+              <SectionLabel label={label} />
+            </View>
+          ) : null}
+          <RowCardCell isFirst={isFirst} isLast={isLast}>
+            {renderItem(item)}
+          </RowCardCell>
+        </View>
+      )}
+      ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
+      ListFooterComponent={footer ? <Stack>{footer}</Stack> : null}
+      ListEmptyComponent={<View style={styles.spaced}>{emptyState}</View>}
+      onEndReached={onEndReached}
+      refreshControl={useRefreshControl()}
+      initialNumToRender={12}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, { paddingBottom: bottomSpace }]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg },
+  spaced: { marginBottom: SPACING.md },
+});

@@ -1,0 +1,11 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Screen } from '../../components/Screen';
+import { useLocale } from '../../i18n';
+
+export function SchedulesScreen(
+  _props: StaticScreenProps<{ tab?: 'midweek' | 'weekend' | 'duties'; weekStart?: string } | undefined>,
+): ReactElement {
+  return <Screen isRoot title={useLocale().t('common.tabs.Schedules')} />;
+}

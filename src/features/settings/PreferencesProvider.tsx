@@ -1,0 +1,61 @@
+import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+
+import { showErrorToast } from '../../components/toast';
+import { i18n } from '../../i18n';
+import { usePlatform } from '../../platform/context';
+import { DARK_THEME, LIGHT_THEME, TextScaleContext, ThemeContext } from '../../theme';
+import {
+  type Preferences,
+  PreferencesContext,
+  readPreferences,
+  resolveLanguage,
+  writePreferences,
+} from './preferences';
+
+/** Applies the stored language, theme and text size. Renders nothing until they are read. */
+export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement | null {
+  const platform = usePlatform();
+  const systemTheme = useColorScheme();
+  const [preferences, setPreferences] = useState<Preferences>();
+
+  const applyPreferences = useCallback(
+    (applied: Preferences) => {
+      void i18n.changeLanguage(resolveLanguage(platform, applied));
+      setPreferences(applied);
+    },
+    [platform],
+  );
+
+  useEffect(() => {
+    void readPreferences(platform).then(applyPreferences);
+  }, [platform, applyPreferences]);
+
+  const value = useMemo(
+    () =>
+      preferences && {
+        preferences,
+        updatePreferences(changes: Partial<Preferences>): void {
+          const updated = { ...preferences, ...changes };
+          applyPreferences(updated);
+          writePreferences(platform, updated).catch(() =>
+            showErrorToast(i18n.t('common.errors.storage_full')),
+          );
+        },
+      },
+    [platform, preferences, applyPreferences],
+  );
+
+  if (!value) {
+    return null;
+  }
+  const theme = (value.preferences.theme ?? systemTheme) === 'light' ? LIGHT_THEME : DARK_THEME;
+  return (
+    <PreferencesContext value={value}>
+      <ThemeContext value={theme}>
+        <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
+        <TextScaleContext value={value.preferences.textScale}>{children}</TextScaleContext>
+      </ThemeContext>
+    </PreferencesContext>
+  );
+}

@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { useLocale } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+import { isUnsent } from '../../sync/MutationQueue';
+import { SPACING } from '../../theme';
+
+/** Shows refused edits or, failing that, a lost connection. Renders nothing while all is well. */
+export function SyncBanner(): ReactElement | null {
+  const { t, formatTimestamp } = useLocale();
+  const navigation = useNavigation();
+  const failedCount = useAppSelector(({ sync }) => sync.mutations.filter(mutation => mutation.error).length);
+  const waitingCount = useAppSelector(({ sync }) =>
+    sync.syncError ? sync.mutations.filter(isUnsent).length : 0,
+  );
+  const errorCode = useAppSelector(({ sync }) => sync.syncError?.code);
+  const staleSince = useAppSelector(({ sync }) => sync.syncError && sync.syncedAt);
+  const openEdits = (): void => navigation.navigate('UnsentEdits');
+
+  if (failedCount === 0 && !staleSince) {
+    return null;
+  }
+  return (
+    <View style={styles.frame}>
+      {staleSince ? (
+        <Banner
+          icon="cloud-offline-outline"
+          message={t(errorCode === 'network_error' ? 'sync.offline' : 'sync.serverUnavailable', {
+            time: formatTimestamp(staleSince),
+          })}
+          action={
+            waitingCount > 0
+              ? { label: t('sync.waitingCount', { count: waitingCount }), onPress: openEdits }
+              : undefined
+          }
+        />
+      ) : null}
+      {failedCount > 0 && (
+        <Banner
+          icon="alert-circle"
+          color="primaryText"
+          message={t('sync.failedCount', { count: failedCount })}
+          action={{ label: t('sync.review'), onPress: openEdits }}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { gap: SPACING.xs, marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+});

@@ -1,0 +1,4 @@
+import { UnsentEditsScreen } from './UnsentEditsScreen';
+
+export const screens = { UnsentEdits: UnsentEditsScreen };
+export const forms = {};

@@ -1,0 +1,67 @@
+import type { InitialState } from '@react-navigation/native';
+import { type ReactElement, useMemo } from 'react';
+import { Provider } from 'react-redux';
+
+import { ScreenChromeContext } from '../components/screenContext';
+import { DemoBanner } from '../features/demo/DemoBanner';
+import { NotificationDelivery } from '../features/notifications/NotificationDelivery';
+import { FirstSyncScreen } from '../features/syncStatus/FirstSyncScreen';
+import { SyncBanner } from '../features/syncStatus/SyncBanner';
+import { useSyncTriggers } from '../features/syncStatus/useSyncTriggers';
+import { useAppSelector, useWorkspace } from '../store/hooks';
+import { selectIsReady } from '../store/selectors';
+import { type Workspace, WorkspaceContext } from '../store/workspace';
+import { NavigationFrame } from './NavigationFrame';
+import { FORMS, SCREENS } from './screens';
+import { StackNavigator } from './StackNavigator';
+import { TabNavigator } from './TabNavigator';
+
+// The root stack lists the other screens too, so that a form can open one above itself.
+const ROOT_SCREENS = { Tabs: TabNavigator, ...FORMS, ...SCREENS };
+
+export function SignedInApp({
+  workspace,
+  initialState,
+}: {
+  workspace: Workspace;
+  initialState?: InitialState;
+}): ReactElement {
+  return (
+    <WorkspaceContext value={workspace}>
+      <Provider store={workspace.store}>
+        <NavigationFrame initialState={initialState}>
+          <WorkspaceScreens />
+        </NavigationFrame>
+      </Provider>
+    </WorkspaceContext>
+  );
+}
+
+function WorkspaceScreens(): ReactElement {
+  const { engine, isDemo } = useWorkspace();
+  const isReady = useAppSelector(selectIsReady);
+  useSyncTriggers();
+
+  const chrome = useMemo(
+    () => ({
+      banners: (
+        <>
+          {isDemo && <DemoBanner />}
+          <SyncBanner />
+        </>
+      ),
+      refresh: () => engine.synchronize(),
+    }),
+    [engine, isDemo],
+  );
+
+  if (!isReady) {
+    return <FirstSyncScreen />;
+  }
+  return (
+    <ScreenChromeContext value={chrome}>
+      <StackNavigator screens={ROOT_SCREENS} />
+      {!isDemo && <NotificationDelivery />}
+    </ScreenChromeContext>
+  );
+}

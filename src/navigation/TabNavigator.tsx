@@ -1,0 +1,67 @@
+import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '../components/Icon';
+import { Text } from '../components/Text';
+import { useLocale } from '../i18n';
+import { SCREENS, TAB_SCREENS } from './screens';
+import { StackNavigator } from './StackNavigator';
+import type { TabName } from './types';
+
+const TAB_BAR_HEIGHT = 58;
+const TAB_ICONS = {
+  Home: 'home',
+  Schedules: 'calendar',
+  Ministry: 'map',
+  Reports: 'stats-chart',
+  More: 'ellipsis-horizontal-circle',
+} as const;
+const TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
+
+const Tab = createBottomTabNavigator();
+
+function buildTabOptions(name: TabName, label: string): BottomTabNavigationOptions {
+  return {
+    tabBarAccessibilityLabel: label,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        name={focused ? TAB_ICONS[name] : `${TAB_ICONS[name]}-outline`}
+        color={focused ? 'primaryText' : 'textMuted'}
+        size={24}
+      />
+    ),
+    tabBarLabel: ({ focused }) => (
+      <Text
+        variant={focused ? 'label' : 'caption'}
+        color={focused ? 'primaryText' : 'textMuted'}
+        maxScale={1}
+        numberOfLines={1}
+      >
+        {label}
+      </Text>
+    ),
+  };
+}
+
+/** Five tabs, each with its own stack of every screen except the forms, which cover the tab bar. */
+export function TabNavigator(): ReactElement {
+  const { t } = useLocale();
+  const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarStyle: { height },
+        tabBarItemStyle: { marginHorizontal: -4 },
+      }}
+    >
+      {TAB_NAMES.map(name => (
+        <Tab.Screen key={name} name={`${name}Tab`} options={buildTabOptions(name, t(`common.tabs.${name}`))}>
+          {() => <StackNavigator screens={{ [name]: TAB_SCREENS[name], ...SCREENS }} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

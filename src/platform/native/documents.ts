@@ -1,0 +1,3 @@
+import type { DocumentAdapters } from '../documents';
+
+export const documentAdapters: DocumentAdapters = {};

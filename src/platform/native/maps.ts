@@ -1,0 +1,3 @@
+import type { MapAdapters } from '../maps';
+
+export const mapAdapters: MapAdapters = {};

@@ -1,0 +1,3 @@
+import type { PasskeyAdapters } from '../passkeys';
+
+export const passkeyAdapters: PasskeyAdapters = {};

@@ -1,0 +1,3 @@
+import type { PushAdapters } from '../push';
+
+export const pushAdapters: PushAdapters = {};

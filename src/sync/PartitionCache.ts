@@ -1,0 +1,97 @@
+import { COLLECTION_NAMES } from '../api/metadata';
+import type { Schemas } from '../api/types';
+import { type Migrations, parseValue, readValue, serializeValue, writeValue } from '../lib/storedValue';
+import type { KeyValueStorage } from '../platform/types';
+import { type Collections, createEmptyTables, rebuildTables, type Tables } from './tables';
+
+const KEY_PREFIX = 'cache/';
+const MANIFEST_KEY = `${KEY_PREFIX}manifest`;
+const MANIFEST_MIGRATIONS: Migrations = [];
+const PARTITION_MIGRATIONS: Migrations = [];
+
+interface Manifest {
+  ownerId: string;
+  cursor: string;
+  version: number;
+  syncedAt: number | null;
+  partitionKeys: string[];
+}
+
+function getStorageKey(partitionKey: string): string {
+  return `${KEY_PREFIX}partition/${partitionKey}`;
+}
+
+export async function deleteCache(storage: KeyValueStorage): Promise<void> {
+  await storage.removeMany((await storage.getAllKeys()).filter(key => key.startsWith(KEY_PREFIX)));
+}
+
+/** The last synced data of one person, in memory and under one storage key per partition. */
+export class PartitionCache {
+  tables: Tables = createEmptyTables();
+  cursor = '';
+  version = 0;
+  syncedAt: number | null = null;
+
+  private partitions: Record<string, Collections> = {};
+  private storedPartitions: Record<string, Collections> = {};
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly ownerId: string,
+  ) {}
+
+  /** A cache that is incomplete or belongs to someone else is deleted, which gives a full sync. */
+  async load(): Promise<void> {
+    const manifest = await readValue<Manifest>(this.storage, MANIFEST_KEY, MANIFEST_MIGRATIONS);
+    const partitions =
+      manifest?.ownerId === this.ownerId && (await this.readPartitions(manifest.partitionKeys));
+    if (!partitions) {
+      await deleteCache(this.storage);
+      return;
+    }
+    this.partitions = this.storedPartitions = partitions;
+    this.tables = rebuildTables(this.tables, Object.values(partitions), COLLECTION_NAMES);
+    this.cursor = manifest.cursor;
+    this.version = manifest.version;
+    this.syncedAt = manifest.syncedAt;
+  }
+
+  applySync(response: Schemas['SyncResponse']): void {
+    const changedPartitions = Object.entries(response.partitions).flatMap(([key, partition]) => [
+      partition,
+      this.partitions[key] ?? {},
+    ]);
+    const changedNames = COLLECTION_NAMES.filter(
+      name => response.isFull || changedPartitions.some(partition => name in partition),
+    );
+    this.partitions = response.isFull ? response.partitions : { ...this.partitions, ...response.partitions };
+    this.tables = rebuildTables(this.tables, Object.values(this.partitions), changedNames);
+    this.cursor = response.cursor;
+    this.version = response.congregationVersion;
+    this.syncedAt = Date.now();
+  }
+
+  /** Stores the cursor last, so that it never describes partitions that were not stored. */
+  async persist(): Promise<void> {
+    const { partitions, storedPartitions, ownerId, cursor, version, syncedAt } = this;
+    const changedEntries = Object.entries(partitions)
+      .filter(([key, partition]) => storedPartitions[key] !== partition)
+      .map(([key, partition]) => [getStorageKey(key), serializeValue(partition, PARTITION_MIGRATIONS)]);
+    const removedKeys = Object.keys(storedPartitions).filter(key => !(key in partitions));
+    const manifest: Manifest = { ownerId, cursor, version, syncedAt, partitionKeys: Object.keys(partitions) };
+
+    await this.storage.setMany(Object.fromEntries(changedEntries));
+    await writeValue(this.storage, MANIFEST_KEY, manifest, MANIFEST_MIGRATIONS);
+    await this.storage.removeMany(removedKeys.map(getStorageKey));
+    this.storedPartitions = partitions;
+  }
+
+  private async readPartitions(keys: string[]): Promise<Record<string, Collections> | undefined> {
+    const texts = await this.storage.getMany(keys.map(getStorageKey));
+    const entries = keys.map(key => [
+      key,
+      parseValue<Collections>(texts[getStorageKey(key)], PARTITION_MIGRATIONS),
+    ]);
+    return entries.every(([, partition]) => partition) ? Object.fromEntries(entries) : undefined;
+  }
+}

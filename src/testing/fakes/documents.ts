@@ -1,0 +1,5 @@
+import type { DocumentAdapters } from '../../platform/documents';
+
+export function createFakeDocumentAdapters(): DocumentAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapAdapters } from '../../platform/maps';
+
+export function createFakeMapAdapters(): MapAdapters {
+  return {};
+}

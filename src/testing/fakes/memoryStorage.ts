@@ -1,0 +1,11 @@
+import type { KeyValueStorage } from '../../platform/types';
+
+export function createMemoryStorage(): KeyValueStorage {
+  const values = new Map<string, string>();
+  return {
+    getAllKeys: async () => [...values.keys()],
+    getMany: async keys => Object.fromEntries(keys.map(key => [key, values.get(key) ?? null])),
+    setMany: async entries => Object.entries(entries).forEach(([key, value]) => values.set(key, value)),
+    removeMany: async keys => keys.forEach(key => values.delete(key)),
+  };
+}

@@ -1,0 +1,5 @@
+import type { PasskeyAdapters } from '../../platform/passkeys';
+
+export function createFakePasskeyAdapters(): PasskeyAdapters {
+  return {};
+}

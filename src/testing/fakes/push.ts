@@ -1,0 +1,5 @@
+import type { PushAdapters } from '../../platform/push';
+
+export function createFakePushAdapters(): PushAdapters {
+  return {};
+}
