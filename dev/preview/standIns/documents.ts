@@ -1,0 +1,3 @@
+import type { DocumentAdapters } from '../../../src/platform/documents';
+
+export const documentStandIns: DocumentAdapters = {};

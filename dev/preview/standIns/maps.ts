@@ -1,0 +1,3 @@
+import type { MapAdapters } from '../../../src/platform/maps';
+
+export const mapStandIns: MapAdapters = {};

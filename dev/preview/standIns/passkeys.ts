@@ -1,0 +1,3 @@
+import type { PasskeyAdapters } from '../../../src/platform/passkeys';
+
+export const passkeyStandIns: PasskeyAdapters = {};

@@ -1,0 +1,3 @@
+import type { PushAdapters } from '../../../src/platform/push';
+
+export const pushStandIns: PushAdapters = {};

@@ -1,0 +1,30 @@
+import { expect, test } from './support/fixtures';
+import type { Phone } from './support/Phone';
+
+async function addPerson(phone: Phone, firstName: string, lastName: string): Promise<void> {
+  await phone.openTab('More');
+  await phone.press('People');
+  await phone.press('Add person');
+  await phone.fill('First name', firstName);
+  await phone.fill('Last name', lastName);
+  await phone.press('Save');
+}
+
+test('an offline edit survives a restart and reaches another phone', async ({ seed, openPhone }) => {
+  const { logins } = await seed();
+  const elder = await openPhone(logins.elder);
+  await elder.synchronize();
+  await elder.setOffline(true);
+  await addPerson(elder, 'Łukasz', 'Aaberg');
+  await expect(elder.getText('1 waiting')).toBeVisible();
+
+  await elder.page.reload();
+  await expect(elder.getText('1 waiting')).toBeVisible();
+  await elder.setOffline(false);
+  await elder.synchronize();
+
+  const admin = await openPhone(logins.admin);
+  await admin.openTab('More');
+  await admin.press('People');
+  await expect(admin.getText('Łukasz Aaberg')).toBeVisible();
+});
