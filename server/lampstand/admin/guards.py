@@ -1,0 +1,12 @@
+from sqlmodel import col
+
+from lampstand.auth.context import CongregationContext
+from lampstand.errors import ApiError
+from lampstand.people.models import Person, Role
+
+
+def check_not_last_admin(context: CongregationContext, person: Person) -> None:
+    """Raise a 422 if `person` is the congregation's only active admin."""
+    admins = context.list_rows(Person, Person.role == Role.ADMIN, col(Person.active).is_(True))
+    if [admin.id for admin in admins] == [person.id]:
+        raise ApiError(422, "last_admin", f"Person {person.id} is the only active admin.")
