@@ -1,0 +1,74 @@
+import type { Locale } from '../../i18n';
+import { findRecord } from '../../sync/tables';
+import { getPersonName } from '../people/selectors';
+import { getPartTitle } from '../schedules/agenda';
+import { getPositionPersonId } from '../schedules/positions';
+import type { Assignment, AssignmentTables } from './personAssignments';
+
+export interface AssignmentText {
+  /** "Spiritual Gems", "Attendant" or "Public witnessing". */
+  title: string;
+  /** "19:16", or "10:00–12:00" for a shift. */
+  timeText: string;
+  /** What follows the time: minutes, role, partner and room; or the meeting, group or location. */
+  details: string;
+}
+
+type NameTables = Pick<AssignmentTables, 'people' | 'groups'>;
+type PartAssignment = Extract<Assignment, { targetType: 'part' }>;
+
+export function joinDetails(details: (string | false | null | undefined)[]): string {
+  return details.filter(Boolean).join(' · ');
+}
+
+function describePart(assignment: PartAssignment, locale: Locale, tables: NameTables): AssignmentText {
+  const { t } = locale;
+  const { meeting, part, position, time } = assignment;
+  const role = position.role.name;
+  const room = position.room > 0 && t('schedules.rooms.classroom', { number: position.room });
+  if (role === 'chairman' || role === 'counselor' || role === 'prayer') {
+    const details = joinDetails([t(`schedules.meetingNames.${meeting.kind}`), room]);
+    return { title: t(`schedules.roles.${role}`), timeText: time, details };
+  }
+  const partnerField = position.field === 'assigneeId' ? 'assistantId' : 'assigneeId';
+  const partnerId = getPositionPersonId(part, { room: position.room, field: partnerField });
+  const partnerName = getPersonName(tables.people, partnerId, locale);
+  const details = joinDetails([
+    role === 'speaker' || role === 'student'
+      ? t('common.minutes', { minutes: part.minutes })
+      : t(`schedules.roles.${role}`),
+    partnerName && t('assignments.withPartner', { name: partnerName }),
+    room,
+    part.type === 'outgoing_talk' && part.externalCongregation,
+  ]);
+  return { title: getPartTitle(part, t), timeText: time, details };
+}
+
+export function describeAssignment(
+  assignment: Assignment,
+  locale: Locale,
+  tables: NameTables,
+): AssignmentText {
+  const { t } = locale;
+  switch (assignment.targetType) {
+    case 'part':
+      return describePart(assignment, locale, tables);
+    case 'duty':
+      return {
+        title: t(`people.eligibility.${assignment.duty.type}`),
+        timeText: assignment.time,
+        details: assignment.meeting
+          ? t(`schedules.meetingNames.${assignment.meeting.kind}`)
+          : (findRecord(tables.groups, assignment.duty.groupId)?.name ?? ''),
+      };
+    case 'shift':
+      return {
+        title: t(`assignments.shiftKinds.${assignment.slot.kind}`),
+        timeText: `${assignment.time}–${assignment.endTime}`,
+        details: joinDetails([
+          assignment.slot.location,
+          assignment.isConductor && t('schedules.roles.conductor'),
+        ]),
+      };
+  }
+}
