@@ -6,6 +6,8 @@ from sqlmodel import Field
 
 from lampstand.tables import SyncedRow, build_enum_type, declare_reference
 
+MAX_PERSON_COUNT = 1000
+
 
 class Role(StrEnum):
     ADMIN = "admin"

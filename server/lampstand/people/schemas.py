@@ -3,7 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
-from lampstand.people.models import Eligibility, Gender, Privilege, Right, Role
+from lampstand.people.models import MAX_PERSON_COUNT, Eligibility, Gender, Privilege, Right, Role
 from lampstand.schemas import (
     Month,
     Name,
@@ -14,22 +14,45 @@ from lampstand.schemas import (
     declare_collection,
 )
 
+PersonIds = Annotated[list[UUID], Field(min_length=1, max_length=MAX_PERSON_COUNT)]
+EligibilityList = Annotated[list[Eligibility], Field(max_length=len(Eligibility))]
+Phone = Annotated[str, constrain_text(40)]
+
 
 class PersonInput(RequestModel):
     first_name: Name
     last_name: Name
     gender: Gender | None
     privileges: list[Privilege] = Field(max_length=len(Privilege))
-    eligibility: list[Eligibility] = Field(max_length=len(Eligibility))
+    eligibility: EligibilityList
     group_id: UUID | None
     household_id: UUID | None
     publisher_since: Month | None
-    phone: Annotated[str, constrain_text(40)]
+    phone: Phone
     email: OptionalName
 
 
 class NewPerson(PersonInput):
     id: UUID
+
+
+class EligibilityChange(RequestModel):
+    person_id: UUID
+    added: EligibilityList
+    removed: EligibilityList
+
+
+class EligibilityChanges(RequestModel):
+    changes: list[EligibilityChange] = Field(min_length=1, max_length=MAX_PERSON_COUNT)
+
+
+class PersonalCodeRequest(RequestModel):
+    person_ids: PersonIds
+
+
+class PersonalCodes(ResponseModel):
+    congregation_version: int
+    codes_by_person_id: dict[UUID, str]
 
 
 class PersonRecord(ResponseModel):

@@ -1,0 +1,31 @@
+from lampstand.audit.models import AuditAction
+from lampstand.audit.service import record_audit_entry
+from lampstand.auth.sessions import end_sessions
+from lampstand.groups.membership import vacate_group_offices
+from lampstand.notifications.models import NotificationType
+from lampstand.notifications.sending import list_elder_ids, notify_people
+from lampstand.people.models import Person
+from lampstand.sync.write import RequestWrite, Write
+
+
+def deactivate_person(write: RequestWrite, person: Person) -> None:
+    """Revoke the access of `person`, release their future assignments, and alert the elders."""
+    if not person.active:
+        return
+    write.save_row(person, {"active": False, "personal_code_hash": None, "has_signed_in": False})
+    end_sessions(write.database, person_id=person.id)
+    vacate_group_offices(write, {person.id})
+    released_count = 0
+    notify_people(
+        write,
+        list_elder_ids(write),
+        NotificationType.PERSON_DEACTIVATED,
+        {"personId": person.id, "count": released_count},
+    )
+    record_audit_entry(write, AuditAction.PERSON_DEACTIVATED, person_id=person.id)
+
+
+def reactivate_person(write: Write, person: Person) -> None:
+    if not person.active:
+        write.save_row(person, {"active": True})
+        record_audit_entry(write, AuditAction.PERSON_REACTIVATED, person_id=person.id)
