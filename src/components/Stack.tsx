@@ -15,7 +15,7 @@ interface StackProps extends ViewProps {
 /** Lays its children out from top to bottom. */
 export function Stack({ gap = 'md', align, justify, fill, wrap, style, ...props }: StackProps): ReactElement {
   const layout: ViewStyle = {
-    gap: gap === 'none' ? 0 : SPACING[gap],
+    gap: gap === 'none' ? undefined : SPACING[gap],
     alignItems: align,
     justifyContent: justify,
     flex: fill ? 1 : undefined,

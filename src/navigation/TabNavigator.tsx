@@ -1,5 +1,6 @@
 import { type BottomTabNavigationOptions, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/Icon';
@@ -37,6 +38,7 @@ function buildTabOptions(name: TabName, label: string): BottomTabNavigationOptio
         color={focused ? 'primaryText' : 'textMuted'}
         maxScale={1}
         numberOfLines={1}
+        style={styles.label}
       >
         {label}
       </Text>
@@ -54,7 +56,6 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
         tabBarStyle: { height },
-        tabBarItemStyle: { marginHorizontal: -4 },
       }}
     >
       {TAB_NAMES.map(name => (
@@ -65,3 +66,6 @@ export function TabNavigator(): ReactElement {
     </Tab.Navigator>
   );
 }
+
+// The label may use the padding of its tab, which the longest translations need on a narrow phone.
+const styles = StyleSheet.create({ label: { marginHorizontal: -5, minWidth: 64, textAlign: 'center' } });
