@@ -10,7 +10,7 @@ const STARTUP_TIMEOUT_MS = 60_000;
 
 async function waitForServer(): Promise<void> {
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-  while (!(await fetch(`${API_URL}/sync`).catch(() => undefined))) {
+  while (!(await fetch(`${API_URL}/ready`).catch(() => undefined))) {
     if (Date.now() > deadline) {
       throw new Error(`${API_URL} did not respond within ${STARTUP_TIMEOUT_MS} ms.`);
     }

@@ -69,6 +69,7 @@ def run_server(
         ),
         secret_key=SecretStr(DEV_SECRET_KEY),
         job_interval_seconds=0 if for_tests else 300,
+        log_level="warning",
         passkey_domain="localhost",
         passkey_origins=[f"http://localhost:{preview_port}"],
     )

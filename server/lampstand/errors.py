@@ -62,7 +62,3 @@ def register_error_handlers(app: FastAPI) -> None:
     @app.exception_handler(OperationalError)
     async def handle_database_outage(_request: Request, _error: OperationalError) -> JSONResponse:
         return build_error_response(ApiError(503, "server_unavailable", "The database is unavailable."))
-
-    @app.exception_handler(Exception)
-    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
-        return build_error_response(ApiError(500, "server_error", "The request failed unexpectedly."))

@@ -10,6 +10,8 @@ from lampstand.config import Settings
 from lampstand.database import create_database_engine
 from lampstand.errors import ErrorResponse, register_error_handlers
 from lampstand.jobs import repeat_periodic_job
+from lampstand.operations.app_version import AppVersionMiddleware
+from lampstand.operations.logs import RequestLogMiddleware, configure_logging
 from lampstand.routes import ROUTERS
 from lampstand.sync.transaction import RepeatedWriteError, handle_repeated_write
 
@@ -24,6 +26,7 @@ async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
 
 def create_app(settings: Settings | None = None) -> FastAPI:
     settings = settings or Settings()
+    configure_logging(settings.log_level)
     app = FastAPI(
         title="Lampstand",
         version="1.0.0",
@@ -38,6 +41,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.state.engine = create_database_engine(settings.database_url, settings.database_pool_size)
     app.state.connection_semaphore = asyncio.Semaphore(settings.database_pool_size)
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(AppVersionMiddleware, minimum_version=settings.minimum_app_version)
+    app.add_middleware(RequestLogMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=5)
     register_error_handlers(app)
     app.exception_handler(RepeatedWriteError)(handle_repeated_write)

@@ -9,6 +9,7 @@ from lampstand.groups.routes import router as groups_router
 from lampstand.imports.routes import router as imports_router
 from lampstand.notices.routes import router as notices_router
 from lampstand.notifications.routes import router as notifications_router
+from lampstand.operations.routes import router as operations_router
 from lampstand.people.routes import router as people_router
 from lampstand.reports.routes import router as reports_router
 from lampstand.schedules.routes import router as schedules_router
@@ -29,6 +30,7 @@ ROUTERS = [
     imports_router,
     notices_router,
     notifications_router,
+    operations_router,
     people_router,
     reports_router,
     schedules_router,

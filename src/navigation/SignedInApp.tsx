@@ -7,6 +7,7 @@ import { DemoBanner } from '../features/demo/DemoBanner';
 import { NotificationDelivery } from '../features/notifications/NotificationDelivery';
 import { FirstSyncScreen } from '../features/syncStatus/FirstSyncScreen';
 import { SyncBanner } from '../features/syncStatus/SyncBanner';
+import { UpdateRequiredScreen } from '../features/syncStatus/UpdateRequiredScreen';
 import { useSyncTriggers } from '../features/syncStatus/useSyncTriggers';
 import { useAppSelector, useWorkspace } from '../store/hooks';
 import { selectIsReady } from '../store/selectors';
@@ -40,6 +41,7 @@ export function SignedInApp({
 function WorkspaceScreens(): ReactElement {
   const { engine, isDemo } = useWorkspace();
   const isReady = useAppSelector(selectIsReady);
+  const isUpdateRequired = useAppSelector(state => state.sync.syncError?.code === 'update_required');
   useSyncTriggers();
 
   const chrome = useMemo(
@@ -55,6 +57,9 @@ function WorkspaceScreens(): ReactElement {
     [engine, isDemo],
   );
 
+  if (isUpdateRequired) {
+    return <UpdateRequiredScreen />;
+  }
   if (!isReady) {
     return <FirstSyncScreen />;
   }
