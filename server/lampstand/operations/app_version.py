@@ -20,7 +20,9 @@ class AppVersionMiddleware:
     async def __call__(self, scope: Scope, receive: Receive, send: Send) -> None:
         version = Headers(scope=scope).get("X-App-Version") if scope["type"] == "http" else None
         if version and parse_version(version) < parse_version(self.minimum_version):
-            error = ApiError(426, "update_required", f"X-App-Version must be at least {self.minimum_version}.")
+            error = ApiError(
+                426, "update_required", f"X-App-Version must be at least {self.minimum_version}."
+            )
             await build_error_response(error)(scope, receive, send)
         else:
             await self.app(scope, receive, send)

@@ -5,7 +5,7 @@ from fastapi.testclient import TestClient
 
 from lampstand.main import create_app
 from lampstand.operations.restore import replace_epochs
-from lampstand.people.models import Group, Person
+from lampstand.people.models import Group
 from tests.databases import create_temporary_database, execute_on_server
 from tests.people.test_people import build_person_input
 
@@ -13,9 +13,13 @@ from tests.people.test_people import build_person_input
 def test_write_on_a_terminated_connection_is_a_503_and_its_retry_applies_once(client, congregation, elder):
     body, key, version = build_person_input(id=uuid4()), uuid4(), congregation.get_version()
     database_name = client.app.state.engine.url.database
-    execute_on_server(f"SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = '{database_name}'")
+    execute_on_server(
+        f"SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = '{database_name}'"
+    )
 
-    statuses = [elder.post("/people", body, idempotency_key=key, base_version=version).status_code for _ in range(3)]
+    statuses = [
+        elder.post("/people", body, idempotency_key=key, base_version=version).status_code for _ in range(3)
+    ]
 
     assert statuses == [503, 200, 200]
     assert congregation.get_version() == version + 1

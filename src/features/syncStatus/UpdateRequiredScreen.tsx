@@ -12,8 +12,14 @@ export function UpdateRequiredScreen(): ReactElement {
   return (
     <Screen isRoot>
       <Stack fill justify="center">
-        <EmptyState icon="cloud-download" title={t('sync.updateRequired')} message={t('sync.errors.update_required')} />
-        <Text variant="secondary" color="textMuted" align="center">{t('sync.editsAreKept')}</Text>
+        <EmptyState
+          icon="cloud-download"
+          title={t('sync.updateRequired')}
+          message={t('sync.errors.update_required')}
+        />
+        <Text variant="secondary" color="textMuted" align="center">
+          {t('sync.editsAreKept')}
+        </Text>
       </Stack>
     </Screen>
   );
