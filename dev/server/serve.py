@@ -7,6 +7,7 @@ It adds what must never ship: a fixed secret, a route that seeds a congregation,
 import os
 import sys
 from datetime import UTC, datetime
+from pathlib import Path
 from typing import Annotated
 
 import psycopg
@@ -23,7 +24,7 @@ from lampstand.migration import migrate_database
 from seeding import router as seeding_router
 
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql:///postgres")
-DEV_SECRET_KEY = "lampstand-development-secret-key-0000"
+DEV_SECRET_KEY = Path(__file__).with_name("secret_key.txt").read_text().strip()
 
 CONNECTION_HELP = """Cannot use PostgreSQL at DATABASE_URL (default postgresql:///postgres): {error}
 Start PostgreSQL, and give your role the right to create databases:
