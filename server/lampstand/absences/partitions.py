@@ -1,3 +1,21 @@
-from lampstand.sync.sources import PartitionSource
+from datetime import date
 
-SOURCES: list[PartitionSource] = []
+from sqlmodel import col
+
+from lampstand.absences.models import Absence
+from lampstand.absences.schemas import AbsenceRecord
+from lampstand.auth.context import RequestContext
+from lampstand.clock import add_months
+from lampstand.sync.sources import Partitions, PartitionSource
+
+
+def load_absences(context: RequestContext, partitions: Partitions) -> None:
+    """Load the absences that end last month or later: everyone's for an elder, else the caller's."""
+    conditions = [col(Absence.end_date) >= date.fromisoformat(f"{add_months(context.current_month, -1)}-01")]
+    if not context.is_elder:
+        conditions.append(col(Absence.person_id) == context.person.id)
+    absences = context.list_rows(Absence, *conditions)
+    partitions[""].absences = [AbsenceRecord.model_validate(absence) for absence in absences]
+
+
+SOURCES = [PartitionSource("absences", load_absences)]

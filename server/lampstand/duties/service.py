@@ -1,0 +1,59 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlmodel import col, select
+
+from lampstand.duties.models import Duty
+from lampstand.duties.notifications import list_commitments, notify_changes, notify_differences
+from lampstand.duties.schemas import DutyAssignment, DutyTiming, NewDuty
+from lampstand.duties.validation import check_assignees, check_timing, check_weekly_limit
+from lampstand.errors import NotFoundError
+from lampstand.sync.write import RequestWrite
+
+
+def load_duties(write: RequestWrite, duty_ids: Sequence[UUID]) -> dict[UUID, Duty]:
+    """Return the duties that exist, by id. Another congregation's id is a 404."""
+    duties = write.database.exec(select(Duty).where(col(Duty.id).in_(duty_ids))).all()
+    return {duty.id: write.get_row(Duty, duty.id) for duty in duties}
+
+
+def create_duties(write: RequestWrite, *, values: Sequence[NewDuty]) -> None:
+    """Create the duties whose id is unused, so that two phones that start one week agree."""
+    values_by_id = {duty_values.id: duty_values for duty_values in values}
+    existing_duties = load_duties(write, list(values_by_id))
+    duties = [
+        Duty(congregation_id=write.congregation.id, **duty_values.model_dump())
+        for duty_id, duty_values in values_by_id.items()
+        if duty_id not in existing_duties
+    ]
+    check_weekly_limit(write, duties)
+    check_assignees(write, duties)
+    for duty in duties:
+        check_timing(duty)
+        write.save_row(duty)
+    notify_differences(write, before={}, after=list_commitments(write, duties))
+
+
+def assign_duties(write: RequestWrite, *, assignments: Sequence[DutyAssignment]) -> None:
+    duties_by_id = load_duties(write, [assignment.duty_id for assignment in assignments])
+    duties = list(duties_by_id.values())
+    with notify_changes(write, duties):
+        for assignment in assignments:
+            if assignment.duty_id not in duties_by_id:
+                raise NotFoundError("Duty", assignment.duty_id)
+            write.update_row(duties_by_id[assignment.duty_id], assignment.model_dump(exclude={"duty_id"}))
+        check_assignees(write, duties)
+
+
+def reschedule_duty(write: RequestWrite, *, duty_id: UUID, timing: DutyTiming) -> None:
+    duty = write.get_row(Duty, duty_id)
+    with notify_changes(write, [duty]):
+        write.update_row(duty, timing.model_dump())
+        check_timing(duty)
+
+
+def delete_duty(write: RequestWrite, *, duty_id: UUID) -> None:
+    duty = write.get_row(Duty, duty_id)
+    write.check_conflict(duty)
+    notify_differences(write, before=list_commitments(write, [duty]), after={})
+    write.delete_row(duty)

@@ -1,0 +1,44 @@
+import { type ReactElement, useMemo } from 'react';
+
+import type { Meeting, Part } from '../../api/types';
+import { useAppSelector } from '../../store/hooks';
+import { selectTables } from '../../store/selectors';
+import type { PositionKey } from '../schedules/positions';
+import { listPartAssignments } from './assignment';
+import { CandidateSheet } from './CandidateSheet';
+import { Roster } from './Roster';
+
+interface PartAssigneePickerProps {
+  meeting: Meeting;
+  /** May hold a form's unsaved values, or be a part that does not exist yet. */
+  part: Part;
+  position: PositionKey;
+  /** Called after the user has confirmed any conflict. The picker then calls `onClose`. */
+  onSelect: (personId: string | null) => void;
+  onClose: () => void;
+}
+
+export function PartAssigneePicker({
+  meeting,
+  part,
+  position,
+  ...sheetProps
+}: PartAssigneePickerProps): ReactElement | null {
+  const tables = useAppSelector(selectTables);
+  const { room, field } = position;
+  const { roster, assignment } = useMemo(() => {
+    const partOrder = [...new Set([...meeting.partOrder, part.id])];
+    return {
+      roster: new Roster({
+        ...tables,
+        meetings: { ...tables.meetings, [meeting.id]: { ...meeting, partOrder } },
+        parts: { ...tables.parts, [part.id]: part },
+      }),
+      assignment: listPartAssignments(meeting, part).find(
+        ({ source }) =>
+          source.kind === 'part' && source.position.room === room && source.position.field === field,
+      ),
+    };
+  }, [tables, meeting, part, room, field]);
+  return assignment ? <CandidateSheet roster={roster} assignment={assignment} {...sheetProps} /> : null;
+}

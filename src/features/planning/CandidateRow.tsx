@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../i18n';
+import type { Assignment } from './assignment';
+import { describeCaution, describeConflict, describeLastUse } from './candidateTexts';
+import type { Candidate } from './ranking';
+import type { Conflict } from './rules';
+
+export function ConflictBadge({ conflict }: { conflict: Conflict }): ReactElement {
+  const { t } = useLocale();
+  return (
+    <Badge
+      label={t(`planning.conflicts.${conflict.type}`)}
+      color={conflict.type === 'away' ? 'primaryText' : 'warning'}
+    />
+  );
+}
+
+interface CandidateRowProps {
+  assignment: Assignment;
+  candidate: Candidate;
+  name: string;
+  isSuggested: boolean;
+  onPress: () => void;
+}
+
+export function CandidateRow({
+  assignment,
+  candidate,
+  name,
+  isSuggested,
+  onPress,
+}: CandidateRowProps): ReactElement {
+  const locale = useLocale();
+  const { conflict, profile } = candidate;
+  const isCurrent = profile.id === assignment.personId;
+  const caution = !conflict && describeCaution(assignment, candidate, locale);
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={name}
+      subtitle={
+        conflict ? describeConflict(conflict, locale) : describeLastUse(assignment, candidate, locale)
+      }
+      trailing={
+        conflict ? (
+          <ConflictBadge conflict={conflict} />
+        ) : (
+          isSuggested && <Badge color="success" label={locale.t('planning.picker.suggested')} />
+        )
+      }
+      accessory={isCurrent ? <Icon name="checkmark" /> : null}
+      isHighlighted={isCurrent}
+      onPress={onPress}
+    >
+      {caution ? (
+        <Text variant="secondary" color="warning">
+          {caution}
+        </Text>
+      ) : null}
+    </ListRow>
+  );
+}
