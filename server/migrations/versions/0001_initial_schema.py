@@ -47,6 +47,33 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_applied_writes_created_at"), "applied_writes", ["created_at"], unique=False)
     op.create_table(
+        "attendance_counts",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("kind", sa.String(40), nullable=False),
+        sa.Column("in_person", sa.Integer(), nullable=False),
+        sa.Column("online", sa.Integer(), nullable=False),
+        sa.CheckConstraint("in_person BETWEEN 0 AND 9999", name=op.f("ck_attendance_counts_in_person")),
+        sa.CheckConstraint("online BETWEEN 0 AND 9999", name=op.f("ck_attendance_counts_online")),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_attendance_counts_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_attendance_counts")),
+        sa.UniqueConstraint(
+            "congregation_id", "date", "kind", name=op.f("uq_attendance_counts_congregation_id_date_kind")
+        ),
+    )
+    op.create_index(
+        op.f("ix_attendance_counts_congregation_id"), "attendance_counts", ["congregation_id"], unique=False
+    )
+    op.create_table(
         "groups",
         sa.Column("changed_version", sa.Integer(), nullable=False),
         sa.Column("changed_by_device_id", sa.String(), nullable=False),
@@ -107,6 +134,25 @@ def upgrade() -> None:
             ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("congregation_id", "key", name=op.f("pk_partition_versions")),
+    )
+    op.create_table(
+        "report_reminders",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("sent_on", sa.Date(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_report_reminders_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_report_reminders")),
+    )
+    op.create_index(
+        op.f("ix_report_reminders_congregation_id"), "report_reminders", ["congregation_id"], unique=False
     )
     op.create_table(
         "people",
@@ -293,6 +339,45 @@ def upgrade() -> None:
     op.create_index(op.f("ix_duties_person_id"), "duties", ["person_id"], unique=False)
     op.create_index(op.f("ix_duties_week_start"), "duties", ["week_start"], unique=False)
     op.create_table(
+        "month_locks",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.String(), nullable=False),
+        sa.Column("locked_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("locked_by_id", sa.Uuid(), nullable=True),
+        sa.Column("active_publishers", sa.Integer(), nullable=False),
+        sa.Column("average_weekend_attendance", sa.Integer(), nullable=True),
+        sa.Column("publisher_reports", sa.Integer(), nullable=False),
+        sa.Column("publisher_studies", sa.Integer(), nullable=False),
+        sa.Column("auxiliary_reports", sa.Integer(), nullable=False),
+        sa.Column("auxiliary_hours", sa.Integer(), nullable=False),
+        sa.Column("auxiliary_studies", sa.Integer(), nullable=False),
+        sa.Column("regular_reports", sa.Integer(), nullable=False),
+        sa.Column("regular_hours", sa.Integer(), nullable=False),
+        sa.Column("regular_studies", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_month_locks_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["locked_by_id"],
+            ["people.id"],
+            name=op.f("fk_month_locks_locked_by_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_month_locks")),
+        sa.UniqueConstraint("congregation_id", "month", name=op.f("uq_month_locks_congregation_id_month")),
+    )
+    op.create_index(op.f("ix_month_locks_congregation_id"), "month_locks", ["congregation_id"], unique=False)
+    op.create_index(op.f("ix_month_locks_locked_by_id"), "month_locks", ["locked_by_id"], unique=False)
+    op.create_table(
         "notifications",
         sa.Column("changed_version", sa.Integer(), nullable=False),
         sa.Column("changed_by_device_id", sa.String(), nullable=False),
@@ -376,6 +461,98 @@ def upgrade() -> None:
     op.create_index(op.f("ix_parts_congregation_id"), "parts", ["congregation_id"], unique=False)
     op.create_index(op.f("ix_parts_meeting_id"), "parts", ["meeting_id"], unique=False)
     op.create_index(op.f("ix_parts_week_start"), "parts", ["week_start"], unique=False)
+    op.create_table(
+        "pioneer_enrolments",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("category", sa.String(40), nullable=False),
+        sa.Column("start_month", sa.String(), nullable=False),
+        sa.Column("end_month", sa.String(), nullable=True),
+        sa.Column("monthly_goal", sa.Integer(), nullable=False),
+        sa.CheckConstraint("category <> 'publisher'", name=op.f("ck_pioneer_enrolments_category")),
+        sa.CheckConstraint("end_month >= start_month", name=op.f("ck_pioneer_enrolments_months")),
+        sa.CheckConstraint("monthly_goal BETWEEN 1 AND 300", name=op.f("ck_pioneer_enrolments_monthly_goal")),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_pioneer_enrolments_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"],
+            ["people.id"],
+            name=op.f("fk_pioneer_enrolments_person_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_pioneer_enrolments")),
+    )
+    op.create_index(
+        op.f("ix_pioneer_enrolments_congregation_id"), "pioneer_enrolments", ["congregation_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_pioneer_enrolments_person_id"), "pioneer_enrolments", ["person_id"], unique=False
+    )
+    op.create_table(
+        "service_reports",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("month", sa.String(), nullable=False),
+        sa.Column("counted_month", sa.String(), nullable=False),
+        sa.Column("category", sa.String(40), nullable=False),
+        sa.Column("participated", sa.Boolean(), nullable=False),
+        sa.Column("studies", sa.Integer(), nullable=False),
+        sa.Column("hours", sa.Integer(), nullable=True),
+        sa.Column("credit_hours", sa.Integer(), nullable=True),
+        sa.Column("comment", sa.String(), nullable=False),
+        sa.Column("is_late", sa.Boolean(), nullable=False),
+        sa.Column("submitted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("entered_by_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("counted_month >= month", name=op.f("ck_service_reports_counted_month")),
+        sa.CheckConstraint("credit_hours BETWEEN 0 AND 300", name=op.f("ck_service_reports_credit_hours")),
+        sa.CheckConstraint("hours BETWEEN 0 AND 300", name=op.f("ck_service_reports_hours")),
+        sa.CheckConstraint("studies BETWEEN 0 AND 99", name=op.f("ck_service_reports_studies")),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_service_reports_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["entered_by_id"],
+            ["people.id"],
+            name=op.f("fk_service_reports_entered_by_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"],
+            ["people.id"],
+            name=op.f("fk_service_reports_person_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_service_reports")),
+        sa.UniqueConstraint("person_id", "month", name=op.f("uq_service_reports_person_id_month")),
+    )
+    op.create_index(
+        op.f("ix_service_reports_congregation_id"), "service_reports", ["congregation_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_service_reports_entered_by_id"), "service_reports", ["entered_by_id"], unique=False
+    )
+    op.create_index(op.f("ix_service_reports_person_id"), "service_reports", ["person_id"], unique=False)
     op.create_table(
         "shift_slots",
         sa.Column("changed_version", sa.Integer(), nullable=False),
