@@ -18,6 +18,7 @@ class AuditAction(StrEnum):
     REPORTS_IMPORTED = "reports_imported"
     MONTH_LOCKED = "month_locked"
     MONTH_UNLOCKED = "month_unlocked"
+    TOTP_ENROLLED = "totp_enrolled"
     MFA_RESET = "mfa_reset"
     RECOVERY_CODES_REPLACED = "recovery_codes_replaced"
     PASSKEY_ADDED = "passkey_added"

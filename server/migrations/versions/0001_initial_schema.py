@@ -32,6 +32,17 @@ def upgrade() -> None:
         sa.UniqueConstraint("code_hash", name=op.f("uq_congregations_code_hash")),
     )
     op.create_table(
+        "rate_limit_counters",
+        sa.Column("key", sa.String(), nullable=False),
+        sa.Column("attempt_times", sa.ARRAY(sa.DateTime(timezone=True)), nullable=False),
+        sa.Column("blocked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.PrimaryKeyConstraint("key", name=op.f("pk_rate_limit_counters")),
+    )
+    op.create_index(
+        op.f("ix_rate_limit_counters_updated_at"), "rate_limit_counters", ["updated_at"], unique=False
+    )
+    op.create_table(
         "applied_writes",
         sa.Column("congregation_id", sa.Uuid(), nullable=False),
         sa.Column("idempotency_key", sa.Uuid(), nullable=False),
@@ -275,6 +286,9 @@ def upgrade() -> None:
         sa.Column("device_id", sa.String(), nullable=False),
         sa.Column("mfa_passed_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("encrypted_totp_secret", sa.String(), nullable=True),
+        sa.Column("passkey_challenge", sa.String(), nullable=True),
+        sa.Column("passkey_challenge_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.ForeignKeyConstraint(
             ["congregation_id"],
             ["congregations.id"],
@@ -462,6 +476,38 @@ def upgrade() -> None:
     op.create_index(op.f("ix_parts_meeting_id"), "parts", ["meeting_id"], unique=False)
     op.create_index(op.f("ix_parts_week_start"), "parts", ["week_start"], unique=False)
     op.create_table(
+        "passkeys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("credential_id", sa.String(), nullable=False),
+        sa.Column("public_key", sa.LargeBinary(), nullable=False),
+        sa.Column("sign_count", sa.BigInteger(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("last_used_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_passkeys_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"],
+            ["people.id"],
+            name=op.f("fk_passkeys_person_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_passkeys")),
+        sa.UniqueConstraint(
+            "congregation_id", "credential_id", name=op.f("uq_passkeys_congregation_id_credential_id")
+        ),
+    )
+    op.create_index(op.f("ix_passkeys_congregation_id"), "passkeys", ["congregation_id"], unique=False)
+    op.create_index(op.f("ix_passkeys_person_id"), "passkeys", ["person_id"], unique=False)
+    op.create_table(
         "pioneer_enrolments",
         sa.Column("changed_version", sa.Integer(), nullable=False),
         sa.Column("changed_by_device_id", sa.String(), nullable=False),
@@ -498,6 +544,37 @@ def upgrade() -> None:
     op.create_index(
         op.f("ix_pioneer_enrolments_person_id"), "pioneer_enrolments", ["person_id"], unique=False
     )
+    op.create_table(
+        "second_factors",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("encrypted_totp_secret", sa.String(), nullable=False),
+        sa.Column("last_totp_step", sa.Integer(), nullable=False),
+        sa.Column("recovery_code_hashes", sa.ARRAY(sa.String()), nullable=False),
+        sa.Column("failure_count", sa.Integer(), nullable=False),
+        sa.Column("locked_until", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_second_factors_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"],
+            ["people.id"],
+            name=op.f("fk_second_factors_person_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_second_factors")),
+        sa.UniqueConstraint("person_id", name=op.f("uq_second_factors_person_id")),
+    )
+    op.create_index(
+        op.f("ix_second_factors_congregation_id"), "second_factors", ["congregation_id"], unique=False
+    )
+    op.create_index(op.f("ix_second_factors_person_id"), "second_factors", ["person_id"], unique=False)
     op.create_table(
         "service_reports",
         sa.Column("changed_version", sa.Integer(), nullable=False),
