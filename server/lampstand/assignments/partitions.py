@@ -1,3 +1,14 @@
-from lampstand.sync.sources import PartitionSource
+from lampstand.assignments.models import Decline
+from lampstand.assignments.schemas import DeclineRecord
+from lampstand.auth.context import RequestContext
+from lampstand.sync.sources import Partitions, PartitionSource
 
-SOURCES: list[PartitionSource] = []
+
+def load_declines(context: RequestContext, partitions: Partitions) -> None:
+    conditions = [] if context.is_elder else [Decline.person_id == context.person.id]
+    partitions[""].declines = [
+        DeclineRecord.model_validate(decline) for decline in context.list_rows(Decline, *conditions)
+    ]
+
+
+SOURCES = [PartitionSource("declines", load_declines)]

@@ -1,11 +1,16 @@
-from datetime import datetime
+import datetime
 from enum import StrEnum
 from uuid import UUID
 
+from sqlalchemy import ARRAY, CheckConstraint
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
-from lampstand.tables import SyncedRow, build_enum_type
+from lampstand.assignments.models import TargetType
+from lampstand.tables import CongregationRow, SyncedRow, build_enum_type, declare_reference
+
+DEFAULT_REMINDER_HOURS = 24
+MAX_REMINDER_HOURS = 168
 
 
 class NotificationType(StrEnum):
@@ -37,6 +42,18 @@ class NotificationType(StrEnum):
     MFA_LOCKED = "mfa_locked"
 
 
+class NotificationCategory(StrEnum):
+    """A group of notifications and reminders that a person can mute."""
+
+    PARTS = "parts"
+    DUTIES = "duties"
+    SHIFTS = "shifts"
+    NOTICES = "notices"
+    REPORTS = "reports"
+    TERRITORIES = "territories"
+    ALERTS = "alerts"
+
+
 class PersonalRow(SyncedRow):
     """A row that only the person with `person_id` syncs."""
 
@@ -52,5 +69,48 @@ class Notification(PersonalRow, table=True):
     type: NotificationType = Field(sa_type=build_enum_type(NotificationType))
     # Ids, dates and counts, never names.
     parameters: dict[str, str | int] = Field(sa_type=JSONB)
-    created_at: datetime
-    read_at: datetime | None = None
+    created_at: datetime.datetime
+    read_at: datetime.datetime | None = None
+
+
+class Reminder(PersonalRow, table=True):
+    """Derived from an assignment. Only `update_reminders` writes it."""
+
+    __tablename__ = "reminders"
+
+    target_type: TargetType = Field(sa_type=build_enum_type(TargetType))
+    target_id: UUID
+    # The key of the target's partition, which limits recomputation to the partitions that changed.
+    target_partition_key: str = ""
+    # The target's part type, duty type or shift kind, from which background fetch builds the title.
+    subject: str
+    # The event's start on the congregation's wall clock.
+    date: datetime.date
+    time: str
+    fire_at: datetime.datetime
+
+
+class NotificationSettings(SyncedRow, table=True):
+    """The settings of the person whose id is `id`. A person without a row has the defaults."""
+
+    __tablename__ = "notification_settings"
+    __table_args__ = (
+        CheckConstraint(f"reminder_hours BETWEEN 1 AND {MAX_REMINDER_HOURS}", name="reminder_hours"),
+    )
+
+    reminder_hours: int = DEFAULT_REMINDER_HOURS
+    muted_categories: list[NotificationCategory] = Field(
+        default_factory=list, sa_type=ARRAY(build_enum_type(NotificationCategory))
+    )
+
+    def get_partition_key(self) -> str:
+        return f"notification-settings:{self.id}"
+
+
+class DeviceToken(CongregationRow, table=True):
+    """Lets background fetch read one person's notifications. It is deleted with its session."""
+
+    __tablename__ = "device_tokens"
+
+    session_id: UUID = declare_reference("auth_sessions.id")
+    token_hash: str = Field(unique=True)

@@ -35,3 +35,12 @@ def list_elder_ids(context: CongregationContext, right: Right | None = None) -> 
     """Return the active elders and admins, or only those with `right`."""
     elders = context.list_rows(Person, col(Person.active).is_(True), Person.role != Role.PUBLISHER)
     return [elder.id for elder in elders if right is None or elder.has_right(right)]
+
+
+def delete_notifications(
+    write: Write, notification_type: NotificationType, parameters: Mapping[str, str]
+) -> None:
+    """Delete everyone's notifications of `notification_type` whose parameters include `parameters`."""
+    has_parameters = col(Notification.parameters).contains(parameters)
+    for notification in write.list_rows(Notification, Notification.type == notification_type, has_parameters):
+        write.delete_row(notification)

@@ -10,6 +10,7 @@ from sqlalchemy import bindparam
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, select
 
+from lampstand.assignments.reconciliation import reconcile_assignments
 from lampstand.auth.access import Access, Credentials, authorize_caller, get_token_hash
 from lampstand.auth.models import AuthSession
 from lampstand.clock import Now
@@ -101,6 +102,7 @@ def publish_changes(write: Write) -> None:
 
 def commit_write(write: Write) -> WriteResult:
     if write.changed_partition_keys:
+        reconcile_assignments(write)
         publish_changes(write)
     if isinstance(write, RequestWrite) and write.idempotency_key:
         write.database.add(

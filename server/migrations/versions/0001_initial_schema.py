@@ -134,6 +134,32 @@ def upgrade() -> None:
     op.create_index(op.f("ix_meetings_congregation_id"), "meetings", ["congregation_id"], unique=False)
     op.create_index(op.f("ix_meetings_week_start"), "meetings", ["week_start"], unique=False)
     op.create_table(
+        "notification_settings",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("reminder_hours", sa.Integer(), nullable=False),
+        sa.Column("muted_categories", sa.ARRAY(sa.String(40)), nullable=False),
+        sa.CheckConstraint(
+            "reminder_hours BETWEEN 1 AND 168", name=op.f("ck_notification_settings_reminder_hours")
+        ),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_notification_settings_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notification_settings")),
+    )
+    op.create_index(
+        op.f("ix_notification_settings_congregation_id"),
+        "notification_settings",
+        ["congregation_id"],
+        unique=False,
+    )
+    op.create_table(
         "partition_versions",
         sa.Column("congregation_id", sa.Uuid(), nullable=False),
         sa.Column("key", sa.String(), nullable=False),
@@ -311,6 +337,39 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_auth_sessions_person_id"), "auth_sessions", ["person_id"], unique=False)
     op.create_table(
+        "declines",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("target_type", sa.String(40), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("target_partition_key", sa.String(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("reason", sa.String(), nullable=False),
+        sa.Column("is_acknowledged", sa.Boolean(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_declines_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"],
+            ["people.id"],
+            name=op.f("fk_declines_person_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_declines")),
+    )
+    op.create_index(op.f("ix_declines_congregation_id"), "declines", ["congregation_id"], unique=False)
+    op.create_index(op.f("ix_declines_person_id"), "declines", ["person_id"], unique=False)
+    op.create_table(
         "duties",
         sa.Column("changed_version", sa.Integer(), nullable=False),
         sa.Column("changed_by_device_id", sa.String(), nullable=False),
@@ -391,6 +450,37 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_month_locks_congregation_id"), "month_locks", ["congregation_id"], unique=False)
     op.create_index(op.f("ix_month_locks_locked_by_id"), "month_locks", ["locked_by_id"], unique=False)
+    op.create_table(
+        "notices",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.String(), nullable=False),
+        sa.Column("body", sa.String(), nullable=False),
+        sa.Column("pinned", sa.Boolean(), nullable=False),
+        sa.Column("expires_at", sa.Date(), nullable=True),
+        sa.Column("author_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["people.id"],
+            name=op.f("fk_notices_author_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_notices_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notices")),
+    )
+    op.create_index(op.f("ix_notices_author_id"), "notices", ["author_id"], unique=False)
+    op.create_index(op.f("ix_notices_congregation_id"), "notices", ["congregation_id"], unique=False)
     op.create_table(
         "notifications",
         sa.Column("changed_version", sa.Integer(), nullable=False),
@@ -545,6 +635,34 @@ def upgrade() -> None:
         op.f("ix_pioneer_enrolments_person_id"), "pioneer_enrolments", ["person_id"], unique=False
     )
     op.create_table(
+        "reminders",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("target_type", sa.String(40), nullable=False),
+        sa.Column("target_id", sa.Uuid(), nullable=False),
+        sa.Column("target_partition_key", sa.String(), nullable=False),
+        sa.Column("subject", sa.String(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("time", sa.String(), nullable=False),
+        sa.Column("fire_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_reminders_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["people.id"], name=op.f("fk_reminders_person_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_reminders")),
+    )
+    op.create_index(op.f("ix_reminders_congregation_id"), "reminders", ["congregation_id"], unique=False)
+    op.create_index(op.f("ix_reminders_person_id"), "reminders", ["person_id"], unique=False)
+    op.create_table(
         "second_factors",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("congregation_id", sa.Uuid(), nullable=False),
@@ -664,6 +782,67 @@ def upgrade() -> None:
     op.create_index(op.f("ix_shift_slots_conductor_id"), "shift_slots", ["conductor_id"], unique=False)
     op.create_index(op.f("ix_shift_slots_congregation_id"), "shift_slots", ["congregation_id"], unique=False)
     op.create_index(op.f("ix_shift_slots_date"), "shift_slots", ["date"], unique=False)
+    op.create_table(
+        "device_tokens",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("session_id", sa.Uuid(), nullable=False),
+        sa.Column("token_hash", sa.String(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_device_tokens_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["session_id"],
+            ["auth_sessions.id"],
+            name=op.f("fk_device_tokens_session_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_device_tokens")),
+        sa.UniqueConstraint("token_hash", name=op.f("uq_device_tokens_token_hash")),
+    )
+    op.create_index(
+        op.f("ix_device_tokens_congregation_id"), "device_tokens", ["congregation_id"], unique=False
+    )
+    op.create_index(op.f("ix_device_tokens_session_id"), "device_tokens", ["session_id"], unique=False)
+    op.create_table(
+        "notice_reads",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("notice_id", sa.Uuid(), nullable=False),
+        sa.Column("read_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_notice_reads_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["notice_id"],
+            ["notices.id"],
+            name=op.f("fk_notice_reads_notice_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"], ["people.id"], name=op.f("fk_notice_reads_person_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_notice_reads")),
+    )
+    op.create_index(
+        op.f("ix_notice_reads_congregation_id"), "notice_reads", ["congregation_id"], unique=False
+    )
+    op.create_index(op.f("ix_notice_reads_notice_id"), "notice_reads", ["notice_id"], unique=False)
+    op.create_index(op.f("ix_notice_reads_person_id"), "notice_reads", ["person_id"], unique=False)
     op.create_table(
         "shift_signups",
         sa.Column("changed_version", sa.Integer(), nullable=False),
