@@ -1,5 +1,6 @@
 import datetime
 from enum import StrEnum
+from typing import Any
 from uuid import UUID
 
 from sqlalchemy import ARRAY, CheckConstraint, UniqueConstraint, Uuid
@@ -67,9 +68,20 @@ class WeekRow(SyncedRow):
         return f"meetings:{format_month(self.week_start)}"
 
 
-class Meeting(WeekRow, table=True):
+class MergeableRow(WeekRow):
+    """A row on which edits to different fields do not conflict; see `merging.py`."""
+
+    # `{"version", "device_id"}` of the last edit, by field name or position key.
+    field_edits: dict[str, dict[str, Any]] = Field(default_factory=dict, sa_type=JSONB)
+
+
+class Meeting(MergeableRow, table=True):
     __tablename__ = "meetings"
-    __table_args__ = (UniqueConstraint("congregation_id", "week_start", "kind"),)
+    __table_args__ = (
+        UniqueConstraint("congregation_id", "week_start", "kind"),
+        CheckConstraint("date - week_start BETWEEN 0 AND 6", name="date"),
+        CheckConstraint("classroom_count BETWEEN 0 AND 2", name="classroom_count"),
+    )
 
     kind: MeetingKind = Field(sa_type=build_enum_type(MeetingKind))
     date: datetime.date
@@ -86,7 +98,7 @@ class Meeting(WeekRow, table=True):
         return self.type in (MeetingType.REGULAR, MeetingType.CIRCUIT_VISIT)
 
 
-class Part(WeekRow, table=True):
+class Part(MergeableRow, table=True):
     __tablename__ = "parts"
     __table_args__ = (CheckConstraint("minutes BETWEEN 0 AND 120", name="minutes"),)
 

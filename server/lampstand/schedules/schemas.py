@@ -43,3 +43,15 @@ class PartRecord(ResponseModel):
 class ScheduleCollections(ResponseModel):
     meetings: list[MeetingRecord] = declare_collection()
     parts: list[PartRecord] = declare_collection()
+
+
+class TalkRecord(ResponseModel):
+    """A public or outgoing talk, with the date of its meeting."""
+
+    date: datetime.date
+    part: PartRecord
+
+
+class TalkPage(ResponseModel):
+    talks: list[TalkRecord]
+    has_more: bool

@@ -1,1 +1,2 @@
-export {};
+export * from './meetingMutations';
+export * from './partMutations';
