@@ -1,12 +1,12 @@
 import { FONTS, LIGHT_COLORS as COLORS } from '../../theme/tokens';
 import { getPrintableSize, PAGE_FORMATS, type PaperSize } from './paper';
 
-/** In points. Pagination computes heights from these, so the style sheet must use no others. */
+/** In points, for the style sheet and for pagination. Row heights are whole CSS pixels, so nothing rounds up. */
 export const METRICS = {
   fontSize: 10,
-  lineHeight: 13,
+  lineHeight: 12.75,
   /** A table cell's vertical padding and border together. */
-  rowSpacing: 4.75,
+  rowSpacing: 5.25,
   /** A table cell's horizontal padding. */
   columnGap: 8,
   headingHeight: 30,
@@ -46,7 +46,7 @@ b, strong, .strong { font-family: ${FONT_STACKS.medium} }
 h2 { padding: 9pt 0 2pt; font-family: ${FONT_STACKS.serif}; font-size: 16pt; line-height: 19pt; page-break-after: avoid }
 table { width: 100%; border-spacing: 0; table-layout: fixed }
 tr, .keep { page-break-inside: avoid }
-th, td { padding: 2pt ${METRICS.columnGap}pt 2pt 0; border-bottom: 0.75pt solid ${COLORS.border}; text-align: left; vertical-align: top }
+th, td { padding: 2.25pt ${METRICS.columnGap}pt 2.25pt 0; border-bottom: 0.75pt solid ${COLORS.border}; text-align: left; vertical-align: top }
 th:last-child, td:last-child { padding-right: 0 }
 th { border-color: ${COLORS.text}; color: ${COLORS.textMuted}; font-family: ${FONT_STACKS.medium}; font-size: 9.5pt; vertical-align: bottom }
 .page { position: relative; min-height: ${height}pt; padding-bottom: ${METRICS.footerHeight}pt }
@@ -63,5 +63,5 @@ th { border-color: ${COLORS.text}; color: ${COLORS.textMuted}; font-family: ${FO
 .total td { border-bottom: 0; font-family: ${FONT_STACKS.medium} }
 .blank { display: inline-block; width: 44%; height: 10pt; border-bottom: 0.75pt solid ${COLORS.text} }
 .blank:only-child { width: 92% }
-.tag { padding: 0 4pt; border: 0.75pt solid; border-radius: 2pt; color: ${COLORS.heading}; font: 9.5pt/13pt ${FONT_STACKS.medium}; white-space: nowrap }`;
+.tag { padding: 0 4pt; border: 0.75pt solid; border-radius: 2pt; color: ${COLORS.heading}; font: 9.5pt/9.5pt ${FONT_STACKS.medium}; white-space: nowrap }`;
 }

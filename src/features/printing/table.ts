@@ -15,7 +15,12 @@ export interface Column {
 }
 
 /** Markup comes with its plain `text`, from which its height is estimated. A newline in `text` is a line break. */
-export type Cell = string | number | { content: Html; text: string };
+export interface MarkupCell {
+  content: Html;
+  text: string;
+}
+
+export type Cell = string | number | MarkupCell;
 
 export interface RowOptions {
   className?: string;

@@ -1,0 +1,60 @@
+import { joinDetails } from '../assignments/describeAssignment';
+import { html } from './html';
+import type { MeetingLines, PartLine, ScheduleLine } from './meetingLines';
+import type { DocumentContext } from './page';
+import type { Block, BlockGroup } from './pagination';
+import { buildNamesCell, renderDraftTag } from './scheduleCells';
+import { type Cell, type Column, createRowBuilder } from './table';
+
+const COLUMNS: Column[] = [
+  { weight: 62 },
+  { weight: 201 },
+  { weight: 90, className: 'role' },
+  { weight: 161, className: 'names' },
+];
+const START: Block = { content: html`<div class="overview-start"></div>`, height: 5.25 };
+const END: Block = { content: html`<div class="overview-end"></div>`, height: 4.5 };
+
+/** A song has no assignee, so it shares a line with the part that follows it. */
+function mergeSongs(parts: PartLine[]): PartLine[] {
+  return parts.reduceRight<PartLine[]>(
+    ([next, ...rest], line) =>
+      next && line.part.type === 'song'
+        ? [{ ...next, title: joinDetails([line.title, next.title]) }, ...rest]
+        : [line, ...(next ? [next] : []), ...rest],
+    [],
+  );
+}
+
+function buildCells({ title, roles, namesByRoom, part }: ScheduleLine & Partial<PartLine>): Cell[] {
+  const isTalk = part?.type === 'public_talk' || part?.type === 'circuit_talk';
+  const titleCell = {
+    content: html`<span class="${isTalk ? 'strong' : !part && 'muted'}">${title}</span>`,
+    text: title,
+  };
+  return namesByRoom.length > 0 ? [titleCell, roles, buildNamesCell(namesByRoom[0])] : [titleCell];
+}
+
+/** Builds a weekend meeting in about four lines, so that two months fit on a page. */
+export function buildOverviewGroup(context: DocumentContext, lines: MeetingLines): BlockGroup {
+  const { meeting, note, parts, outgoingTalks } = lines;
+  const { formatDate } = context.locale;
+  const buildRow = createRowBuilder(context, COLUMNS);
+  const draftTag = renderDraftTag(meeting, context.locale);
+  const dateCells: Cell[] = [
+    { content: html`<span class="date">${formatDate(meeting.date, 'dayMonthShort')}</span>`, text: '' },
+    {
+      content: html`<span class="muted">${formatDate(meeting.date, 'weekdayShort')} ${meeting.time}</span>`,
+      text: '',
+    },
+  ].slice(0, parts.length > 0 ? 2 : 1);
+  const leftCells = draftTag ? [...dateCells, { content: draftTag, text: '' }] : dateCells;
+  const rightCells: Cell[][] = [
+    ...(note ? [[{ content: html`<b>${note}</b>`, text: note }]] : []),
+    ...[...mergeSongs(parts), ...outgoingTalks].map(buildCells),
+  ];
+  const rows = Array.from({ length: Math.max(leftCells.length, rightCells.length) }, (_, index) =>
+    buildRow([leftCells[index] ?? '', ...(rightCells[index] ?? [])], { className: 'overview', spacing: 0 }),
+  );
+  return { header: START, blocks: [...rows, END] };
+}
