@@ -1,4 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
+import { Linking } from 'react-native';
 
 import { usePlatform } from '../../platform/context';
 import { SessionContext, type SessionState } from './session';
@@ -10,7 +11,11 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactEle
   const [controller] = useState(() => createSessionController(platform, setState));
 
   useEffect(() => {
-    controller.restoreSession().catch(() => setState({ status: 'signedOut' }));
+    const restored = controller.restoreSession().catch(() => setState({ status: 'signedOut' }));
+    const openLink = (url: string | null): Promise<void> => restored.then(() => controller.openLink(url));
+    Linking.getInitialURL().then(openLink, () => undefined);
+    const subscription = Linking.addEventListener('url', ({ url }) => void openLink(url));
+    return () => subscription.remove();
   }, [controller]);
 
   const session = useMemo(() => ({ ...controller, state }), [controller, state]);

@@ -1,5 +1,8 @@
 import { type ApiClient, createHttpClient } from '../../api/client';
 import type { ErrorInfo } from '../../api/errors';
+import { buildRequest } from '../../api/request';
+import { showErrorToast } from '../../components/toast';
+import { i18n } from '../../i18n';
 import type { PlatformAdapters } from '../../platform/types';
 import { MUTATION_REGISTRY } from '../mutationRegistry';
 import { openWorkspace, type Workspace } from '../../store/workspace';
@@ -9,10 +12,13 @@ import type { DemoServer } from '../demo/DemoServer';
 import { createDemoServer, type DemoView, openDemoWorkspace } from '../demo/demoWorkspace';
 import { clearNotifications } from '../notifications/clearNotifications';
 import type { Session, SessionState } from './session';
+import { parseSignInLink } from './signInCodes';
 import { deleteSession, loadDeviceId, readSession, type StoredSession, writeSession } from './storedSession';
 
 interface SessionController extends Omit<Session, 'state'> {
   restoreSession: () => Promise<void>;
+  /** Opens Sign in with the codes of a sign-in link, and ignores any other `url`. */
+  openLink: (url: string | null) => void;
 }
 
 /** Opens and closes workspaces, and keeps the phone's storage in step with them. */
@@ -46,38 +52,69 @@ export function createSessionController(
     );
   }
 
+  function closeWorkspace(): void {
+    workspace?.engine.stop();
+    workspace = demoServer = undefined;
+  }
+
+  function deleteSyncedData(): Promise<unknown> {
+    return Promise.allSettled([
+      deleteCache(platform.storage),
+      clearNotifications(platform),
+      platform.deleteExportedFiles(),
+    ]);
+  }
+
   /** Keeps the queue, which resumes if the same person signs in again. */
   async function endRejectedSession({ code }: ErrorInfo): Promise<void> {
-    workspace?.engine.stop();
+    closeWorkspace();
     await deleteSession(platform);
     if (code !== 'session_expired') {
-      await Promise.allSettled([deleteCache(platform.storage), clearNotifications(platform)]);
+      await deleteSyncedData();
     }
     setState({ status: 'signedOut', reason: code });
+  }
+
+  async function endStoredSession(): Promise<void> {
+    const session = await readSession(platform);
+    if (session) {
+      // Signing out works offline. The server then keeps the session until it expires.
+      const api = await createClient(session.token);
+      api.send(buildRequest('post', '/auth/sign-out', {})).catch(() => undefined);
+    }
+    await deleteSession(platform);
+    await Promise.allSettled([deleteQueue(platform.storage), deleteSyncedData()]);
   }
 
   return {
     createClient,
     async restoreSession() {
+      platform.deleteExportedFiles().catch(() => undefined);
       await loadDeviceId(platform);
       const session = await readSession(platform);
       return session ? openSession(session) : setState({ status: 'signedOut' });
+    },
+    openLink(url) {
+      const linkedCodes = parseSignInLink(url);
+      if (!linkedCodes) {
+        return;
+      }
+      if (workspace && !workspace.isDemo) {
+        return showErrorToast(i18n.t('auth.signIn.alreadySignedIn'));
+      }
+      closeWorkspace();
+      setState({ status: 'signedOut', linkedCodes });
     },
     async signIn(session) {
       await writeSession(platform, session);
       await openSession(session);
     },
     async signOut() {
-      workspace?.engine.stop();
-      if (!workspace?.isDemo) {
-        await deleteSession(platform);
-        await Promise.allSettled([
-          deleteCache(platform.storage),
-          deleteQueue(platform.storage),
-          clearNotifications(platform),
-        ]);
+      const isDemo = workspace?.isDemo;
+      closeWorkspace();
+      if (!isDemo) {
+        await endStoredSession();
       }
-      workspace = demoServer = undefined;
       setState({ status: 'signedOut' });
     },
     async openDemo(view: DemoView) {

@@ -1,5 +1,14 @@
 import type { PasskeyAdapters } from '../../platform/passkeys';
 
 export function createFakePasskeyAdapters(): PasskeyAdapters {
-  return {};
+  return {
+    isPasskeySupported: () => true,
+    createPasskey: jest.fn(async () => ({
+      response: { clientDataJSON: 'client-data', attestationObject: 'attestation' },
+    })),
+    getPasskeyAssertion: jest.fn(async () => ({
+      id: 'credential',
+      response: { clientDataJSON: 'client-data', authenticatorData: 'authenticator', signature: 'signature' },
+    })),
+  };
 }

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { Linking, StyleSheet } from 'react-native';
+
+import type { Schemas } from '../../api/types';
+import { Button } from '../../components/Button';
+import { Card, Divider } from '../../components/Card';
+import { IconButton } from '../../components/IconButton';
+import { QrCode } from '../../components/QrCode';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { showErrorToast, showToast } from '../../components/toast';
+import { useLocale } from '../../i18n';
+import { usePlatform } from '../../platform/context';
+import { SPACING } from '../../theme';
+
+/** The three ways to give an authenticator app the secret: a QR code, a link and the key as text. */
+export function AuthenticatorCard({ secret, uri }: Schemas['TotpEnrolment']): ReactElement {
+  const { t } = useLocale();
+  const { copyText } = usePlatform();
+
+  function copySecret(): void {
+    copyText(secret);
+    showToast(t('common.copied'));
+  }
+
+  return (
+    <Card style={styles.card}>
+      <QrCode value={uri} label={t('auth.enrolment.qr')} />
+      <Button
+        variant="text"
+        isCompact
+        icon="open-outline"
+        label={t('auth.enrolment.openApp')}
+        onPress={() => Linking.openURL(uri).catch(() => showErrorToast(t('auth.enrolment.noApp')))}
+      />
+      <Divider />
+      <Row gap="none">
+        <Stack fill gap="none">
+          <Text variant="secondary" color="textMuted">
+            {t('auth.enrolment.key')}
+          </Text>
+          <Text variant="secondaryStrong" selectable>
+            {secret.replace(/.{4}(?!$)/g, '$& ')}
+          </Text>
+        </Stack>
+        <IconButton icon="copy-outline" label={t('auth.enrolment.copyKey')} onPress={copySecret} />
+      </Row>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { gap: SPACING.sm } });

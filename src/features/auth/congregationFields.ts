@@ -1,0 +1,59 @@
+import moment from 'moment-timezone';
+
+import { FIELD_RULES } from '../../api/metadata';
+import type { Schemas } from '../../api/types';
+import type { FieldDefinition } from '../../components/form/FormFields';
+import type { Option } from '../../components/OptionSheet';
+import { LANGUAGE_NAMES, LANGUAGES, type Locale } from '../../i18n';
+import { capitalizeText } from '../../i18n/format';
+
+export type CongregationInput = Schemas['CongregationInput'];
+type Field = FieldDefinition<CongregationInput>;
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const PLACE_ZONE_PATTERN = /^(Africa|America|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
+
+function listTimeZoneOptions(initialTimeZone: string): Option<string>[] {
+  const names = moment.tz.names().filter(name => PLACE_ZONE_PATTERN.test(name));
+  return [...new Set([initialTimeZone, ...names])].map(value => ({
+    value,
+    label: value.replace(/_/g, ' ').split('/').reverse().join(', '),
+  }));
+}
+
+export function buildDetailFields({ t }: Locale, initialTimeZone: string): Field[] {
+  return [
+    {
+      kind: 'text',
+      name: 'name',
+      label: t('auth.fields.name'),
+      rules: FIELD_RULES.CongregationInput.name,
+      input: { autoCapitalize: 'words' },
+    },
+    {
+      kind: 'select',
+      name: 'language',
+      label: t('auth.fields.language'),
+      hint: t('auth.fields.languageHint'),
+      options: LANGUAGE_OPTIONS,
+    },
+    {
+      kind: 'select',
+      name: 'timeZone',
+      label: t('auth.fields.timeZone'),
+      options: listTimeZoneOptions(initialTimeZone),
+    },
+  ];
+}
+
+export function buildMeetingFields({ t, formatWeekday }: Locale): Field[] {
+  const options = WEEKDAYS.map(value => ({ value, label: capitalizeText(formatWeekday(value)) }));
+  return [
+    { kind: 'select', name: 'midweekDay', label: t('auth.fields.midweekDay'), options },
+    { kind: 'time', name: 'midweekTime', label: t('auth.fields.midweekTime') },
+    { kind: 'select', name: 'weekendDay', label: t('auth.fields.weekendDay'), options },
+    { kind: 'time', name: 'weekendTime', label: t('auth.fields.weekendTime') },
+  ];
+}
