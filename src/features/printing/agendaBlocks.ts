@@ -10,55 +10,62 @@ import {
 import type { DocumentContext } from './page';
 import type { Block, BlockGroup } from './pagination';
 import { buildNamesCell, DENSE_ROW, REGULAR_ROW, renderDraftTag } from './scheduleCells';
-import { type Cell, type Column, createRowBuilder, joinBlocks, type MarkupCell } from './table';
+import { type Cell, type Column, createRowBuilder, joinBlocks } from './table';
 
-const TIME_WEIGHT = 35;
+const TIME_COLUMN: Column = { weight: 35, className: 'muted' };
+const ROLE_COLUMN: Column = { weight: 100, className: 'role' };
+const defineNamesColumn = (weight: number): Column => ({ weight, className: 'names' });
 
-/** By the number of auxiliary classrooms. Names take the role's place in the widest layout. */
-const COLUMN_WEIGHTS = [
-  { title: 218, role: 100, names: 161 },
-  { title: 185, role: 0, names: 147 },
-  { title: 164, role: 0, names: 105 },
+/** The title column and the assignee columns, by the number of auxiliary classrooms. */
+const LAYOUTS: Column[][] = [
+  [{ weight: 218 }, ROLE_COLUMN, defineNamesColumn(161)],
+  [{ weight: 205 }, ...[137, 137].map(defineNamesColumn)],
+  [{ weight: 185 }, ...[98, 98, 98].map(defineNamesColumn)],
 ];
+const HEADING_COLUMNS: Column[] = [{ weight: 293 }, { ...ROLE_COLUMN, weight: 60 }, defineNamesColumn(161)];
 
-function getLayout({ meeting }: MeetingLines): {
-  titleWeight: number;
-  roleColumns: Column[];
-  nameColumns: Column[];
-} {
-  const { title, role, names } = COLUMN_WEIGHTS[meeting.classroomCount];
-  return {
-    titleWeight: title,
-    roleColumns: role > 0 ? [{ weight: role, className: 'role' }] : [],
-    nameColumns: Array(meeting.classroomCount + 1).fill({ weight: names, className: 'names' }),
-  };
-}
-
-/** Builds the date, with the Bible reading and the chairman. It repeats if a meeting needs a second page. */
-function buildHeading(context: DocumentContext, lines: MeetingLines): Block {
-  const { meeting, dateText, note, chairmanName } = lines;
-  const { role, names } = COLUMN_WEIGHTS[0];
-  const buildRow = createRowBuilder(context, [
-    { weight: TIME_WEIGHT + COLUMN_WEIGHTS[0].title + role / 3 },
-    { weight: (role * 2) / 3, className: 'role' },
-    { weight: names, className: 'names' },
-  ]);
+/** Builds the date and the note. It repeats if a meeting needs a second page. */
+function buildHeading(
+  context: DocumentContext,
+  { meeting, dateText, note }: MeetingLines,
+  chairman?: ScheduleLine,
+): Block {
   const draftTag = renderDraftTag(meeting, context.locale);
   const dateCell = {
     content: html`<span class="date">${dateText}</span> <span class="muted">${note}</span> ${draftTag}`,
-    // The date is half as large again as the rest of the line.
-    text: `${dateText} ${dateText.slice(0, dateText.length / 2)} ${note} ${draftTag ? context.locale.t('schedules.draft') : ''}`,
+    // The date's larger type is up to half as wide again as body text.
+    text: [
+      dateText,
+      dateText.slice(dateText.length / 2),
+      note,
+      draftTag ? `[${context.locale.t('schedules.draft')}]` : '',
+    ].join(' '),
   };
-  const chairmanCells =
-    chairmanName === undefined
-      ? []
-      : [context.locale.t('schedules.roles.chairman'), buildNamesCell([chairmanName])];
-  const className = isMeetingHeld(meeting) ? 'meeting-heading' : 'meeting-heading not-held';
-  return buildRow([dateCell, ...chairmanCells], {
-    className,
+  const chairmanCells = chairman ? [chairman.title, buildNamesCell(chairman.namesByRoom[0])] : [];
+  const spacing = isMeetingHeld(meeting)
+    ? { className: 'meeting-heading', spacing: 12.75 }
+    : { className: 'meeting-heading not-held', spacing: 16.5 };
+  return createRowBuilder(context, HEADING_COLUMNS)([dateCell, ...chairmanCells], {
+    ...spacing,
     lineHeight: 16.5,
-    spacing: isMeetingHeld(meeting) ? 12.75 : 16.5,
   });
+}
+
+/** Several rooms leave no width for a role column, so the roles of a main hall part follow its names. */
+function buildAssigneeCells({ roles, namesByRoom }: ScheduleLine, hasClassrooms: boolean): Cell[] {
+  const cells = namesByRoom.map(names => buildNamesCell(names));
+  if (cells.length !== 1) {
+    return cells;
+  }
+  const [{ content, text }] = cells;
+  return hasClassrooms
+    ? [{ content: html`${content}&nbsp;<span class="role">${roles}</span>`, text: `${text}\t${roles}` }]
+    : [roles, ...cells];
+}
+
+function buildTitleCell({ title, duration }: ScheduleLine & Partial<PartLine>): Cell {
+  const suffix = duration ? `(${duration.replace(' ', '\u00A0')})` : '';
+  return { content: html`${title} <span class="muted">${suffix}</span>`, text: `${title} ${suffix}` };
 }
 
 /** Builds a meeting part by part, with start times, section bands and a column of names for each room. */
@@ -68,63 +75,38 @@ export function buildAgendaGroup(
   isDense: boolean,
 ): BlockGroup {
   const { locale } = context;
-  const { titleWeight, roleColumns, nameColumns } = getLayout(lines);
-  const buildRow = createRowBuilder(context, [
-    { weight: TIME_WEIGHT, className: 'muted' },
-    { weight: titleWeight },
-    ...roleColumns,
-    ...nameColumns,
-  ]);
+  const { meeting, chairman, counselors, parts, outgoingTalks } = lines;
+  const hasClassrooms = meeting.classroomCount > 0;
+  const [titleColumn, ...assigneeColumns] = LAYOUTS[meeting.classroomCount];
+  const buildRow = createRowBuilder(context, [TIME_COLUMN, titleColumn, ...assigneeColumns]);
   const buildBandRow = createRowBuilder(context, [
-    { weight: TIME_WEIGHT + titleWeight },
-    ...roleColumns,
-    ...nameColumns,
+    { weight: TIME_COLUMN.weight + titleColumn.weight },
+    ...assigneeColumns,
   ]);
 
   function buildLine(line: ScheduleLine & Partial<PartLine>): Block {
-    const { startTime = '', title, duration, roles, namesByRoom } = line;
-    const suffix = duration ? `(${duration})` : '';
-    const titleCell = {
-      content: html`${title} <span class="muted">${suffix}</span>`,
-      text: `${title} ${suffix}`,
-    };
-    const nameCells = namesByRoom.map(names => buildNamesCell(names));
-    const assigneeCells = roleColumns.length > 0 ? [roles, ...nameCells] : appendRoles(nameCells, roles);
-    return buildRow(
-      [startTime, titleCell, ...(nameCells.length > 0 ? assigneeCells : [])],
-      isDense ? DENSE_ROW : REGULAR_ROW,
-    );
+    const cells = [line.startTime ?? '', buildTitleCell(line), ...buildAssigneeCells(line, hasClassrooms)];
+    return buildRow(cells, isDense ? DENSE_ROW : REGULAR_ROW);
   }
 
-  function buildBand(section: string, label: string): Block {
-    const hasRooms = lines.parts.some(line => line.section === section && line.namesByRoom.length > 1);
-    const roomNames = hasRooms ? nameColumns.map((_column, room) => getRoomName(room, locale)) : [];
-    return buildBandRow([label.toUpperCase(), ...roomNames], {
+  function buildPartBlock(line: PartLine, index: number): Block {
+    const section = getStartedSection(parts, index);
+    if (!section) {
+      return buildLine(line);
+    }
+    const namesRooms = parts.some(other => other.section === section && other.namesByRoom.length > 1);
+    const roomNames = namesRooms ? assigneeColumns.map((_column, room) => getRoomName(room, locale)) : [];
+    const band = buildBandRow([locale.t(`schedules.sections.${section}`).toUpperCase(), ...roomNames], {
       className: `band ${section}`,
-      fontSize: 9.5,
       lineHeight: 12,
       spacing: 6,
     });
+    return joinBlocks([band, buildLine(line)]);
   }
 
-  const partBlocks = lines.parts.map((line, index) => {
-    const section = getStartedSection(lines.parts, index);
-    return section
-      ? joinBlocks([buildBand(section, locale.t(`schedules.sections.${section}`)), buildLine(line)])
-      : buildLine(line);
-  });
+  const leadingLines = hasClassrooms && chairman ? [chairman, ...counselors] : counselors;
   return {
-    header: buildHeading(context, lines),
-    blocks: [...lines.counselors.map(buildLine), ...partBlocks, ...lines.outgoingTalks.map(buildLine)],
+    header: buildHeading(context, lines, hasClassrooms ? undefined : chairman),
+    blocks: [...leadingLines.map(buildLine), ...parts.map(buildPartBlock), ...outgoingTalks.map(buildLine)],
   };
-}
-
-/** Without a role column, the roles follow the names of a part that is held in the main hall only. */
-function appendRoles(nameCells: MarkupCell[], roles: string): Cell[] {
-  return nameCells.length === 1
-    ? nameCells.map(({ content, text }) => ({
-        content: html`${content}&nbsp;<span class="role">${roles}</span>`,
-        text: `${text} ${roles}`,
-      }))
-    : nameCells;
 }

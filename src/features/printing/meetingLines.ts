@@ -35,7 +35,7 @@ export interface MeetingLines {
   /** The Bible reading and the special type; for a meeting that is not held, the reason. */
   note: string;
   /** Absent at the weekend, where the opening line names the chairman. */
-  chairmanName?: string;
+  chairman?: ScheduleLine;
   counselors: ScheduleLine[];
   parts: PartLine[];
   outgoingTalks: ScheduleLine[];
@@ -122,10 +122,16 @@ export function describeMeeting(context: ScheduleContext, meeting: Meeting): Mee
     meeting,
     dateText: capitalizeText(locale.formatDate(meeting.date, 'weekdayDayMonth')),
     note: describeNote(meeting, locale),
-    chairmanName: hasChairman ? getPersonName(tables.people, chairmanId, locale) : undefined,
+    chairman: hasChairman
+      ? {
+          title: locale.t('schedules.roles.chairman'),
+          roles: '',
+          namesByRoom: [[getPersonName(tables.people, chairmanId, locale)]],
+        }
+      : undefined,
     counselors: counselorPositions.map(({ room, personId }) => ({
-      title: getRoomName(room, locale),
-      roles: locale.t('schedules.roles.counselor'),
+      title: joinDetails([locale.t('schedules.roles.counselor'), getRoomName(room, locale)]),
+      roles: '',
       namesByRoom: [[getPersonName(tables.people, personId, locale)]],
     })),
     parts: isHeld ? items.map(item => describePart(context, meeting, item)) : [],

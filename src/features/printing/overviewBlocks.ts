@@ -8,10 +8,12 @@ import { type Cell, type Column, createRowBuilder } from './table';
 
 const COLUMNS: Column[] = [
   { weight: 62 },
-  { weight: 201 },
-  { weight: 90, className: 'role' },
-  { weight: 161, className: 'names' },
+  { weight: 195 },
+  { weight: 100, className: 'role' },
+  { weight: 157, className: 'names' },
 ];
+const REGULAR_ROW = { className: 'overview', spacing: 1.5 };
+const DENSE_ROW = { className: 'overview dense', spacing: 0 };
 const START: Block = { content: html`<div class="overview-start"></div>`, height: 5.25 };
 const END: Block = { content: html`<div class="overview-end"></div>`, height: 4.5 };
 
@@ -36,7 +38,11 @@ function buildCells({ title, roles, namesByRoom, part }: ScheduleLine & Partial<
 }
 
 /** Builds a weekend meeting in about four lines, so that two months fit on a page. */
-export function buildOverviewGroup(context: DocumentContext, lines: MeetingLines): BlockGroup {
+export function buildOverviewGroup(
+  context: DocumentContext,
+  lines: MeetingLines,
+  isDense: boolean,
+): BlockGroup {
   const { meeting, note, parts, outgoingTalks } = lines;
   const { formatDate } = context.locale;
   const buildRow = createRowBuilder(context, COLUMNS);
@@ -54,7 +60,7 @@ export function buildOverviewGroup(context: DocumentContext, lines: MeetingLines
     ...[...mergeSongs(parts), ...outgoingTalks].map(buildCells),
   ];
   const rows = Array.from({ length: Math.max(leftCells.length, rightCells.length) }, (_, index) =>
-    buildRow([leftCells[index] ?? '', ...(rightCells[index] ?? [])], { className: 'overview', spacing: 0 }),
+    buildRow([leftCells[index] ?? '', ...(rightCells[index] ?? [])], isDense ? DENSE_ROW : REGULAR_ROW),
   );
   return { header: START, blocks: [...rows, END] };
 }

@@ -52,9 +52,9 @@ th { border-color: ${COLORS.text}; color: ${COLORS.textMuted}; font-family: ${FO
 .page { position: relative; min-height: ${height}pt; padding-bottom: ${METRICS.footerHeight}pt }
 .page + .page { page-break-before: always }
 .page-header { margin-bottom: 4pt; border-bottom: 1.5pt solid ${COLORS.primary}; table-layout: auto }
-.page-header td { padding-top: 0; padding-bottom: 7pt; border: 0; vertical-align: baseline }
+.page-header td { padding-top: 0; padding-bottom: 7pt; border: 0; vertical-align: bottom }
 .page-header h1 { font-family: ${FONT_STACKS.display}; font-size: 23pt; line-height: 30pt }
-.page-header .subtitle { color: ${COLORS.textMuted}; font-family: ${FONT_STACKS.serif}; font-size: 16pt; line-height: 19pt; text-align: right; word-break: break-word }
+.page-header .subtitle { padding-bottom: 9pt; color: ${COLORS.textMuted}; font-family: ${FONT_STACKS.serif}; font-size: 16pt; line-height: 19pt; text-align: right; word-break: break-word }
 .page-footer { position: absolute; right: 0; bottom: 0; left: 0; color: ${COLORS.textMuted}; font-size: 8pt }
 .page-number { float: right }
 .muted { color: ${COLORS.textMuted} }

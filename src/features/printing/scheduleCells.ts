@@ -7,21 +7,22 @@ import { FONT_STACKS } from './pageStyles';
 import type { MarkupCell, RowOptions } from './table';
 
 export const SCHEDULE_STYLES = `
-.role { color: ${COLORS.textMuted}; font-size: 9pt; text-align: right }
+.role { color: ${COLORS.textMuted}; font-size: 9.5pt; text-align: right }
 .names b { display: inline-block; max-width: 100%; vertical-align: top }
 .date { font-family: ${FONT_STACKS.serif}; font-size: 16pt }
-.meeting-heading td { padding-top: 12pt; padding-bottom: 0; border: 0; line-height: 16.5pt; vertical-align: baseline }
+.meeting-heading td { padding-top: 12pt; padding-bottom: 0; border: 0; line-height: 16.5pt; vertical-align: top }
 .meeting-heading .date { margin-right: 5pt; line-height: 0 }
 .meeting-heading.not-held td { padding-bottom: 3pt; border-bottom: 0.75pt solid ${COLORS.border} }
 .regular td { padding-top: 1.5pt; padding-bottom: 1.5pt }
 .dense td { padding-top: 0.75pt; padding-bottom: 0.75pt }
-.band { margin-top: 3pt; border-radius: 2.5pt; color: ${COLORS.onPrimary}; font: 9pt/12pt ${FONT_STACKS.medium} }
+.band { margin-top: 3pt; border-radius: 2.5pt; color: ${COLORS.onPrimary}; font: 9.5pt/12pt ${FONT_STACKS.medium} }
 .band td { padding-top: 1.5pt; padding-bottom: 1.5pt; border: 0 }
-.band td:first-child { padding-left: 6pt; letter-spacing: 0.3pt; text-transform: uppercase }
+.band td:first-child { padding-left: 6pt; letter-spacing: 0.3pt }
 .treasures { background: ${COLORS.sectionTreasures} }
 .ministry { background: ${COLORS.sectionMinistry} }
 .living { background: ${COLORS.sectionLiving} }
-.overview td { padding-top: 0; padding-bottom: 0; border: 0 }
+.overview td { padding-top: 0.75pt; padding-bottom: 0.75pt; border: 0 }
+.overview.dense td { padding-top: 0; padding-bottom: 0 }
 .overview .date { font-size: 14pt; line-height: 0 }
 .overview-end { height: 4.5pt; border-bottom: 0.75pt solid ${COLORS.border} }
 .overview-start { height: 5.25pt }`;
@@ -35,7 +36,7 @@ export function buildNamesCell(names: string[] = []): MarkupCell {
     const separator = index < names.length - 1 && ' /';
     return name ? html`<b>${name}${separator}</b> ` : html`${BLANK}${separator} `;
   });
-  return { content: html`${parts}`, text: names.map(name => name || '________').join(' / ') };
+  return { content: html`${parts}`, text: names.map(name => name || '________').join(' /\t') };
 }
 
 export function renderDraftTag(meeting: Meeting, { t }: Locale): Html | false {

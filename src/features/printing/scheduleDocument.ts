@@ -1,10 +1,12 @@
 import type { MeetingKind } from '../../api/types';
+import { groupBy } from '../../lib/collections';
+import { getMonth } from '../../lib/dates';
 import type { PdfDocument } from '../../platform/documents';
 import { buildAgendaGroup } from './agendaBlocks';
 import { describeMeeting, type MeetingLines } from './meetingLines';
 import { buildOverviewGroup } from './overviewBlocks';
 import { buildPdfDocument, type DocumentContext, type PageHeading, type Section } from './page';
-import { paginateGroups } from './pagination';
+import { type BlockGroup, paginateGroups } from './pagination';
 import { SCHEDULE_STYLES } from './scheduleCells';
 import {
   formatRange,
@@ -14,20 +16,40 @@ import {
   type ScheduleSelection,
 } from './scheduleRange';
 
+interface Layout {
+  buildGroup: (context: DocumentContext, lines: MeetingLines, isDense: boolean) => BlockGroup;
+  meetingsPerPage: number;
+}
+
+const AGENDA: Layout = { buildGroup: buildAgendaGroup, meetingsPerPage: 2 };
+const OVERVIEW: Layout = { buildGroup: buildOverviewGroup, meetingsPerPage: 10 };
+
 /** Tightens the rows only where that saves a page. */
-function paginateAgendas(context: DocumentContext, heading: PageHeading, meetings: MeetingLines[]): Section {
+function paginateMeetings(
+  context: DocumentContext,
+  heading: PageHeading,
+  meetings: MeetingLines[],
+  { buildGroup, meetingsPerPage }: Layout,
+): Section {
   const paginate = (isDense: boolean): Section =>
     paginateGroups(
       context,
       heading,
-      meetings.map(lines => buildAgendaGroup(context, lines, isDense)),
+      meetings.map(lines => buildGroup(context, lines, isDense)),
     );
   const regularSection = paginate(false);
-  if (regularSection.pages.length <= Math.ceil(meetings.length / 2)) {
+  if (regularSection.pages.length <= Math.ceil(meetings.length / meetingsPerPage)) {
     return regularSection;
   }
   const denseSection = paginate(true);
   return denseSection.pages.length < regularSection.pages.length ? denseSection : regularSection;
+}
+
+function splitIntoMonthPairs(meetings: MeetingLines[]): MeetingLines[][] {
+  const months = [...groupBy(meetings, ({ meeting }) => getMonth(meeting.date)).values()];
+  return months.flatMap((month, index) =>
+    index % 2 === 0 ? [[...month, ...(months[index + 1] ?? [])]] : [],
+  );
 }
 
 /** One week prints each meeting part by part. A longer range prints the midweek meetings, then the weekend overview. */
@@ -42,27 +64,22 @@ export function buildScheduleDocument(context: DocumentContext, selection: Sched
     period: formatRange(selection, context.locale),
   });
 
-  function buildKindSections(kind: MeetingKind): Section[] {
-    const kindMeetings = meetings.filter(({ meeting }) => meeting.kind === kind);
-    if (kindMeetings.length === 0) {
-      return [];
-    }
+  function buildRangeSections(): Section[] {
+    const meetingsByKind = groupBy(meetings, ({ meeting }) => meeting.kind);
+    const midweekMeetings = meetingsByKind.get('midweek');
     return [
-      kind === 'midweek'
-        ? paginateAgendas(context, getHeading(kind), kindMeetings)
-        : paginateGroups(
-            context,
-            getHeading(kind),
-            kindMeetings.map(lines => buildOverviewGroup(context, lines)),
-          ),
+      ...(midweekMeetings ? [paginateMeetings(context, getHeading('midweek'), midweekMeetings, AGENDA)] : []),
+      ...splitIntoMonthPairs(meetingsByKind.get('weekend') ?? []).map(pair =>
+        paginateMeetings(context, getHeading('weekend'), pair, OVERVIEW),
+      ),
     ];
   }
 
   return buildPdfDocument(context, {
     name: `${t(`printing.fileNames.${onlyKind ?? 'both'}`)} ${formatRangeForFileName(selection)}`,
     sections: isAtMostOneWeek(selection)
-      ? [paginateAgendas(context, getHeading(onlyKind), meetings)]
-      : selection.kinds.flatMap(buildKindSections),
+      ? [paginateMeetings(context, getHeading(onlyKind), meetings, AGENDA)]
+      : buildRangeSections(),
     styles: SCHEDULE_STYLES,
   });
 }

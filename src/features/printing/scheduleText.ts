@@ -26,10 +26,7 @@ function formatLine(line: ScheduleLine & Partial<PartLine>, locale: Locale): str
 function formatMeeting(context: ScheduleContext, meeting: Meeting): string {
   const { locale } = context;
   const { t } = locale;
-  const { dateText, note, chairmanName, counselors, parts, outgoingTalks } = describeMeeting(
-    context,
-    meeting,
-  );
+  const { dateText, note, chairman, counselors, parts, outgoingTalks } = describeMeeting(context, meeting);
   return [
     joinDetails([
       t(`schedules.meetingNames.${meeting.kind}`),
@@ -37,8 +34,8 @@ function formatMeeting(context: ScheduleContext, meeting: Meeting): string {
       meeting.status === 'draft' && t('schedules.draft'),
     ]),
     note,
-    chairmanName !== undefined && `${t('schedules.roles.chairman')} – ${chairmanName || OPEN_POSITION}`,
-    ...counselors.map(line => formatLine({ ...line, title: joinDetails([line.roles, line.title]) }, locale)),
+    chairman && formatLine(chairman, locale),
+    ...counselors.map(line => formatLine(line, locale)),
     ...parts.flatMap((line, index) => {
       const section = getStartedSection(parts, index);
       return [section && `\n${t(`schedules.sections.${section}`).toUpperCase()}`, formatLine(line, locale)];

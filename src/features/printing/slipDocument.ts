@@ -30,6 +30,7 @@ const SINGLE_STYLES = `${FIELD_STYLES}
 function buildSheetStyles({ paperSize }: DocumentContext): string {
   const cutLine = `0.75pt dashed ${COLORS.textMuted}`;
   return `${FIELD_STYLES}
+.page { padding-bottom: 0 }
 .slips td { height: ${getPrintableSize(paperSize).height / 2 - 3}pt; padding: 0 26pt 0 0; border: 0; font-size: 12pt }
 .slips td + td { padding: 0 0 0 26pt; border-left: ${cutLine} }
 .slips tr + tr td { padding-top: 26pt; border-top: ${cutLine} }

@@ -14,7 +14,7 @@ export interface Column {
   className?: string;
 }
 
-/** Markup comes with its plain `text`, from which its height is estimated. A newline in `text` is a line break. */
+/** Markup comes with its plain `text`, from which its height is estimated.  See `countLines`. */
 export interface MarkupCell {
   content: Html;
   text: string;
@@ -58,9 +58,7 @@ export function createRowBuilder(
       index === cells.length - 1 ? sumBy(widths.slice(index), width => width) : widths[index],
     );
     const lineCounts = cells.map((cell, index) =>
-      sumBy(getCellText(cell).split('\n'), line =>
-        countLines(line, cellWidths[index] - METRICS.columnGap, fontSize),
-      ),
+      countLines(getCellText(cell), cellWidths[index] - METRICS.columnGap, fontSize),
     );
     const renderedCells = cells.map(
       (cell, index) =>
