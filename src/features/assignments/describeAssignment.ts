@@ -2,7 +2,9 @@ import type { Locale } from '../../i18n';
 import { findRecord } from '../../sync/tables';
 import { getPersonName } from '../people/selectors';
 import { getPartTitle } from '../schedules/agenda';
+import { PART_TYPES, type RoleName } from '../schedules/partTypes';
 import { getPositionPersonId } from '../schedules/positions';
+import type { TargetType } from './declines';
 import type { Assignment, AssignmentTables } from './personAssignments';
 
 export interface AssignmentText {
@@ -21,12 +23,17 @@ export function joinDetails(details: (string | false | null | undefined)[]): str
   return details.filter(Boolean).join(' · ');
 }
 
+/** Returns `role` if it names an assignment better than the part's title does: "Chairman", not "Opening Comments". */
+export function getTitleRole(role: RoleName | undefined): RoleName | undefined {
+  return role === 'chairman' || role === 'counselor' || role === 'prayer' ? role : undefined;
+}
+
 function describePart(assignment: PartAssignment, locale: Locale, tables: NameTables): AssignmentText {
   const { t } = locale;
   const { meeting, part, position, time } = assignment;
   const role = position.role.name;
   const room = position.room > 0 && t('schedules.rooms.classroom', { number: position.room });
-  if (role === 'chairman' || role === 'counselor' || role === 'prayer') {
+  if (getTitleRole(role)) {
     const details = joinDetails([t(`schedules.meetingNames.${meeting.kind}`), room]);
     return { title: t(`schedules.roles.${role}`), timeText: time, details };
   }
@@ -71,4 +78,24 @@ export function describeAssignment(
         ]),
       };
   }
+}
+
+/** Names a part, duty or shift slot, or only its kind if `tables` does not hold it. */
+export function describeTarget(
+  targetType: TargetType,
+  targetId: string,
+  { t }: Locale,
+  tables: AssignmentTables,
+): string {
+  const part = findRecord(tables.parts, targetId);
+  if (part) {
+    const role = getTitleRole(PART_TYPES[part.type].assignee?.name);
+    return role ? t(`schedules.roles.${role}`) : getPartTitle(part, t);
+  }
+  const duty = findRecord(tables.duties, targetId);
+  if (duty) {
+    return t(`people.eligibility.${duty.type}`);
+  }
+  const slot = findRecord(tables.shiftSlots, targetId);
+  return t(slot ? `assignments.shiftKinds.${slot.kind}` : `assignments.targetTypes.${targetType}`);
 }

@@ -1,2 +1,8 @@
-export const screens = {};
+import { NotificationSettingsScreen } from './NotificationSettingsScreen';
+import { NotificationsScreen } from './NotificationsScreen';
+
+export const screens = {
+  Notifications: NotificationsScreen,
+  NotificationSettings: NotificationSettingsScreen,
+};
 export const forms = {};

@@ -1,0 +1,90 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { RowCard } from '../../components/Card';
+import { SectionTitle } from '../../components/Headings';
+import { ListRow } from '../../components/ListRow';
+import { useLocale } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+import { AssignmentRow } from '../assignments/AssignmentRow';
+import { DeclineStatus } from '../assignments/DeclineStatus';
+import { joinDetails } from '../assignments/describeAssignment';
+import { selectMyAssignments } from '../assignments/selectors';
+import { NoticeRow } from '../notices/NoticeRow';
+import { selectNotices, selectUnreadNotices } from '../notices/selectors';
+
+const MAX_ROW_COUNT = 3;
+
+export function AssignmentsSection(): ReactElement {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const assignments = useAppSelector(selectMyAssignments).slice(0, MAX_ROW_COUNT);
+  const title = t('assignments.title');
+  const label = t('common.seeAll');
+  return (
+    <>
+      <SectionTitle
+        title={title}
+        action={{
+          label,
+          accessibilityLabel: joinDetails([label, title]),
+          onPress: () => navigation.navigate('MyAssignments'),
+        }}
+      />
+      <RowCard>
+        {assignments.map(assignment => (
+          <AssignmentRow key={assignment.key} assignment={assignment}>
+            <DeclineStatus assignment={assignment} />
+          </AssignmentRow>
+        ))}
+        {assignments.length === 0 && (
+          <ListRow
+            icon="calendar-clear-outline"
+            title={t('assignments.empty.title')}
+            subtitle={t('assignments.empty.message')}
+          />
+        )}
+      </RowCard>
+    </>
+  );
+}
+
+/** Shows the pinned and unread notices, or else the newest. */
+export function NoticesSection(): ReactElement {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const notices = useAppSelector(selectNotices);
+  const unreadNotices = useAppSelector(selectUnreadNotices);
+  const featuredNotices = [...new Set([...unreadNotices, ...notices.filter(notice => notice.pinned)])];
+  const shownNotices =
+    featuredNotices.length > 0 ? featuredNotices.slice(0, MAX_ROW_COUNT) : notices.slice(0, 1);
+  const title = t('notices.title');
+  const label =
+    unreadNotices.length > 0 ? t('home.unread', { count: unreadNotices.length }) : t('common.seeAll');
+  return (
+    <>
+      <SectionTitle
+        title={title}
+        action={{
+          label,
+          accessibilityLabel: joinDetails([label, title]),
+          onPress: () => navigation.navigate('Notices'),
+        }}
+      />
+      <RowCard>
+        {notices
+          .filter(notice => shownNotices.includes(notice))
+          .map(notice => (
+            <NoticeRow key={notice.id} notice={notice} previewLineCount={1} />
+          ))}
+        {notices.length === 0 && (
+          <ListRow
+            icon="megaphone-outline"
+            title={t('notices.empty.title')}
+            subtitle={t('notices.empty.publisher')}
+          />
+        )}
+      </RowCard>
+    </>
+  );
+}
