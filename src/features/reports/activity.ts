@@ -6,7 +6,6 @@ import { getMonthReports } from './reportIndex';
 
 export const ACTIVITY_MONTH_COUNT = 6;
 
-/** An irregular publisher is also counted among the active publishers. */
 export type ActivityStatus = 'active' | 'irregular' | 'inactive';
 
 export interface Activity {
@@ -44,4 +43,11 @@ export function listActivities(tables: Tables, month: string, people?: Person[])
       monthCount,
     };
   });
+}
+
+/** Irregular publishers are also among the active ones. */
+export function filterByStatus(activities: Activity[], status: ActivityStatus): Activity[] {
+  return activities.filter(
+    activity => activity.status === status || (status === 'active' && activity.status === 'irregular'),
+  );
 }

@@ -3,6 +3,7 @@ import { sortBy, sumBy } from '../../lib/collections';
 import { addDays, getFirstDay, getLastDay, getMonth, getWeekStart, listWeekStarts } from '../../lib/dates';
 import { getCongregation } from '../../store/selectors';
 import type { Tables } from '../../sync/tables';
+import { isMeetingHeld } from '../schedules/agenda';
 import type { AttendanceCount } from './types';
 
 export const MEETING_KINDS: MeetingKind[] = ['midweek', 'weekend'];
@@ -44,7 +45,7 @@ function findMeetingDate(tables: Tables, weekStart: string, kind: MeetingKind): 
   if (!meeting) {
     return addDays(weekStart, getCongregation(tables)[`${kind}Day`] - 1);
   }
-  return meeting.type === 'cancelled' ? undefined : meeting.date;
+  return isMeetingHeld(meeting) ? meeting.date : undefined;
 }
 
 /** The meetings of `month` in date order, each with its count if one is recorded. */

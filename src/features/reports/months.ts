@@ -2,6 +2,9 @@ import { addMonths, getMonth, getServiceYear, listServiceYearMonths } from '../.
 import type { Tables } from '../../sync/tables';
 import type { MonthLock } from './types';
 
+/** How far back months can be chosen. The server accepts dates within ten years. */
+export const HISTORY_YEAR_COUNT = 9;
+
 /** The previous and the current month, the only ones that a publisher can report on. */
 export function listReportMonths(today: string): [string, string] {
   return [addMonths(getMonth(today), -1), getMonth(today)];

@@ -8,6 +8,8 @@ import type { PioneerCategory, PioneerEnrolment, ReportCategory, ServiceReport }
 /** Credit raises a month's hours toward the goal up to this limit. */
 const CREDIT_LIMIT_HOURS = 55;
 
+export const PIONEER_CATEGORIES: PioneerCategory[] = ['regular', 'auxiliary', 'special'];
+
 export const DEFAULT_MONTHLY_GOALS: Record<PioneerCategory, number> = {
   auxiliary: 30,
   regular: 50,

@@ -68,3 +68,9 @@ export function getEntryMode(
   }
   return !report || report.isLate ? 'late' : undefined;
 }
+
+/** The next missing person after `personId` in `reporters`, continuing from the start. */
+export function findNextMissingPerson(reporters: Reporter[], personId: string): Person | undefined {
+  const index = reporters.findIndex(({ person }) => person.id === personId);
+  return listMissingPeople([...reporters.slice(index + 1), ...reporters.slice(0, Math.max(index, 0))]).at(0);
+}

@@ -1,6 +1,6 @@
 import { sumBy } from '../../lib/collections';
 import { findRecord, type Tables } from '../../sync/tables';
-import { listActivities } from './activity';
+import { filterByStatus, listActivities } from './activity';
 import { summarizeAttendance } from './attendance';
 import { findLock } from './months';
 import { listCountedReports } from './reportIndex';
@@ -27,7 +27,7 @@ export function computeTotals(tables: Tables, month: string): MonthTotals {
   const reports = listCountedReports(tables, month);
   const [publisher, auxiliary, regular] = TOTAL_CATEGORIES.map(category => sumCategory(reports, category));
   return {
-    activePublishers: listActivities(tables, month).filter(({ status }) => status !== 'inactive').length,
+    activePublishers: filterByStatus(listActivities(tables, month), 'active').length,
     averageWeekendAttendance: summarizeAttendance(tables, [month], 'weekend').average,
     publisherReports: publisher.reports,
     publisherStudies: publisher.studies,
@@ -59,4 +59,9 @@ export function getCategoryTotals(
 
 export function sumFigure(totals: MonthTotals, figure: TotalFigure): number {
   return sumBy([...TOTAL_CATEGORIES], category => getCategoryTotals(totals, category)[figure] ?? 0);
+}
+
+/** The reports of earlier months that the totals of `month` include. */
+export function listLateReports(tables: Tables, month: string): ServiceReport[] {
+  return listCountedReports(tables, month).filter(report => report.month !== month);
 }

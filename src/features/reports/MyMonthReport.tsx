@@ -1,0 +1,98 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { useFormState } from 'react-hook-form';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { useLocale } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+import { selectTables, selectViewerId } from '../../store/selectors';
+import { isUnsent } from '../../sync/MutationQueue';
+import { findLock } from './months';
+import { selectOwnQueuedReports } from './queuedReports';
+import { isReportExpected } from './reporters';
+import { ReportFields } from './ReportFields';
+import { findReport } from './reportIndex';
+import { ReportSummaryCard } from './ReportSummaryCard';
+import { useReportForm } from './useReportForm';
+
+/** The viewer's report for one month: its form, or what was sent. */
+export function MyMonthReport({ month }: { month: string }): ReactElement {
+  const { t, formatMonth } = useLocale();
+  const tables = useAppSelector(selectTables);
+  const viewerId = useAppSelector(selectViewerId);
+  const isWaiting = useAppSelector(selectOwnQueuedReports).some(
+    ({ mutation, values }) => values.month === month && isUnsent(mutation),
+  );
+  // Also true once an empty form has input, so that a sync cannot replace it.
+  const [isEditing, setIsEditing] = useState(false);
+  const report = findReport(tables, viewerId, month);
+  const isLocked = Boolean(findLock(tables, month) ?? (report && findLock(tables, report.countedMonth)));
+  const isExpected = isReportExpected(tables, viewerId, month);
+
+  if (isEditing || (!report && !isLocked && isExpected)) {
+    return <MyReportForm month={month} isLocked={isLocked} onEditingChange={setIsEditing} />;
+  }
+  if (!report) {
+    const reason = isExpected ? 'missed' : 'notExpected';
+    return (
+      <EmptyState
+        icon={isExpected ? 'lock-closed' : 'document-text'}
+        title={t(`reports.mine.${reason}Title`, { month: formatMonth(month, 'month') })}
+        message={t(`reports.mine.${reason}Message`)}
+      />
+    );
+  }
+  const storedStatus = isLocked ? 'locked' : 'sent';
+  return (
+    <>
+      <ReportSummaryCard report={report} status={isWaiting ? 'waiting' : storedStatus} />
+      {isLocked && <Banner icon="lock-closed" color="textMuted" message={t('reports.mine.lockedHint')} />}
+      {!isLocked && isExpected && (
+        <Button
+          variant="outline"
+          icon="create-outline"
+          label={t('reports.mine.edit')}
+          onPress={() => setIsEditing(true)}
+        />
+      )}
+    </>
+  );
+}
+
+interface MyReportFormProps {
+  month: string;
+  isLocked: boolean;
+  onEditingChange: (isEditing: boolean) => void;
+}
+
+function MyReportForm({ month, isLocked, onEditingChange }: MyReportFormProps): ReactElement {
+  const { t, formatMonth } = useLocale();
+  const tables = useAppSelector(selectTables);
+  const viewerId = useAppSelector(selectViewerId);
+  const { form, category, saveReport } = useReportForm(tables, viewerId, month);
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const canCancel = isLocked || findReport(tables, viewerId, month) !== undefined;
+
+  useEffect(() => {
+    if (isDirty) {
+      onEditingChange(true);
+    }
+  }, [isDirty, onEditingChange]);
+
+  return (
+    <>
+      <ReportFields form={form} category={category} question={t('reports.form.ownQuestion')} />
+      {isLocked && <Banner icon="lock-closed" message={t('reports.mine.lockedMeanwhile')} />}
+      <Button
+        label={t('reports.mine.send', { month: formatMonth(month, 'month') })}
+        isDisabled={isLocked}
+        isLoading={isSubmitting}
+        onPress={form.handleSubmit(async values => onEditingChange(!(await saveReport(values))))}
+      />
+      {canCancel && (
+        <Button variant="text" label={t('common.cancel')} onPress={() => onEditingChange(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from '../../components/Badge';
+import { ListRow, type ListRowProps } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../i18n';
+import { useIsWaiting, useTable } from '../../store/hooks';
+import { WaitingBadge } from '../syncStatus/WaitingBadge';
+import { describeOrigin, describeReport, joinDetails, STATE_COLORS } from './describeReport';
+import { getReportState } from './reporters';
+import type { ServiceReport } from './types';
+
+interface ReportRowProps extends Pick<ListRowProps, 'title' | 'onPress'> {
+  report: ServiceReport | undefined;
+}
+
+export function ReportRow({ report, ...rowProps }: ReportRowProps): ReactElement {
+  const locale = useLocale();
+  const people = useTable('people');
+  const isWaiting = useIsWaiting(report?.id);
+  const state = getReportState(report);
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={
+        report && joinDetails([describeReport(report, locale), describeOrigin(report, people, locale)])
+      }
+      trailing={
+        isWaiting ? (
+          <WaitingBadge recordId={report?.id} />
+        ) : (
+          <Badge color={STATE_COLORS[state]} label={locale.t(`reports.state.${state}`)} />
+        )
+      }
+    >
+      {report?.comment ? <Text variant="secondary">{report.comment}</Text> : null}
+    </ListRow>
+  );
+}
