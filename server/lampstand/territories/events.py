@@ -37,6 +37,8 @@ def append_event(
     write: Write, territory: Territory, action: TerritoryAction, *, event_id: UUID, at: date
 ) -> None:
     """Record `action` by the territory's current assignee."""
+    if territory.assignee_id is None:
+        raise ValueError(f"Territory {territory.id} has no assignee.")
     last_event = find_last_event(write, territory)
     if write.find_row(TerritoryEvent, event_id):
         raise ApiError(409, "already_exists", f"TerritoryEvent {event_id} already exists.")

@@ -66,7 +66,10 @@ def parse_placemark(placemark: Element) -> Shape:
     for data in placemark.iterfind(".//{*}SimpleData"):
         properties.setdefault(data.get("name", ""), data.text)
     rings = [
-        [position.split(",") for position in re.sub(r" ?, ?", ",", " ".join((ring.text or "").split())).split()]
+        [
+            position.split(",")
+            for position in re.sub(r" ?, ?", ",", " ".join((ring.text or "").split())).split()
+        ]
         for ring in placemark.iterfind(".//{*}LinearRing/{*}coordinates")
     ]
     return Shape(properties, rings)

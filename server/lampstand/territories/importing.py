@@ -6,8 +6,8 @@ from lampstand.sync.write import Write
 from lampstand.territories.file_formats import Shape, parse_shapes
 from lampstand.territories.geometry import RejectedTerritoryError, Rejection, Ring
 from lampstand.territories.labels import extract_labels
-from lampstand.territories.models import Territory, TerritoryGeometry
-from lampstand.territories.schemas import MAX_NUMBER_LENGTH, GeoJsonPolygon, TerritoryImportItem
+from lampstand.territories.schemas import MAX_NUMBER_LENGTH, GeoJsonPolygon, NewTerritory, TerritoryImportItem
+from lampstand.territories.service import build_rows
 from lampstand.territories.territory_index import TerritoryIndex
 
 
@@ -62,6 +62,6 @@ def plan_import(context: CongregationContext, *, file: UploadedFile) -> list[Ter
 def import_territories(write: Write, *, file: UploadedFile) -> None:
     for item in plan_import(write, file=file):
         if item.polygon:
-            ids = {"id": uuid4(), "congregation_id": write.congregation.id}
-            write.save_row(Territory(**ids, number=item.number, name=item.name))
-            write.save_row(TerritoryGeometry(**ids, polygon=item.polygon.model_dump()))
+            values = NewTerritory(id=uuid4(), number=item.number, name=item.name, polygon=item.polygon)
+            for row in build_rows(write.congregation.id, values):
+                write.save_row(row)

@@ -18,7 +18,9 @@ def match_visible_territories(
     is_in_buckets = func.right(cast(territory_id, String), 1).in_(partitions)
     if context.is_elder:
         return is_in_buckets
-    return is_in_buckets & territory_id.in_(select(Territory.id).where(Territory.assignee_id == context.person.id))
+    return is_in_buckets & territory_id.in_(
+        select(Territory.id).where(Territory.assignee_id == context.person.id)
+    )
 
 
 def load_territories(context: RequestContext, partitions: Partitions) -> None:

@@ -49,7 +49,9 @@ def record_territory_event(write: MemberWrite, territory_id: UUID, body: NewTerr
 
 
 @router.put("/territories/{territory_id}/due-date")
-def change_territory_due_date(write: TerritoriesWrite, territory_id: UUID, body: TerritoryDueDate) -> WriteResult:
+def change_territory_due_date(
+    write: TerritoriesWrite, territory_id: UUID, body: TerritoryDueDate
+) -> WriteResult:
     events.change_due_date(write, territory_id=territory_id, due_at=body.due_at)
     return commit_write(write)
 

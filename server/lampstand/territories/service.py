@@ -6,11 +6,17 @@ from lampstand.territories.schemas import NewTerritory, TerritoryInput
 from lampstand.territories.territory_index import TerritoryIndex
 
 
+def build_rows(congregation_id: UUID, values: NewTerritory) -> tuple[Territory, TerritoryGeometry]:
+    return (
+        Territory(id=values.id, congregation_id=congregation_id, number=values.number, name=values.name),
+        TerritoryGeometry(id=values.id, congregation_id=congregation_id, polygon=values.polygon.model_dump()),
+    )
+
+
 def create_territory(write: RequestWrite, *, values: NewTerritory) -> None:
     TerritoryIndex(write, excluded_id=values.id).add_territory(values.number, values.polygon.ring)
-    ids = {"id": values.id, "congregation_id": write.congregation.id}
-    write.create_row(Territory(**ids, number=values.number, name=values.name))
-    write.create_row(TerritoryGeometry(**ids, polygon=values.polygon.model_dump()))
+    for row in build_rows(write.congregation.id, values):
+        write.create_row(row)
 
 
 def update_territory(write: RequestWrite, *, territory_id: UUID, values: TerritoryInput) -> None:

@@ -55,7 +55,9 @@ class TerritoryIndex:
         for index in STRtree(self.polygons).query(polygon):
             if is_overlapping(polygon, self.polygons[index]):
                 other_number = self.numbers[index]
-                message = f"The polygon overlaps territory {other_number} by more than {MAX_OVERLAP_RATIO:.0%}."
+                message = (
+                    f"The polygon overlaps territory {other_number} by more than {MAX_OVERLAP_RATIO:.0%}."
+                )
                 raise RejectedTerritoryError(Rejection.OVERLAP, message, other_number=other_number)
 
     def check_limits(self) -> None:

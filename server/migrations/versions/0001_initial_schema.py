@@ -195,6 +195,28 @@ def upgrade() -> None:
         op.f("ix_report_reminders_congregation_id"), "report_reminders", ["congregation_id"], unique=False
     )
     op.create_table(
+        "territory_geometries",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("polygon", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_territory_geometries_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_territory_geometries")),
+    )
+    op.create_index(
+        op.f("ix_territory_geometries_congregation_id"),
+        "territory_geometries",
+        ["congregation_id"],
+        unique=False,
+    )
+    op.create_table(
         "people",
         sa.Column("changed_version", sa.Integer(), nullable=False),
         sa.Column("changed_by_device_id", sa.String(), nullable=False),
@@ -787,6 +809,41 @@ def upgrade() -> None:
     op.create_index(op.f("ix_shift_slots_congregation_id"), "shift_slots", ["congregation_id"], unique=False)
     op.create_index(op.f("ix_shift_slots_date"), "shift_slots", ["date"], unique=False)
     op.create_table(
+        "territories",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("number", sa.String(), nullable=False),
+        sa.Column("name", sa.String(), nullable=False),
+        sa.Column("assignee_id", sa.Uuid(), nullable=True),
+        sa.Column("assigned_at", sa.Date(), nullable=True),
+        sa.Column("due_at", sa.Date(), nullable=True),
+        sa.Column("last_worked_at", sa.Date(), nullable=True),
+        sa.CheckConstraint(
+            "(assigned_at IS NULL) = (due_at IS NULL)", name=op.f("ck_territories_assignment_dates")
+        ),
+        sa.ForeignKeyConstraint(
+            ["assignee_id"],
+            ["people.id"],
+            name=op.f("fk_territories_assignee_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_territories_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_territories")),
+        sa.UniqueConstraint("congregation_id", "number", name=op.f("uq_territories_congregation_id_number")),
+    )
+    op.create_index(op.f("ix_territories_assignee_id"), "territories", ["assignee_id"], unique=False)
+    op.create_index(op.f("ix_territories_congregation_id"), "territories", ["congregation_id"], unique=False)
+    op.create_table(
         "device_tokens",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("congregation_id", sa.Uuid(), nullable=False),
@@ -889,3 +946,49 @@ def upgrade() -> None:
     op.create_index(op.f("ix_shift_signups_date"), "shift_signups", ["date"], unique=False)
     op.create_index(op.f("ix_shift_signups_person_id"), "shift_signups", ["person_id"], unique=False)
     op.create_index(op.f("ix_shift_signups_slot_id"), "shift_signups", ["slot_id"], unique=False)
+    op.create_table(
+        "territory_events",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("territory_id", sa.Uuid(), nullable=False),
+        sa.Column("person_id", sa.Uuid(), nullable=False),
+        sa.Column("action", sa.String(40), nullable=False),
+        sa.Column("at", sa.Date(), nullable=False),
+        sa.Column("sequence", sa.Integer(), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_territory_events_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["person_id"],
+            ["people.id"],
+            name=op.f("fk_territory_events_person_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["territory_id"],
+            ["territories.id"],
+            name=op.f("fk_territory_events_territory_id"),
+            ondelete="CASCADE",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_territory_events")),
+        sa.UniqueConstraint(
+            "territory_id", "sequence", name=op.f("uq_territory_events_territory_id_sequence")
+        ),
+    )
+    op.create_index(
+        op.f("ix_territory_events_congregation_id"), "territory_events", ["congregation_id"], unique=False
+    )
+    op.create_index(op.f("ix_territory_events_person_id"), "territory_events", ["person_id"], unique=False)
+    op.create_index(
+        op.f("ix_territory_events_territory_id"), "territory_events", ["territory_id"], unique=False
+    )

@@ -29,4 +29,7 @@ def post_event(device, territory_id, action, person, base_version=None, **values
 
 
 def build_upload(content):
-    return {"name": "map", "base64": b64encode(content.encode() if isinstance(content, str) else content).decode()}
+    return {
+        "name": "map",
+        "base64": b64encode(content.encode() if isinstance(content, str) else content).decode(),
+    }

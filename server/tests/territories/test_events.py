@@ -22,7 +22,9 @@ def list_actions(device):
     return [event["action"] for event in events]
 
 
-@pytest.mark.parametrize(("at", "expected_due_at"), [("2027-01-11", "2027-05-11"), ("2026-10-31", "2027-02-28")])
+@pytest.mark.parametrize(
+    ("at", "expected_due_at"), [("2027-01-11", "2027-05-11"), ("2026-10-31", "2027-02-28")]
+)
 def test_assignment_is_due_in_four_months_by_default(elder, territory_id, at, expected_due_at):
     post_event(elder, territory_id, "assigned", elder.person, at=at)
 
@@ -38,7 +40,10 @@ def test_due_date_can_be_in_the_past(elder, territory_id):
 def test_assignee_is_notified(congregation, publisher, held_id):
     (notification,) = congregation.list_rows(Notification)
 
-    assert (notification.person_id, notification.parameters) == (publisher.person.id, {"territoryId": str(held_id)})
+    assert (notification.person_id, notification.parameters) == (
+        publisher.person.id,
+        {"territoryId": str(held_id)},
+    )
 
 
 def test_reassignment_records_the_return_first(elder, held_id):
@@ -105,7 +110,10 @@ def test_previous_assignee_cannot_return_a_reassigned_territory(elder, publisher
 def test_due_date_changes_without_an_event(elder, held_id):
     elder.put(f"/territories/{held_id}/due-date", {"dueAt": "2027-06-30"})
 
-    assert (elder.list_records("territories")[0]["dueAt"], list_actions(elder)) == ("2027-06-30", ["assigned"])
+    assert (elder.list_records("territories")[0]["dueAt"], list_actions(elder)) == (
+        "2027-06-30",
+        ["assigned"],
+    )
 
 
 def test_available_territory_has_no_due_date_to_change(elder, territory_id):

@@ -33,7 +33,9 @@ def preview_import(device, content):
 
 
 def list_outcomes(device, content):
-    return [(item["number"], item["name"], item["rejection"]) for item in preview_import(device, content)["items"]]
+    return [
+        (item["number"], item["name"], item["rejection"]) for item in preview_import(device, content)["items"]
+    ]
 
 
 def test_kml_preview_lists_a_polygon_and_skips_a_point(elder):
@@ -106,7 +108,8 @@ def test_skipped_shape_names_the_stored_territory_that_it_overlaps(elder):
 
 
 @pytest.mark.parametrize(
-    "content", ["", "number;name", "<kml>", b"PK\x03\x04", "[" * 100_000, '<!DOCTYPE a [<!ENTITY b "c">]><a>&b;</a>'],
+    "content",
+    ["", "number;name", "<kml>", b"PK\x03\x04", "[" * 100_000, '<!DOCTYPE a [<!ENTITY b "c">]><a>&b;</a>'],
     ids=["empty", "csv", "truncated-kml", "truncated-kmz", "deep-nesting", "entity"],
 )
 def test_unreadable_file_is_refused(elder, content):

@@ -2,7 +2,13 @@ import pytest
 
 from lampstand.people.models import Right, Role
 from lampstand.territories import territory_index
-from tests.territories.builders import add_territory, build_ring, build_territory_input, post_event, post_territory
+from tests.territories.builders import (
+    add_territory,
+    build_ring,
+    build_territory_input,
+    post_event,
+    post_territory,
+)
 
 
 def test_created_territory_syncs_with_its_boundary(elder):
@@ -74,7 +80,9 @@ def test_edited_boundary_does_not_overlap_its_previous_version(elder):
 def test_stale_edit_is_a_conflict(elder, admin):
     territory_id = add_territory(elder)
 
-    assert admin.put(f"/territories/{territory_id}", build_territory_input(), base_version=1).status_code == 409
+    assert (
+        admin.put(f"/territories/{territory_id}", build_territory_input(), base_version=1).status_code == 409
+    )
 
 
 def test_deletion_removes_the_boundary_and_history(elder):

@@ -1,13 +1,49 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type NavigationProp, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
 import { useLocale } from '../../i18n';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsElder } from '../../store/selectors';
+import { Screen } from '../../components/Screen';
+import { AllTerritoriesTab } from '../territories/AllTerritoriesTab';
+import { MyTerritoriesTab } from '../territories/MyTerritoriesTab';
+import type { ListFilter } from '../territories/territoryList';
 
-export function MinistryScreen(
-  _props: StaticScreenProps<
-    { tab?: 'shifts' | 'territories'; date?: string; filter?: 'overdue' } | undefined
-  >,
-): ReactElement {
-  return <Screen isRoot title={useLocale().t('common.tabs.Ministry')} />;
+type MinistryParams = {
+  tab?: 'shifts' | 'territories';
+  /** The day whose shifts are shown. */
+  date?: string;
+  filter?: ListFilter;
+};
+
+/** The selection is kept in the route's parameters, so that a link from another tab can set it. */
+export function MinistryScreen({ route }: StaticScreenProps<MinistryParams | undefined>): ReactElement {
+  const { tab = 'shifts', filter = 'all' } = route.params ?? {};
+  const { t } = useLocale();
+  const navigation = useNavigation<NavigationProp<{ Ministry: MinistryParams }, 'Ministry'>>();
+  const isElder = useAppSelector(selectIsElder);
+  const toolbar = (
+    <SegmentedControl
+      options={[
+        { value: 'shifts', label: t('territories.shiftsTab') },
+        { value: 'territories', label: t(isElder ? 'territories.title' : 'territories.ownTitle') },
+      ]}
+      value={tab}
+      onChange={value => navigation.setParams({ tab: value })}
+    />
+  );
+
+  if (tab === 'shifts') {
+    return <Screen isRoot title={t('common.tabs.Ministry')} toolbar={toolbar} />;
+  }
+  return isElder ? (
+    <AllTerritoriesTab
+      toolbar={toolbar}
+      filter={filter}
+      onChangeFilter={value => navigation.setParams({ filter: value })}
+    />
+  ) : (
+    <MyTerritoriesTab toolbar={toolbar} />
+  );
 }

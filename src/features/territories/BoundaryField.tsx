@@ -1,0 +1,120 @@
+import { type ReactElement, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { FieldError, type FieldProps } from '../../components/form/FieldFrame';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../i18n';
+import type { Position } from '../../lib/geometry';
+import { useAppSelector } from '../../store/hooks';
+import { insertVertex } from './boundary';
+import { selectTerritoryItems } from './selectors';
+import { TerritoryMap } from './TerritoryMap';
+import { useMapPolygons } from './useMapPolygons';
+
+const MAP_HEIGHT_RATIO = 0.42;
+/** About 10 centimetres. */
+const COORDINATE_DECIMALS = 6;
+
+interface BoundaryFieldProps extends Omit<FieldProps<Position[]>, 'label'> {
+  /** The territory being edited. */
+  territoryId?: string;
+}
+
+function roundPosition(position: Position): Position {
+  return position.map(value => Number(value.toFixed(COORDINATE_DECIMALS)));
+}
+
+export function BoundaryField({
+  value: vertices,
+  onChange,
+  error,
+  territoryId,
+}: BoundaryFieldProps): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
+  const [undoStack, setUndoStack] = useState<Position[][]>([]);
+  const [selectedIndex, setSelectedIndex] = useState<number>();
+  const allPolygons = useMapPolygons(useAppSelector(state => selectTerritoryItems(state, locale)));
+  // Fixed when the form opens, so that a sync cannot move the map under the user's finger.
+  const [focus] = useState(() => allPolygons.filter(({ id }) => !territoryId || id === territoryId));
+  const neighbours = useMemo(
+    () =>
+      allPolygons
+        .filter(({ id }) => id !== territoryId)
+        .map(polygon => ({ ...polygon, color: 'textMuted' as const })),
+    [allPolygons, territoryId],
+  );
+
+  function changeVertices(nextVertices: Position[], nextUndoStack = [...undoStack, vertices]): void {
+    setUndoStack(nextUndoStack);
+    setSelectedIndex(undefined);
+    onChange(nextVertices);
+  }
+
+  function addVertex(position: Position): void {
+    const vertex = roundPosition(position);
+    // A stored boundary is refined at its nearest edge; a new one is drawn corner by corner.
+    const isRefining =
+      territoryId !== undefined && [...undoStack, vertices].every(({ length }) => length > 0);
+    changeVertices(isRefining ? insertVertex(vertices, vertex) : [...vertices, vertex]);
+  }
+
+  return (
+    <Stack gap="xs">
+      <TerritoryMap
+        polygons={neighbours}
+        focus={focus}
+        height={mapHeight}
+        fallback="notice"
+        drawing={{
+          vertices,
+          selectedIndex,
+          color: error ? 'primaryText' : 'warning',
+          getVertexLabel: index => t('territories.drawing.corner', { number: index + 1 }),
+          onAddVertex: addVertex,
+          onMoveVertex: (movedIndex, position) =>
+            changeVertices(
+              vertices.map((vertex, index) => (index === movedIndex ? roundPosition(position) : vertex)),
+            ),
+          onSelectVertex: index => setSelectedIndex(index === selectedIndex ? undefined : index),
+        }}
+      />
+      <Row wrap gap="none" justify="space-between">
+        <Button
+          isCompact
+          variant="text"
+          icon="arrow-undo-outline"
+          label={t('common.undo')}
+          isDisabled={undoStack.length === 0}
+          onPress={() => changeVertices(undoStack[undoStack.length - 1], undoStack.slice(0, -1))}
+        />
+        {selectedIndex === undefined ? (
+          <Button
+            isCompact
+            variant="text"
+            label={t('territories.drawing.restart')}
+            isDisabled={vertices.length === 0}
+            onPress={() => changeVertices([])}
+          />
+        ) : (
+          <Button
+            isCompact
+            variant="danger"
+            label={t('territories.drawing.removeCorner')}
+            onPress={() => changeVertices(vertices.filter((_, index) => index !== selectedIndex))}
+          />
+        )}
+      </Row>
+      {error ? (
+        <FieldError message={error} />
+      ) : (
+        <Text variant="secondary" color="textMuted">
+          {t(vertices.length < 3 ? 'territories.drawing.startHint' : 'territories.drawing.editHint')}
+        </Text>
+      )}
+    </Stack>
+  );
+}

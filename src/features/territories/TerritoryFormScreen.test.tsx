@@ -1,0 +1,69 @@
+import { act, screen } from '@testing-library/react-native';
+
+import type { Position } from '../../lib/geometry';
+import { getTestCongregation, pressButton, renderScreen, typeInto } from '../../testing/renderScreen';
+import { buildRectangle, findTerritory, getMapProps } from '../../testing/territories';
+import { closeRing } from './boundary';
+
+const { tables } = getTestCongregation();
+const territoryId = findTerritory(tables, '14').id;
+const storedVertices = tables.territoryGeometries[territoryId].polygon.coordinates[0].slice(0, -1);
+
+const getDrawing = () => getMapProps().drawing!;
+
+async function submitTerritory(number: string, vertices: Position[]) {
+  vertices.forEach(vertex => act(() => getDrawing().onAddVertex(vertex)));
+  await typeInto('Number', number);
+  await typeInto('Name', 'Hillside');
+  await pressButton('Save');
+}
+
+it('saves a drawn territory with a closed ring', async () => {
+  const { server } = await renderScreen('TerritoryForm', {});
+
+  await submitTerritory('70', buildRectangle());
+
+  const { polygon } = server.tables.territoryGeometries[findTerritory(server.tables, '70').id];
+  expect(polygon.coordinates).toEqual([closeRing(buildRectangle())]);
+});
+
+it('refuses an overlap by its number and keeps the drawing', async () => {
+  await renderScreen('TerritoryForm', {});
+
+  await submitTerritory('70', storedVertices);
+
+  expect(screen.getByText('It overlaps territory 14 by more than 5%.')).toBeOnTheScreen();
+  expect(getDrawing().vertices).toEqual(storedVertices);
+});
+
+it('refuses a number that is in use', async () => {
+  await renderScreen('TerritoryForm', {});
+
+  await submitTerritory(' 14', buildRectangle());
+
+  expect(screen.getByText('There already is a territory 14.')).toBeOnTheScreen();
+});
+
+it('undoes the move of a vertex', async () => {
+  await renderScreen('TerritoryForm', { territoryId });
+
+  act(() => getDrawing().onMoveVertex(0, [12, 52]));
+  await pressButton('Undo');
+
+  expect(getDrawing().vertices).toEqual(storedVertices);
+});
+
+it('removes the selected vertex', async () => {
+  await renderScreen('TerritoryForm', { territoryId });
+
+  act(() => getDrawing().onSelectVertex(0));
+  await pressButton('Remove corner');
+
+  expect(getDrawing().vertices).toEqual(storedVertices.slice(1));
+});
+
+it('is closed to a publisher', async () => {
+  await renderScreen('TerritoryForm', {}, { viewer: 'publisher' });
+
+  expect(screen.getByRole('heading', { name: 'You don’t have access' })).toBeOnTheScreen();
+});

@@ -1,0 +1,22 @@
+import type { Locale } from '../../i18n';
+import { createAppSelector, selectToday } from '../../store/selectors';
+import type { RootState } from '../../store/store';
+import { getStatus } from './status';
+import { buildListItems } from './territoryList';
+
+export const selectOverdueTerritoryCount = createAppSelector(
+  [state => state.sync.tables.territories, selectToday],
+  (territories, today) =>
+    Object.values(territories).filter(territory => getStatus(territory, today) === 'overdue').length,
+);
+
+/** Every territory that the viewer syncs, by number. */
+export const selectTerritoryItems = createAppSelector(
+  [
+    state => state.sync.tables.territories,
+    state => state.sync.tables.people,
+    selectToday,
+    (_state: RootState, locale: Locale) => locale,
+  ],
+  buildListItems,
+);

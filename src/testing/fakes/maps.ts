@@ -1,5 +1,0 @@
-import type { MapAdapters } from '../../platform/maps';
-
-export function createFakeMapAdapters(): MapAdapters {
-  return {};
-}
