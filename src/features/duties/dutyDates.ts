@@ -10,6 +10,8 @@ export interface Occurrence {
   time: string;
   /** Absent for cleaning. */
   meetingKind?: MeetingKind;
+  /** True if publishers see it. */
+  isPublished: boolean;
 }
 
 export function getMeetingKey(weekStart: string, kind: MeetingKind): string {
@@ -28,12 +30,12 @@ export function createOccurrenceLister(tables: Tables): (duty: Duty) => Occurren
 
   return ({ weekStart, meetingKinds, date, time }) => {
     if (date && time) {
-      return [{ date, time }];
+      return [{ date, time, isPublished: true }];
     }
     const occurrences = meetingKinds.flatMap(meetingKind => {
       const meeting = meetings.get(getMeetingKey(weekStart, meetingKind));
       const start = meeting ?? getDefaultStart(congregation, weekStart, meetingKind);
-      return meeting && !isMeetingHeld(meeting) ? [] : [{ date: start.date, time: start.time, meetingKind }];
+      return meeting && !isMeetingHeld(meeting) ? [] : [{ date: start.date, time: start.time, meetingKind, isPublished: meeting?.status === 'published' }];
     });
     return sortBy(occurrences, occurrence => occurrence.date);
   };

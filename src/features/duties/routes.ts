@@ -1,2 +1,4 @@
+import { DutyFormScreen } from './DutyFormScreen';
+
 export const screens = {};
-export const forms = {};
+export const forms = { DutyForm: DutyFormScreen };

@@ -1,7 +1,8 @@
 import type { Eligibility } from '../../api/types';
-import { createAppSelector, selectTables } from '../../store/selectors';
+import { createAppSelector, selectTables, selectToday } from '../../store/selectors';
 import type { RootState } from '../../store/store';
 import { Roster } from './Roster';
+import { type Conflict, findConflict } from './rules';
 
 /** Shared between screens, so it must not be assigned to. */
 export const selectRoster = createAppSelector([selectTables], tables => new Roster(tables));
@@ -20,3 +21,16 @@ export function selectLastUsedDate(
     .sort()
     .at(-1);
 }
+
+/** The conflict of each upcoming assignment that has one, by the assignment's key. */
+export const selectConflicts = createAppSelector([selectRoster, selectToday], (roster, today) => {
+  const conflicts = new Map<string, Conflict>();
+  for (const assignment of roster.assignments) {
+    const { key, personId, dates } = assignment;
+    const conflict = personId && dates.some(date => date >= today) && findConflict(roster, assignment, personId);
+    if (conflict) {
+      conflicts.set(key, conflict);
+    }
+  }
+  return conflicts;
+});

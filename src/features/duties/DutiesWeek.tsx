@@ -1,0 +1,101 @@
+import { useNavigation } from '@react-navigation/native';
+import { Fragment, type ReactElement, useMemo, useState } from 'react';
+
+import type { Duty } from '../../api/types';
+import { Button } from '../../components/Button';
+import { ButtonRow } from '../../components/ButtonRow';
+import { RowCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { SectionLabel } from '../../components/Headings';
+import type { IconName } from '../../components/Icon';
+import { Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../i18n';
+import { capitalizeText } from '../../i18n/format';
+import { groupBy } from '../../lib/collections';
+import { getWeekStart } from '../../lib/dates';
+import { useAppSelector, useHasRight, useSubmitMutation } from '../../store/hooks';
+import { selectTables, selectToday } from '../../store/selectors';
+import { useProposalReview } from '../planning/useProposalReview';
+import { DutyAssigneePicker } from './DutyAssigneePicker';
+import { createOccurrenceLister } from './dutyDates';
+import { DutyPlanSheet } from './DutyPlanSheet';
+import { DutyRow } from './DutyRow';
+import { type DutyType, listWeekDuties } from './dutyTypes';
+import { createDuties } from './mutations';
+import { buildMissingDuties } from './templates';
+
+const ICONS: Record<DutyType, IconName> = {
+  attendant: 'hand-left',
+  sound: 'volume-high',
+  microphone: 'mic',
+  platform: 'easel',
+  video: 'videocam',
+  cleaning: 'water',
+};
+
+/** The Duties tab of the Schedules screen. */
+export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
+  const { t, formatDate } = useLocale();
+  const navigation = useNavigation();
+  const canEdit = useHasRight('duties');
+  const tables = useAppSelector(selectTables);
+  const isPast = weekStart < getWeekStart(useAppSelector(selectToday));
+  const submitMutation = useSubmitMutation();
+  const review = useProposalReview();
+  const [pickedDutyId, setPickedDutyId] = useState<string>();
+  const [isPlanning, setIsPlanning] = useState(false);
+  const listOccurrences = useMemo(() => createOccurrenceLister(tables), [tables]);
+  const duties = listWeekDuties(tables.duties, weekStart).filter(duty => canEdit || listOccurrences(duty).length > 0);
+  const isHidden = (duty: Duty): boolean => listOccurrences(duty).some(({ isPublished }) => !isPublished);
+
+  function describeDates(duty: Duty): string {
+    const dates = listOccurrences(duty).map(({ date, time }) =>
+      duty.date ? `${formatDate(date, 'weekdayDayMonthShort')}, ${time}` : formatDate(date, 'weekdayDayMonthShort'),
+    );
+    return capitalizeText(dates.join(' · ')) || t('duties.noMeeting');
+  }
+
+  const autoAssignButton = !isPast && (
+    <Button variant="outline" icon="sparkles-outline" label={t('planning.auto.title')} isLoading={review.isRunning} onPress={() => setIsPlanning(true)} />
+  );
+
+  return (
+    <Stack>
+      {duties.length === 0 && (
+        <EmptyState icon="clipboard-outline" title={t('duties.empty.title')} message={t(canEdit ? 'duties.empty.elder' : 'duties.empty.publisher')}>
+          {canEdit && (
+            <Stack gap="sm">
+              <Button label={t('duties.start')} onPress={() => submitMutation(createDuties, { duties: buildMissingDuties(tables, [weekStart]) })} />
+              {autoAssignButton}
+            </Stack>
+          )}
+        </EmptyState>
+      )}
+      {canEdit && duties.length > 0 && (
+        <ButtonRow>
+          {autoAssignButton}
+          <Button variant="outline" icon="add" label={t('duties.add')} onPress={() => navigation.navigate('DutyForm', { weekStart })} />
+        </ButtonRow>
+      )}
+      {canEdit && duties.some(isHidden) && (
+        <Text variant="secondary" color="textMuted">
+          {t('duties.hiddenHint')}
+        </Text>
+      )}
+      {Array.from(groupBy(duties, ({ type }) => type), ([type, typeDuties]) => (
+        <Fragment key={type}>
+          <SectionLabel icon={ICONS[type]} label={t(`duties.headings.${type}`)} />
+          <RowCard>
+            {typeDuties.map(duty => (
+              <DutyRow key={duty.id} duty={duty} subtitle={describeDates(duty)} onAssign={canEdit ? () => setPickedDutyId(duty.id) : undefined} />
+            ))}
+          </RowCard>
+        </Fragment>
+      ))}
+      {pickedDutyId && <DutyAssigneePicker dutyId={pickedDutyId} onClose={() => setPickedDutyId(undefined)} />}
+      {isPlanning && <DutyPlanSheet weekStart={weekStart} onSubmit={review.startPlan} onClose={() => setIsPlanning(false)} />}
+      {review.sheet}
+    </Stack>
+  );
+}

@@ -1,0 +1,76 @@
+import type { ListSection } from '../../components/VirtualList';
+import type { Locale } from '../../i18n';
+import { groupBy, sortBy } from '../../lib/collections';
+import { addDays } from '../../lib/dates';
+import type { Tables } from '../../sync/tables';
+import { describeGroupWait, type GroupDecision } from '../duties/cleaningRotation';
+import { getDutyName } from '../duties/dutyTypes';
+import { getPersonName } from '../people/selectors';
+import { getAssignmentTitle } from './assignment';
+import type { Decision } from './autoAssign';
+import { describeLastUse } from './candidateTexts';
+import type { Proposal } from './proposal';
+
+export interface ProposalRow {
+  key: string;
+  /** Rows are ordered and grouped by it. */
+  sectionKey: string;
+  sectionLabel: string;
+  title: string;
+  /** Absent if the assignment stays open. */
+  assigneeName?: string;
+  reason: string;
+}
+
+function getDutySection(weekStart: string, { t, formatDateRange }: Locale) {
+  const weekEnd = addDays(weekStart, 6);
+  return { sectionKey: `${weekEnd} duties`, sectionLabel: `${t('duties.title')} · ${formatDateRange(weekStart, weekEnd)}` };
+}
+
+function buildDecisionRow({ assignment, suggestion, openReason }: Decision, tables: Tables, locale: Locale): ProposalRow {
+  const { t, formatDate } = locale;
+  const { key, source, dates, personId } = assignment;
+  const row = {
+    key,
+    title: getAssignmentTitle(assignment, t),
+    ...(source.kind === 'duty'
+      ? getDutySection(source.duty.weekStart, locale)
+      : { sectionKey: dates[0], sectionLabel: formatDate(dates[0], 'weekdayDayMonth') }),
+  };
+  if (!suggestion) {
+    return { ...row, reason: t(`planning.openReasons.${openReason}`) };
+  }
+  return {
+    ...row,
+    assigneeName: getPersonName(tables.people, personId, locale),
+    reason: `${t(`planning.reasons.${suggestion.reason}`)} · ${describeLastUse(assignment, suggestion.candidate, locale)}`,
+  };
+}
+
+function buildGroupRow(decision: GroupDecision, locale: Locale): ProposalRow {
+  const { t } = locale;
+  const { duty, group } = decision;
+  return {
+    key: duty.id,
+    title: getDutyName(duty.type, t),
+    ...getDutySection(duty.weekStart, locale),
+    assigneeName: t('duties.groupName', { name: group.name }),
+    reason: `${t('planning.reasons.longestWait')} · ${describeGroupWait(decision, duty, locale)}`,
+  };
+}
+
+/** What stays open comes first, then a section for each meeting and for each week's duties. */
+export function buildProposalSections(proposal: Proposal, tables: Tables, locale: Locale): ListSection<ProposalRow>[] {
+  const rows = sortBy(
+    [
+      ...proposal.decisions.map(decision => buildDecisionRow(decision, tables, locale)),
+      ...proposal.groupDecisions.map(decision => buildGroupRow(decision, locale)),
+    ],
+    row => row.sectionKey,
+  );
+  const filledSections = groupBy(rows.filter(row => row.assigneeName), row => row.sectionLabel);
+  return [
+    { label: locale.t('planning.auto.stillOpen'), items: rows.filter(row => !row.assigneeName) },
+    ...Array.from(filledSections, ([label, items]) => ({ label, items })),
+  ];
+}
