@@ -1,2 +1,5 @@
-export const screens = {};
-export const forms = {};
+import { AbsenceFormScreen } from './AbsenceFormScreen';
+import { AbsencesScreen } from './AbsencesScreen';
+
+export const screens = { Absences: AbsencesScreen };
+export const forms = { AbsenceForm: AbsenceFormScreen };

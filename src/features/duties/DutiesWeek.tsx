@@ -46,27 +46,46 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
   const [pickedDutyId, setPickedDutyId] = useState<string>();
   const [isPlanning, setIsPlanning] = useState(false);
   const listOccurrences = useMemo(() => createOccurrenceLister(tables), [tables]);
-  const duties = listWeekDuties(tables.duties, weekStart).filter(duty => canEdit || listOccurrences(duty).length > 0);
+  const duties = listWeekDuties(tables.duties, weekStart).filter(
+    duty => canEdit || listOccurrences(duty).length > 0,
+  );
   const isHidden = (duty: Duty): boolean => listOccurrences(duty).some(({ isPublished }) => !isPublished);
 
   function describeDates(duty: Duty): string {
     const dates = listOccurrences(duty).map(({ date, time }) =>
-      duty.date ? `${formatDate(date, 'weekdayDayMonthShort')}, ${time}` : formatDate(date, 'weekdayDayMonthShort'),
+      duty.date
+        ? `${formatDate(date, 'weekdayDayMonthShort')}, ${time}`
+        : formatDate(date, 'weekdayDayMonthShort'),
     );
     return capitalizeText(dates.join(' · ')) || t('duties.noMeeting');
   }
 
   const autoAssignButton = !isPast && (
-    <Button variant="outline" icon="sparkles-outline" label={t('planning.auto.title')} isLoading={review.isRunning} onPress={() => setIsPlanning(true)} />
+    <Button
+      variant="outline"
+      icon="sparkles-outline"
+      label={t('planning.auto.title')}
+      isLoading={review.isRunning}
+      onPress={() => setIsPlanning(true)}
+    />
   );
 
   return (
     <Stack>
       {duties.length === 0 && (
-        <EmptyState icon="clipboard-outline" title={t('duties.empty.title')} message={t(canEdit ? 'duties.empty.elder' : 'duties.empty.publisher')}>
+        <EmptyState
+          icon="clipboard-outline"
+          title={t('duties.empty.title')}
+          message={t(canEdit ? 'duties.empty.elder' : 'duties.empty.publisher')}
+        >
           {canEdit && (
             <Stack gap="sm">
-              <Button label={t('duties.start')} onPress={() => submitMutation(createDuties, { duties: buildMissingDuties(tables, [weekStart]) })} />
+              <Button
+                label={t('duties.start')}
+                onPress={() =>
+                  submitMutation(createDuties, { duties: buildMissingDuties(tables, [weekStart]) })
+                }
+              />
               {autoAssignButton}
             </Stack>
           )}
@@ -75,7 +94,12 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
       {canEdit && duties.length > 0 && (
         <ButtonRow>
           {autoAssignButton}
-          <Button variant="outline" icon="add" label={t('duties.add')} onPress={() => navigation.navigate('DutyForm', { weekStart })} />
+          <Button
+            variant="outline"
+            icon="add"
+            label={t('duties.add')}
+            onPress={() => navigation.navigate('DutyForm', { weekStart })}
+          />
         </ButtonRow>
       )}
       {canEdit && duties.some(isHidden) && (
@@ -83,18 +107,34 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
           {t('duties.hiddenHint')}
         </Text>
       )}
-      {Array.from(groupBy(duties, ({ type }) => type), ([type, typeDuties]) => (
-        <Fragment key={type}>
-          <SectionLabel icon={ICONS[type]} label={t(`duties.headings.${type}`)} />
-          <RowCard>
-            {typeDuties.map(duty => (
-              <DutyRow key={duty.id} duty={duty} subtitle={describeDates(duty)} onAssign={canEdit ? () => setPickedDutyId(duty.id) : undefined} />
-            ))}
-          </RowCard>
-        </Fragment>
-      ))}
-      {pickedDutyId && <DutyAssigneePicker dutyId={pickedDutyId} onClose={() => setPickedDutyId(undefined)} />}
-      {isPlanning && <DutyPlanSheet weekStart={weekStart} onSubmit={review.startPlan} onClose={() => setIsPlanning(false)} />}
+      {Array.from(
+        groupBy(duties, ({ type }) => type),
+        ([type, typeDuties]) => (
+          <Fragment key={type}>
+            <SectionLabel icon={ICONS[type]} label={t(`duties.headings.${type}`)} />
+            <RowCard>
+              {typeDuties.map(duty => (
+                <DutyRow
+                  key={duty.id}
+                  duty={duty}
+                  subtitle={describeDates(duty)}
+                  onAssign={canEdit ? () => setPickedDutyId(duty.id) : undefined}
+                />
+              ))}
+            </RowCard>
+          </Fragment>
+        ),
+      )}
+      {pickedDutyId && (
+        <DutyAssigneePicker dutyId={pickedDutyId} onClose={() => setPickedDutyId(undefined)} />
+      )}
+      {isPlanning && (
+        <DutyPlanSheet
+          weekStart={weekStart}
+          onSubmit={review.startPlan}
+          onClose={() => setIsPlanning(false)}
+        />
+      )}
       {review.sheet}
     </Stack>
   );

@@ -21,7 +21,10 @@ function Picker({ duty, onClose }: { duty: Duty; onClose: () => void }): ReactEl
   const submitMutation = useSubmitFormMutation();
   const tables = useAppSelector(selectTables);
   const roster = useAppSelector(selectRoster);
-  const assignment = useMemo(() => buildDutyAssignment(duty, createOccurrenceLister(tables)(duty)), [duty, tables]);
+  const assignment = useMemo(
+    () => buildDutyAssignment(duty, createOccurrenceLister(tables)(duty)),
+    [duty, tables],
+  );
   const isCleaning = duty.type === 'cleaning';
   const [kind, setKind] = useState<AssigneeKind>(() =>
     duty.groupId || (isCleaning && isDutyOpen(duty) && isCleanedByGroups(tables)) ? 'group' : 'person',
@@ -39,14 +42,31 @@ function Picker({ duty, onClose }: { duty: Duty; onClose: () => void }): ReactEl
   }
 
   return kind === 'group' ? (
-    <GroupPickerSheet duty={duty} header={header} onSelect={groupId => assignDuty(null, groupId)} onClose={onClose} />
+    <GroupPickerSheet
+      duty={duty}
+      header={header}
+      onSelect={groupId => assignDuty(null, groupId)}
+      onClose={onClose}
+    />
   ) : (
-    <CandidateSheet roster={roster} assignment={assignment} header={header} onSelect={personId => assignDuty(personId, null)} onClose={onClose} />
+    <CandidateSheet
+      roster={roster}
+      assignment={assignment}
+      header={header}
+      onSelect={personId => assignDuty(personId, null)}
+      onClose={onClose}
+    />
   );
 }
 
 /** Ranks people, or groups for cleaning, and assigns the chosen one. Renders nothing once the duty is deleted. */
-export function DutyAssigneePicker({ dutyId, onClose }: { dutyId: string; onClose: () => void }): ReactElement | null {
+export function DutyAssigneePicker({
+  dutyId,
+  onClose,
+}: {
+  dutyId: string;
+  onClose: () => void;
+}): ReactElement | null {
   const duty = useTable('duties')[dutyId];
   return duty ? <Picker duty={duty} onClose={onClose} /> : null;
 }

@@ -30,7 +30,11 @@ function getInitialValues(weekStart: string, duty: Duty | undefined): DutyValues
 function getTiming({ type, meetingKinds, date, time }: DutyValues): DutyTiming {
   return type === 'cleaning'
     ? { meetingKinds: [], date, time }
-    : { meetingKinds: ENUM_VALUES.MeetingKind.filter(kind => meetingKinds.includes(kind)), date: null, time: null };
+    : {
+        meetingKinds: ENUM_VALUES.MeetingKind.filter(kind => meetingKinds.includes(kind)),
+        date: null,
+        time: null,
+      };
 }
 
 function DutyForm({ weekStart, duty }: { weekStart: string; duty?: Duty }): ReactElement {
@@ -46,12 +50,18 @@ function DutyForm({ weekStart, duty }: { weekStart: string; duty?: Duty }): Reac
     return duty
       ? submitMutation(rescheduleDuty, { id: duty.id, timing })
       : submitMutation(createDuties, {
-          duties: [{ id: generateId(), weekStart, type: values.type, ...timing, personId: null, groupId: null }],
+          duties: [
+            { id: generateId(), weekStart, type: values.type, ...timing, personId: null, groupId: null },
+          ],
         });
   }
 
   async function confirmDeletion({ id }: Duty): Promise<boolean> {
-    const isConfirmed = await confirm({ title: t('duties.deleteTitle'), message: t('duties.deleteMessage'), confirmLabel: t('common.delete') });
+    const isConfirmed = await confirm({
+      title: t('duties.deleteTitle'),
+      message: t('duties.deleteMessage'),
+      confirmLabel: t('common.delete'),
+    });
     return isConfirmed && submitMutation(deleteDuty, { id });
   }
 
@@ -63,7 +73,7 @@ function DutyForm({ weekStart, duty }: { weekStart: string; duty?: Duty }): Reac
       onSubmit={saveDuty}
       deleteAction={duty && { label: t('duties.delete'), onDelete: () => confirmDeletion(duty) }}
     >
-      <FormFields
+      <FormFields<DutyValues>
         form={form}
         fields={[
           !duty && {
@@ -77,14 +87,18 @@ function DutyForm({ weekStart, duty }: { weekStart: string; duty?: Duty }): Reac
             name: 'meetingKinds',
             label: t('duties.meetings'),
             hint: t('duties.meetingsHint'),
-            validate: ({ meetingKinds }) => (meetingKinds.length === 0 ? t('duties.meetingsRequired') : undefined),
+            validate: ({ meetingKinds }) =>
+              meetingKinds.length === 0 ? t('duties.meetingsRequired') : undefined,
             options: ENUM_VALUES.MeetingKind.map(value => ({ value, label: t(`schedules.kinds.${value}`) })),
           },
           isCleaning && {
             kind: 'select',
             name: 'date',
             label: t('duties.day'),
-            options: weekDates.map(value => ({ value, label: capitalizeText(formatDate(value, 'weekdayDayMonth')) })),
+            options: weekDates.map(value => ({
+              value,
+              label: capitalizeText(formatDate(value, 'weekdayDayMonth')),
+            })),
           },
           isCleaning && { kind: 'time', name: 'time', label: t('duties.time') },
         ]}
@@ -93,12 +107,18 @@ function DutyForm({ weekStart, duty }: { weekStart: string; duty?: Duty }): Reac
   );
 }
 
-export function DutyFormScreen({ route }: StaticScreenProps<{ weekStart: string; dutyId?: string }>): ReactElement {
+export function DutyFormScreen({
+  route,
+}: StaticScreenProps<{ weekStart: string; dutyId?: string }>): ReactElement {
   const { weekStart, dutyId } = route.params;
   // Read once, so that neither a sync nor the form's own deletion replaces the form.
   const [duty] = useState(findRecord(useTable('duties'), dutyId));
   if (!useHasRight('duties')) {
     return <UnavailableScreen reason="forbidden" />;
   }
-  return dutyId && !duty ? <UnavailableScreen reason="missing" /> : <DutyForm weekStart={weekStart} duty={duty} />;
+  return dutyId && !duty ? (
+    <UnavailableScreen reason="missing" />
+  ) : (
+    <DutyForm weekStart={weekStart} duty={duty} />
+  );
 }

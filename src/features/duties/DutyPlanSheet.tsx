@@ -31,7 +31,13 @@ export function DutyPlanSheet({ weekStart, onSubmit, onClose }: DutyPlanSheetPro
     <Sheet
       title={t('duties.plan.title')}
       onClose={onClose}
-      footer={<Button icon="sparkles-outline" label={t('duties.plan.submit', { count: span.weekCount })} onPress={submitPlan} />}
+      footer={
+        <Button
+          icon="sparkles-outline"
+          label={t('duties.plan.submit', { count: span.weekCount })}
+          onPress={submitPlan}
+        />
+      }
     >
       <WeekRangeFields span={span} onChange={setSpan} />
       <Text variant="secondary" color="textMuted">

@@ -43,7 +43,12 @@ export function DutyRow({ duty, subtitle, onAssign }: DutyRowProps): ReactElemen
       <Stack fill>
         <ListRow
           aria-label={`${label}, ${subtitle}`}
-          leading={<Avatar name={duty.personId ? name : undefined} icon={duty.groupId ? 'people' : onAssign ? 'add' : 'person-outline'} />}
+          leading={
+            <Avatar
+              name={duty.personId ? name : undefined}
+              icon={duty.groupId ? 'people' : onAssign ? 'add' : 'person-outline'}
+            />
+          }
           title={title}
           titleColor={name ? (isOwn || isOwnGroup ? 'accent' : 'text') : openColor}
           subtitle={isOwnGroup ? `${subtitle} · ${t('duties.yourGroup')}` : subtitle}

@@ -42,7 +42,11 @@ export function GroupPickerSheet({ duty, header, onSelect, onClose }: GroupPicke
       subtitle={`${describeTiming(duty, locale)} · ${t('planning.picker.order')}`}
       onClose={onClose}
       hasList
-      footer={duty.groupId && <Button variant="text" label={t('planning.picker.leaveOpen')} onPress={() => selectGroup(null)} />}
+      footer={
+        duty.groupId && (
+          <Button variant="text" label={t('planning.picker.leaveOpen')} onPress={() => selectGroup(null)} />
+        )
+      }
     >
       <VirtualList
         header={header}
@@ -53,13 +57,21 @@ export function GroupPickerSheet({ duty, header, onSelect, onClose }: GroupPicke
             leading={<Avatar icon="people" />}
             title={candidate.group.name}
             subtitle={describeGroupWait(candidate, duty, locale)}
-            trailing={candidate === suggestion && <Badge color="success" label={t('planning.picker.suggested')} />}
+            trailing={
+              candidate === suggestion && <Badge color="success" label={t('planning.picker.suggested')} />
+            }
             accessory={candidate.group.id === duty.groupId ? <Icon name="checkmark" /> : null}
             isHighlighted={candidate.group.id === duty.groupId}
             onPress={() => selectGroup(candidate.group.id)}
           />
         )}
-        emptyState={<EmptyState icon="people-outline" title={t('duties.picker.noGroups')} message={t('duties.picker.noGroupsHint')} />}
+        emptyState={
+          <EmptyState
+            icon="people-outline"
+            title={t('duties.picker.noGroups')}
+            message={t('duties.picker.noGroupsHint')}
+          />
+        }
       />
     </Sheet>
   );

@@ -37,7 +37,9 @@ export function rankGroups(groups: Group[], cleaningDuties: Duty[], duty: Duty):
   const countDaysApart = (date?: string): number =>
     date ? Math.abs(countDaysBetween(date, getCleaningDate(duty))) : Infinity;
   const candidates = groups.map(group => {
-    const dates = cleaningDuties.filter(other => other.groupId === group.id && other.id !== duty.id).map(getCleaningDate);
+    const dates = cleaningDuties
+      .filter(other => other.groupId === group.id && other.id !== duty.id)
+      .map(getCleaningDate);
     return { group, closestDate: sortBy(dates.sort(), countDaysApart).at(0) };
   });
   return sortBy(candidates, ({ closestDate }) => -countDaysApart(closestDate));
@@ -65,10 +67,15 @@ export function rotateCleaning(tables: Tables, dutyIds: string[]): GroupDecision
   });
 }
 
-export function describeGroupWait({ closestDate }: GroupCandidate, duty: Duty, { t, formatDate }: Locale): string {
+export function describeGroupWait(
+  { closestDate }: GroupCandidate,
+  duty: Duty,
+  { t, formatDate }: Locale,
+): string {
   if (!closestDate) {
     return t('duties.picker.neverCleaned');
   }
-  const key = closestDate < getCleaningDate(duty) ? 'duties.picker.lastCleaned' : 'duties.picker.nextCleaning';
+  const key =
+    closestDate < getCleaningDate(duty) ? 'duties.picker.lastCleaned' : 'duties.picker.nextCleaning';
   return t(key, { date: formatDate(closestDate, 'dayMonthShort') });
 }

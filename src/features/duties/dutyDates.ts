@@ -35,7 +35,9 @@ export function createOccurrenceLister(tables: Tables): (duty: Duty) => Occurren
     const occurrences = meetingKinds.flatMap(meetingKind => {
       const meeting = meetings.get(getMeetingKey(weekStart, meetingKind));
       const start = meeting ?? getDefaultStart(congregation, weekStart, meetingKind);
-      return meeting && !isMeetingHeld(meeting) ? [] : [{ date: start.date, time: start.time, meetingKind, isPublished: meeting?.status === 'published' }];
+      return meeting && !isMeetingHeld(meeting)
+        ? []
+        : [{ date: start.date, time: start.time, meetingKind, isPublished: meeting?.status === 'published' }];
     });
     return sortBy(occurrences, occurrence => occurrence.date);
   };

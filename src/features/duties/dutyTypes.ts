@@ -21,9 +21,15 @@ export function isDutyOpen({ personId, groupId }: Pick<Duty, 'personId' | 'group
 }
 
 /** Returns the person's or the group's name, or "" while the duty is open. */
-export function getDutyAssigneeName(duty: Pick<Duty, 'personId' | 'groupId'>, tables: Tables, locale: Locale): string {
+export function getDutyAssigneeName(
+  duty: Pick<Duty, 'personId' | 'groupId'>,
+  tables: Tables,
+  locale: Locale,
+): string {
   const group = findRecord(tables.groups, duty.groupId);
-  return group ? locale.t('duties.groupName', { name: group.name }) : getPersonName(tables.people, duty.personId, locale);
+  return group
+    ? locale.t('duties.groupName', { name: group.name })
+    : getPersonName(tables.people, duty.personId, locale);
 }
 
 /** In the order of `DUTY_TYPES`, which assigning someone does not change. */

@@ -52,7 +52,8 @@ export const assignDuties: MutationDefinition<Schemas['DutyAssignments']> = {
 
 export const rescheduleDuty: MutationDefinition<{ id: string; timing: DutyTiming }> = {
   type: 'duties/rescheduleDuty',
-  buildRequest: ({ id, timing }) => buildRequest('put', '/duties/{duty_id}', { path: { duty_id: id }, body: timing }),
+  buildRequest: ({ id, timing }) =>
+    buildRequest('put', '/duties/{duty_id}', { path: { duty_id: id }, body: timing }),
   apply: (tables, { id, timing }) => updateRecord(tables.duties, id, timing),
   getRecordIds: ({ id }) => [id],
   describe: ({ id, timing }, locale, tables) =>
@@ -67,5 +68,6 @@ export const deleteDuty: MutationDefinition<{ id: string }> = {
     delete tables.duties[id];
   },
   getRecordIds: ({ id }) => [id],
-  describe: ({ id }, locale, tables) => locale.t('duties.edits.delete', { duty: describeDuty(tables.duties[id], locale) }),
+  describe: ({ id }, locale, tables) =>
+    locale.t('duties.edits.delete', { duty: describeDuty(tables.duties[id], locale) }),
 };

@@ -5,7 +5,16 @@ import { getCongregation } from '../../store/selectors';
 import type { Tables } from '../../sync/tables';
 import { type DutyTiming, type DutyType, listWeekDuties } from './dutyTypes';
 
-const DEFAULT_TYPES: DutyType[] = ['attendant', 'attendant', 'sound', 'microphone', 'microphone', 'platform', 'video', 'cleaning'];
+const DEFAULT_TYPES: DutyType[] = [
+  'attendant',
+  'attendant',
+  'sound',
+  'microphone',
+  'microphone',
+  'platform',
+  'video',
+  'cleaning',
+];
 const SATURDAY_OFFSET = 5;
 
 /** Both meetings, or Saturday morning for cleaning. */

@@ -15,9 +15,20 @@ import { buildProposalSections, type ProposalRow } from './proposalRows';
 
 function renderRow({ title, assigneeName, reason, sectionLabel }: ProposalRow): ReactElement {
   return assigneeName ? (
-    <ListRow leading={<Avatar name={assigneeName} />} overline={title} title={assigneeName} subtitle={reason} />
+    <ListRow
+      leading={<Avatar name={assigneeName} />}
+      overline={title}
+      title={assigneeName}
+      subtitle={reason}
+    />
   ) : (
-    <ListRow icon="alert-circle-outline" iconColor="warning" overline={sectionLabel} title={title} subtitle={reason} />
+    <ListRow
+      icon="alert-circle-outline"
+      iconColor="warning"
+      overline={sectionLabel}
+      title={title}
+      subtitle={reason}
+    />
   );
 }
 
@@ -45,7 +56,9 @@ export function ProposalSheet({ proposal, mainAction, onUndo, onClose }: Proposa
       hasList
       footer={
         <ButtonRow>
-          {filledCount > 0 && <Button variant="outline" icon="arrow-undo-outline" label={t('common.undo')} onPress={onUndo} />}
+          {filledCount > 0 && (
+            <Button variant="outline" icon="arrow-undo-outline" label={t('common.undo')} onPress={onUndo} />
+          )}
           <Button label={t('common.done')} onPress={onClose} {...mainAction} />
         </ButtonRow>
       }
@@ -54,7 +67,13 @@ export function ProposalSheet({ proposal, mainAction, onUndo, onClose }: Proposa
         sections={sections}
         getKey={row => row.key}
         renderItem={renderRow}
-        emptyState={<EmptyState icon="checkmark-done" title={t('planning.auto.nothingOpen')} message={t('planning.auto.nothingOpenHint')} />}
+        emptyState={
+          <EmptyState
+            icon="checkmark-done"
+            title={t('planning.auto.nothingOpen')}
+            message={t('planning.auto.nothingOpenHint')}
+          />
+        }
       />
     </Sheet>
   );

@@ -18,7 +18,13 @@ export function listSpanWeeks({ firstWeekStart, weekCount }: WeekSpan): string[]
 }
 
 /** Chooses up to half a year of weeks, from this week on. */
-export function WeekRangeFields({ span, onChange }: { span: WeekSpan; onChange: (span: WeekSpan) => void }): ReactElement {
+export function WeekRangeFields({
+  span,
+  onChange,
+}: {
+  span: WeekSpan;
+  onChange: (span: WeekSpan) => void;
+}): ReactElement {
   const { t, formatDateRange } = useLocale();
   const thisWeekStart = getWeekStart(useAppSelector(selectToday));
   const formatWeek = (weekStart: string): string => formatDateRange(weekStart, addDays(weekStart, 6));

@@ -9,7 +9,8 @@ export interface AutoAssignScope {
   dutyIds?: string[];
 }
 
-export type OpenReason = 'nobodyEligible' | 'noPartner' | 'needsStudent' | 'allAway' | 'allBusy' | 'allAwayOrBusy';
+export type OpenReason =
+  'nobodyEligible' | 'noPartner' | 'needsStudent' | 'allAway' | 'allBusy' | 'allAwayOrBusy';
 
 /** What auto-assign decided for one open assignment. */
 export type Decision =
@@ -60,11 +61,15 @@ class AutoAssigner {
       return;
     }
     const ranking = rankCandidates(this.roster, assignment, this.range);
-    const suggestion = suggestCandidate(this.roster, assignment, ranking) ?? this.freeCandidate(assignment, ranking);
+    const suggestion =
+      suggestCandidate(this.roster, assignment, ranking) ?? this.freeCandidate(assignment, ranking);
     if (suggestion) {
       this.accept(assignment, suggestion);
     } else {
-      this.decisions.set(assignment, { assignment, openReason: getOpenReason(this.roster, assignment, ranking) });
+      this.decisions.set(assignment, {
+        assignment,
+        openReason: getOpenReason(this.roster, assignment, ranking),
+      });
     }
   }
 
@@ -80,7 +85,9 @@ class AutoAssigner {
       if (conflict?.type !== 'busy' || !this.decisions.has(conflict.assignment)) {
         continue;
       }
-      const others = rankCandidates(this.roster, conflict.assignment, this.range).filter(other => other.profile !== profile);
+      const others = rankCandidates(this.roster, conflict.assignment, this.range).filter(
+        other => other.profile !== profile,
+      );
       const replacement = suggestCandidate(this.roster, conflict.assignment, others);
       if (replacement) {
         this.accept(conflict.assignment, replacement);
@@ -105,7 +112,10 @@ export function autoAssign(tables: Tables, scope: AutoAssignScope): Decision[] {
       personId === null && scopeIds.has(source.kind === 'part' ? source.part.meetingId : source.duty.id),
   );
   const weekIndexes = openAssignments.map(({ weekIndex }) => weekIndex);
-  const assigner = new AutoAssigner(roster, { first: Math.min(...weekIndexes), last: Math.max(...weekIndexes) });
+  const assigner = new AutoAssigner(roster, {
+    first: Math.min(...weekIndexes),
+    last: Math.max(...weekIndexes),
+  });
   sortByDifficulty(roster, openAssignments).forEach(assignment => assigner.decide(assignment));
   return openAssignments.flatMap(assignment => assigner.decisions.get(assignment) ?? []);
 }

@@ -1,4 +1,5 @@
 import type { Duty, MeetingKind } from '../../api/types';
+import { addDays, getMonth } from '../../lib/dates';
 import { getCongregation } from '../../store/selectors';
 import type { Tables } from '../../sync/tables';
 import { createOccurrenceLister } from '../duties/dutyDates';
@@ -26,7 +27,12 @@ export function listRangeMeetings(tables: Tables, weekStarts: string[], kinds: r
 }
 
 /** Plans the meetings that are on `today` or later. */
-export function planMeetings(tables: Tables, weekStarts: string[], kinds: MeetingKind[], today: string): Plan {
+export function planMeetings(
+  tables: Tables,
+  weekStarts: string[],
+  kinds: MeetingKind[],
+  today: string,
+): Plan {
   const entries = listRangeMeetings(tables, weekStarts, kinds).filter(({ meeting }) => meeting.date >= today);
   return {
     newMeetings: entries.flatMap(({ template }) => template ?? []),
@@ -44,7 +50,15 @@ export function planDuties(
   const newDuties = buildMissingDuties(tables, weekStarts);
   const listOccurrences = createOccurrenceLister(tables);
   const duties = [...Object.values(tables.duties), ...newDuties].filter(
-    duty => weekStarts.includes(duty.weekStart) && isIncluded(duty) && listOccurrences(duty).some(({ date }) => date >= today),
+    duty =>
+      weekStarts.includes(duty.weekStart) &&
+      isIncluded(duty) &&
+      listOccurrences(duty).some(({ date }) => date >= today),
   );
   return { newDuties, dutyIds: duties.map(({ id }) => id) };
+}
+
+/** Returns the month that holds most days of the week. */
+export function getWeekMonth(weekStart: string): string {
+  return getMonth(addDays(weekStart, 3));
 }

@@ -58,7 +58,10 @@ export function listUndoChanges(proposal: Proposal, tables: Tables): Changes {
   };
 }
 
-export function countOutcomes({ decisions, groupDecisions }: Proposal): { filledCount: number; openCount: number } {
+export function countOutcomes({ decisions, groupDecisions }: Proposal): {
+  filledCount: number;
+  openCount: number;
+} {
   const openCount = decisions.filter(({ openReason }) => openReason).length;
   return { filledCount: decisions.length - openCount + groupDecisions.length, openCount };
 }

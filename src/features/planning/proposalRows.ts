@@ -24,10 +24,17 @@ export interface ProposalRow {
 
 function getDutySection(weekStart: string, { t, formatDateRange }: Locale) {
   const weekEnd = addDays(weekStart, 6);
-  return { sectionKey: `${weekEnd} duties`, sectionLabel: `${t('duties.title')} · ${formatDateRange(weekStart, weekEnd)}` };
+  return {
+    sectionKey: `${weekEnd} duties`,
+    sectionLabel: `${t('duties.title')} · ${formatDateRange(weekStart, weekEnd)}`,
+  };
 }
 
-function buildDecisionRow({ assignment, suggestion, openReason }: Decision, tables: Tables, locale: Locale): ProposalRow {
+function buildDecisionRow(
+  { assignment, suggestion, openReason }: Decision,
+  tables: Tables,
+  locale: Locale,
+): ProposalRow {
   const { t, formatDate } = locale;
   const { key, source, dates, personId } = assignment;
   const row = {
@@ -60,7 +67,11 @@ function buildGroupRow(decision: GroupDecision, locale: Locale): ProposalRow {
 }
 
 /** What stays open comes first, then a section for each meeting and for each week's duties. */
-export function buildProposalSections(proposal: Proposal, tables: Tables, locale: Locale): ListSection<ProposalRow>[] {
+export function buildProposalSections(
+  proposal: Proposal,
+  tables: Tables,
+  locale: Locale,
+): ListSection<ProposalRow>[] {
   const rows = sortBy(
     [
       ...proposal.decisions.map(decision => buildDecisionRow(decision, tables, locale)),
@@ -68,7 +79,10 @@ export function buildProposalSections(proposal: Proposal, tables: Tables, locale
     ],
     row => row.sectionKey,
   );
-  const filledSections = groupBy(rows.filter(row => row.assigneeName), row => row.sectionLabel);
+  const filledSections = groupBy(
+    rows.filter(row => row.assigneeName),
+    row => row.sectionLabel,
+  );
   return [
     { label: locale.t('planning.auto.stillOpen'), items: rows.filter(row => !row.assigneeName) },
     ...Array.from(filledSections, ([label, items]) => ({ label, items })),

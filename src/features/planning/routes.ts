@@ -1,2 +1,5 @@
-export const screens = {};
+import { PlannerScreen } from './PlannerScreen';
+import { WorkloadScreen } from './WorkloadScreen';
+
+export const screens = { Planner: PlannerScreen, Workload: WorkloadScreen };
 export const forms = {};

@@ -27,7 +27,8 @@ export const selectConflicts = createAppSelector([selectRoster, selectToday], (r
   const conflicts = new Map<string, Conflict>();
   for (const assignment of roster.assignments) {
     const { key, personId, dates } = assignment;
-    const conflict = personId && dates.some(date => date >= today) && findConflict(roster, assignment, personId);
+    const conflict =
+      personId && dates.some(date => date >= today) && findConflict(roster, assignment, personId);
     if (conflict) {
       conflicts.set(key, conflict);
     }

@@ -36,7 +36,10 @@ export function useProposalReview(): ProposalReview {
     const { filledCount } = countOutcomes(shown);
     setProposal(undefined);
     if (filledCount > 0) {
-      showToast(t('planning.auto.filled', { count: filledCount }), { label: t('common.undo'), onPress: () => undoProposal(shown) });
+      showToast(t('planning.auto.filled', { count: filledCount }), {
+        label: t('common.undo'),
+        onPress: () => undoProposal(shown),
+      });
     }
   }
 
@@ -44,7 +47,11 @@ export function useProposalReview(): ProposalReview {
     startPlan,
     isRunning,
     sheet: proposal && (
-      <ProposalSheet proposal={proposal} onUndo={() => undoAndClose(proposal)} onClose={() => keepAndClose(proposal)} />
+      <ProposalSheet
+        proposal={proposal}
+        onUndo={() => undoAndClose(proposal)}
+        onClose={() => keepAndClose(proposal)}
+      />
     ),
   };
 }

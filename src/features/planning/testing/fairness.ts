@@ -29,7 +29,9 @@ export function countConsecutiveStudentParts(assignments: Assignment[]): number 
 }
 
 export function countNeverStudent(assignments: Assignment[], personIds: string[]): number {
-  const students = assignments.filter(({ isStudentPart, eligibility }) => isStudentPart && eligibility !== 'assistant');
+  const students = assignments.filter(
+    ({ isStudentPart, eligibility }) => isStudentPart && eligibility !== 'assistant',
+  );
   const studentIds = new Set(students.map(({ personId }) => personId));
   return personIds.filter(id => !studentIds.has(id)).length;
 }

@@ -2,7 +2,15 @@ import type { Eligibility, Profile } from '../../../api/types';
 import { addDays } from '../../../lib/dates';
 import type { Tables } from '../../../sync/tables';
 import { Roster } from '../Roster';
-import { addAbsence, addPerson, addWeeks, applyChanges, createCongregationTables, FIRST_WEEK_START, POOLS } from './workloads';
+import {
+  addAbsence,
+  addPerson,
+  addWeeks,
+  applyChanges,
+  createCongregationTables,
+  FIRST_WEEK_START,
+  POOLS,
+} from './workloads';
 
 const HISTORY_WEEK_COUNT = 26;
 
@@ -14,7 +22,18 @@ const EXTRA_ELIGIBILITY: Record<keyof typeof POOLS, Eligibility[]> = {
 };
 
 /** In every ten people: one elder, one servant, three brothers and five sisters. */
-const POOL_CYCLE = ['elder', 'sister', 'servant', 'sister', 'brother', 'sister', 'brother', 'sister', 'brother', 'sister'] as const;
+const POOL_CYCLE = [
+  'elder',
+  'sister',
+  'servant',
+  'sister',
+  'brother',
+  'sister',
+  'brother',
+  'sister',
+  'brother',
+  'sister',
+] as const;
 
 /** Returns a function that draws an integer from 0 to `limit - 1`, by the Park-Miller generator. */
 export function createRandom(seed: number): (limit: number) => number {
@@ -26,7 +45,11 @@ export function createRandom(seed: number): (limit: number) => number {
 }
 
 /** Fills about `percentage` of the open parts with random eligible people, by no other rule. */
-export function fillAtRandom(tables: Tables, percentage: number, drawInteger: (limit: number) => number): void {
+export function fillAtRandom(
+  tables: Tables,
+  percentage: number,
+  drawInteger: (limit: number) => number,
+): void {
   const roster = new Roster(tables);
   const positions = roster.assignments.flatMap(({ source, personId, eligibility }) => {
     const pool = roster.listEligible(eligibility);
@@ -57,7 +80,10 @@ export function createRandomCongregation(personCount: number, seed: number): Tab
       addAbsence(tables, id, startDate, addDays(startDate, drawInteger(21)));
     }
   }
-  addWeeks(tables, HISTORY_WEEK_COUNT, { firstWeekStart: addDays(FIRST_WEEK_START, -7 * HISTORY_WEEK_COUNT), kinds: ['midweek', 'weekend'] });
+  addWeeks(tables, HISTORY_WEEK_COUNT, {
+    firstWeekStart: addDays(FIRST_WEEK_START, -7 * HISTORY_WEEK_COUNT),
+    kinds: ['midweek', 'weekend'],
+  });
   fillAtRandom(tables, 100, drawInteger);
   return tables;
 }

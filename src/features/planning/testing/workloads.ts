@@ -9,7 +9,12 @@ import type { Changes } from '../proposal';
 export const FIRST_WEEK_START = '2027-01-04';
 const CONGREGATION_ID = '1a3b5c7d-0000-4000-8000-000000000000';
 
-export const DEMONSTRATIONS: Eligibility[] = ['starting_conversation', 'following_up', 'making_disciples', 'assistant'];
+export const DEMONSTRATIONS: Eligibility[] = [
+  'starting_conversation',
+  'following_up',
+  'making_disciples',
+  'assistant',
+];
 const APPOINTED: Eligibility[] = ['prayer', 'treasures_talk', 'spiritual_gems', 'living_part'];
 
 export const POOLS = {
@@ -73,7 +78,11 @@ interface WeekOptions {
 }
 
 /** Adds open meetings from the template, and returns them as a scope for auto-assign. */
-export function addWeeks(tables: Tables, weekCount: number, options: WeekOptions = {}): { meetingIds: string[]; dutyIds: string[] } {
+export function addWeeks(
+  tables: Tables,
+  weekCount: number,
+  options: WeekOptions = {},
+): { meetingIds: string[]; dutyIds: string[] } {
   const { firstWeekStart = FIRST_WEEK_START, kinds = ['midweek'], hasDuties } = options;
   const weekStarts = Array.from({ length: weekCount }, (_, index) => addDays(firstWeekStart, index * 7));
   const plan = {

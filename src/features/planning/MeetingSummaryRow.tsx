@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+
+import { Badge } from '../../components/Badge';
+import { DateTile } from '../../components/DateTile';
+import { ListRow } from '../../components/ListRow';
+import { Text } from '../../components/Text';
+import { type Translate, useLocale } from '../../i18n';
+import { useOpenTab } from '../../navigation/useOpenTab';
+import { useIsWaiting } from '../../store/hooks';
+import { isMeetingHeld } from '../schedules/agenda';
+import { WaitingBadge } from '../syncStatus/WaitingBadge';
+import type { MeetingSummary } from './plannerMonth';
+
+const STATUS_COLORS = { published: 'success', draft: 'warning' } as const;
+
+function describeProgress({ meeting, status, totalCount, openCount }: MeetingSummary, t: Translate): string {
+  if (status === 'notStarted') {
+    return t('planning.planner.notStarted');
+  }
+  if (!isMeetingHeld(meeting)) {
+    return meeting.noMeetingReason || t(`schedules.meetingTypes.${meeting.type}`);
+  }
+  return openCount > 0
+    ? t('planning.planner.openCount', { count: openCount, totalCount })
+    : t('planning.planner.allAssigned');
+}
+
+export function MeetingSummaryRow({ summary }: { summary: MeetingSummary }): ReactElement {
+  const { t } = useLocale();
+  const openTab = useOpenTab();
+  const { meeting, status, conflictCount } = summary;
+  const statusBadge = status !== 'notStarted' && (
+    <Badge label={t(`schedules.${status}`)} color={STATUS_COLORS[status]} />
+  );
+  return (
+    <ListRow
+      leading={<DateTile date={meeting.date} />}
+      title={t(`schedules.kinds.${meeting.kind}`)}
+      titleColor={status === 'notStarted' ? 'textMuted' : 'text'}
+      subtitle={describeProgress(summary, t)}
+      trailing={useIsWaiting(meeting.id) ? <WaitingBadge recordId={meeting.id} /> : statusBadge}
+      accessory={null}
+      onPress={() => openTab('Schedules', { weekStart: meeting.weekStart, tab: meeting.kind })}
+    >
+      {conflictCount > 0 && (
+        <Text variant="secondary" color="warning">
+          {t('planning.planner.conflictCount', { count: conflictCount })}
+        </Text>
+      )}
+    </ListRow>
+  );
+}
