@@ -1,4 +1,4 @@
-import type { Duty, MeetingKind } from '../../api/types';
+import type { Duty, Meeting, MeetingKind } from '../../api/types';
 import { addDays, getMonth } from '../../lib/dates';
 import { getCongregation } from '../../store/selectors';
 import type { Tables } from '../../sync/tables';
@@ -14,14 +14,21 @@ export interface Plan extends AutoAssignScope {
 }
 
 /** Returns the meetings of `weekStarts`: the stored ones, and the template where none exists. */
-export function listRangeMeetings(tables: Tables, weekStarts: string[], kinds: readonly MeetingKind[]) {
+export function listRangeMeetings(
+  tables: Tables,
+  weekStarts: string[],
+  kinds: readonly MeetingKind[],
+): { meeting: Meeting; template?: MeetingWithParts }[] {
   const congregation = getCongregation(tables);
   const storedMeetings = Object.values(tables.meetings);
   return weekStarts.flatMap(weekStart =>
     kinds.map(kind => {
       const stored = storedMeetings.find(meeting => meeting.weekStart === weekStart && meeting.kind === kind);
-      const template = stored ? undefined : buildMeetingFromTemplate(congregation, weekStart, kind);
-      return { meeting: stored ?? template!.meeting, template };
+      if (stored) {
+        return { meeting: stored };
+      }
+      const template = buildMeetingFromTemplate(congregation, weekStart, kind);
+      return { meeting: template.meeting, template };
     }),
   );
 }

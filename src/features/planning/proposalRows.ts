@@ -22,7 +22,10 @@ export interface ProposalRow {
   reason: string;
 }
 
-function getDutySection(weekStart: string, { t, formatDateRange }: Locale) {
+function getDutySection(
+  weekStart: string,
+  { t, formatDateRange }: Locale,
+): Pick<ProposalRow, 'sectionKey' | 'sectionLabel'> {
   const weekEnd = addDays(weekStart, 6);
   return {
     sectionKey: `${weekEnd} duties`,
