@@ -31,6 +31,9 @@ def create_duties(write: RequestWrite, *, values: Sequence[NewDuty]) -> None:
     for duty in duties:
         check_timing(duty)
         write.save_row(duty)
+        if duty.person_id is None and duty.group_id is None:
+            # Creating an open duty must not conflict with an assignment that another phone made offline.
+            duty.changed_version = 0
     notify_differences(write, before={}, after=list_commitments(write, duties))
 
 

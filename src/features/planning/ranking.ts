@@ -143,6 +143,8 @@ function listCriteria(
     ['freeAtMeeting', ({ isAtMeeting }) => Number(isAtMeeting)],
     ['rested', candidate => getRestDeficit(candidate, 2)],
     ['newPartner', ({ hasRecentPartner }) => Number(hasRecentPartner)],
+    // A reading or a student talk goes round everyone in turn; demonstrations then even out the totals.
+    ['longestWait', ({ lastUse }) => (isStudentPart && !partner ? -countWeeksApart(assignment, lastUse) : 0)],
     ['fewest', ({ sameKindCount }) => sameKindCount],
     ['rested', candidate => getRestDeficit(candidate, STUDENT_REST_WEEKS)],
     ['roleTurn', ({ roleSurplus }) => Math.sign(roleSurplus)],

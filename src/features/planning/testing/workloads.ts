@@ -1,5 +1,5 @@
 /** Generated congregations for the tests and the benchmark of auto-assign. */
-import type { Eligibility, MeetingKind, Profile } from '../../../api/types';
+import type { Eligibility, MeetingKind, Part, PartType, Profile } from '../../../api/types';
 import { addDays } from '../../../lib/dates';
 import { createEmptyTables, putRecords, type Tables, updateRecord } from '../../../sync/tables';
 import { setPositionPersonId } from '../../schedules/positions';
@@ -115,4 +115,11 @@ export function createReferenceCongregation(congregationId?: string): Tables {
 /** Lists the active people whose id starts with `prefix`. */
 export function listPoolIds(tables: Tables, prefix: string): string[] {
   return Object.keys(tables.people).filter(id => id.startsWith(prefix) && tables.people[id].active);
+}
+
+/** Returns the first part of `type`, in the week of `weekStart` if that is given. */
+export function findPart(tables: Tables, type: PartType, weekStart?: string): Part {
+  return Object.values(tables.parts).find(
+    part => part.type === type && (!weekStart || part.weekStart === weekStart),
+  )!;
 }

@@ -1,0 +1,89 @@
+import { screen } from '@testing-library/react-native';
+
+import type { Tables } from '../../sync/tables';
+import { getTestCongregation, pressButton, pressControl, renderScreen } from '../../testing/renderScreen';
+import { listAssignments } from './assignment';
+
+function countFilled(tables: Tables): number {
+  return listAssignments(tables).filter(({ personId }) => personId).length;
+}
+
+async function runAutoAssign(): Promise<void> {
+  await pressButton('Plan weeks');
+  await pressButton('Create and auto-assign');
+}
+
+it('opens on the month of the first unpublished week', async () => {
+  await renderScreen('Planner');
+
+  expect(screen.getByRole('heading', { name: 'February 2027' })).toBeOnTheScreen();
+});
+
+it('creates nine weeks of drafts without assigning anyone', async () => {
+  const { server } = await renderScreen('Planner');
+
+  await pressButton('Plan weeks');
+  await pressButton('Create without assigning');
+
+  expect(Object.values(server.tables.meetings).filter(({ status }) => status === 'draft')).toHaveLength(18);
+  expect(countFilled(server.tables)).toBe(countFilled(getTestCongregation().tables));
+});
+
+it('creates only the chosen kinds of meeting', async () => {
+  const { server } = await renderScreen('Planner');
+
+  await pressButton('Plan weeks');
+  await pressControl('checkbox', 'Midweek');
+  await pressButton('Create without assigning');
+
+  const marchMeetings = Object.values(server.tables.meetings).filter(({ date }) =>
+    date.startsWith('2027-03'),
+  );
+  expect(new Set(marchMeetings.map(({ kind }) => kind))).toEqual(new Set(['weekend']));
+});
+
+it('says why auto-assign chose each person', async () => {
+  await renderScreen('Planner');
+
+  await runAutoAssign();
+
+  expect(screen.getAllByText(/^(Longest wait|Fewest assignments) · /).length).toBeGreaterThan(0);
+});
+
+it('undoes the parts and duties of a range in one step', async () => {
+  const { server } = await renderScreen('Planner');
+  const initialCount = countFilled(server.tables);
+  await runAutoAssign();
+  expect(countFilled(server.tables)).toBeGreaterThan(initialCount);
+
+  await pressButton('Undo');
+
+  expect(countFilled(server.tables)).toBe(initialCount);
+});
+
+it('flags a meeting whose assignees are away', async () => {
+  await renderScreen('Planner', undefined, {
+    arrange(tables) {
+      const reading = listAssignments(tables).find(
+        ({ dates, eligibility }) => dates[0] === '2027-02-04' && eligibility === 'bible_reading',
+      )!;
+      tables.absences = {
+        trip: {
+          id: 'trip',
+          personId: reading.personId!,
+          startDate: '2027-02-04',
+          endDate: '2027-02-04',
+          note: '',
+        },
+      };
+    },
+  });
+
+  expect(screen.getByText('1 away or double-booked')).toBeOnTheScreen();
+});
+
+it('denies a publisher', async () => {
+  await renderScreen('Planner', undefined, { viewer: 'publisher' });
+
+  expect(screen.getByText('You don’t have access')).toBeOnTheScreen();
+});
