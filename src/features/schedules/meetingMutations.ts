@@ -4,12 +4,11 @@ import type { MutationDefinition } from '../../sync/mutation';
 import { deleteRecords, putRecords, updateRecord } from '../../sync/tables';
 import { describeMeeting, describeMeetingValues, describePartEdit, joinDetails } from './editDescriptions';
 import { applyMeetingEdit, getPartInput, type MeetingEdit } from './edits';
-import type { MeetingWithParts } from './templates';
+import { getMeetingValues, type MeetingWithParts } from './templates';
 
 function buildNewMeeting({ meeting, parts }: MeetingWithParts): Schemas['NewMeeting'] {
-  const { weekStart, kind, date, time, type, noMeetingReason, bibleReading, classroomCount } = meeting;
-  const values = { weekStart, kind, date, time, type, noMeetingReason, bibleReading, classroomCount };
-  return { ...values, parts: parts.map(getPartInput) };
+  const { weekStart, kind } = meeting;
+  return { weekStart, kind, ...getMeetingValues(meeting), parts: parts.map(getPartInput) };
 }
 
 /** Creates drafts whose parts have no people. A meeting that already exists is left as it is. */

@@ -32,6 +32,10 @@ export function setPositionPersonId(part: Part, { room, field }: PositionKey, pe
   (room === 0 ? part : part.classrooms[room - 1])[field] = personId;
 }
 
+export function findOpenPosition(meeting: Meeting, part: Part): Position | undefined {
+  return listPositions(meeting, part).find(position => !position.personId);
+}
+
 /** Lists the filled and open positions of a part. A part with a visiting speaker has no assignee. */
 export function listPositions(meeting: Meeting, part: Part): Position[] {
   const { assignee, assistant } = PART_TYPES[part.type];

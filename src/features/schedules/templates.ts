@@ -27,6 +27,14 @@ export interface MeetingWithParts {
   parts: Part[];
 }
 
+export type MeetingValues = Pick<Meeting, 'date' | 'time' | 'type' | 'noMeetingReason' | 'bibleReading' | 'classroomCount'>;
+
+/** Returns the fields of a meeting that an elder edits. */
+export function getMeetingValues(meeting: Meeting): MeetingValues {
+  const { date, time, type, noMeetingReason, bibleReading, classroomCount } = meeting;
+  return { date, time, type, noMeetingReason, bibleReading, classroomCount };
+}
+
 export function getMeetingId(congregationId: string, weekStart: string, kind: MeetingKind): string {
   return deriveId(congregationId, `meeting:${weekStart}:${kind}`);
 }

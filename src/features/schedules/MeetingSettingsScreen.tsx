@@ -1,0 +1,130 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { ENUM_VALUES, FIELD_RULES } from '../../api/metadata';
+import type { MeetingKind } from '../../api/types';
+import { FormFields } from '../../components/form/FormFields';
+import { FormScreen } from '../../components/form/FormScreen';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useLocale } from '../../i18n';
+import { capitalizeText } from '../../i18n/format';
+import { addDays } from '../../lib/dates';
+import { useAppSelector, useHasRight } from '../../store/hooks';
+import { isMeetingHeld } from './agenda';
+import { joinDetails } from './editDescriptions';
+import { pickChanges } from './edits';
+import { applySettings, getSettings, isWeekWideType, type MeetingSettings } from './meetingSettings';
+import { selectMeetingOrTemplate } from './selectors';
+import { useMeetingChange } from './useMeetingChange';
+
+const RULES = FIELD_RULES.NewMeeting;
+const CLASSROOM_COUNTS = [0, 1, 2];
+
+interface SettingsForm extends MeetingSettings {
+  includesOtherMeeting: boolean;
+}
+
+export function MeetingSettingsScreen({ route }: StaticScreenProps<{ weekStart: string; kind: MeetingKind }>): ReactElement {
+  const { weekStart, kind } = route.params;
+  const otherKind = kind === 'midweek' ? 'weekend' : 'midweek';
+  const { t, formatDate, formatDateRange } = useLocale();
+  const changeMeetings = useMeetingChange();
+  const current = useAppSelector(state => selectMeetingOrTemplate(state, weekStart, kind));
+  const otherType = useAppSelector(state => selectMeetingOrTemplate(state, weekStart, otherKind).meeting.type);
+  const [initial] = useState(() => getSettings(current));
+  const form = useForm<SettingsForm>({ defaultValues: { ...initial, includesOtherMeeting: true } });
+  const type = useWatch({ control: form.control, name: 'type' });
+  const isHeld = isMeetingHeld({ ...current.meeting, type });
+  const isLeavingSharedType = type === 'regular' && isWeekWideType(initial.type) && otherType === initial.type;
+  const concernsOtherMeeting = type !== initial.type && type !== otherType && (isWeekWideType(type) || isLeavingSharedType);
+
+  async function saveSettings({ includesOtherMeeting, ...values }: SettingsForm): Promise<boolean> {
+    const settings = {
+      ...values,
+      noMeetingReason: values.noMeetingReason.trim(),
+      bibleReading: values.bibleReading.trim(),
+      overseerName: values.overseerName.trim(),
+    };
+    const changes = pickChanges(initial, settings);
+    const sharedChanges = {
+      type,
+      noMeetingReason: settings.noMeetingReason,
+      ...(settings.overseerName && { overseerName: settings.overseerName }),
+    };
+    return (
+      Object.keys(changes).length === 0 ||
+      changeMeetings({
+        weekStart,
+        kinds: concernsOtherMeeting && includesOtherMeeting ? [kind, otherKind] : [kind],
+        transform: version => applySettings(version, version.meeting.kind === kind ? changes : sharedChanges),
+        message: t(changes.type && !isHeld ? 'schedules.settings.cancelled' : 'schedules.settings.saved'),
+      })
+    );
+  }
+
+  function getTypeHint(): string | undefined {
+    if (type === 'circuit_visit') {
+      return t(`schedules.settings.circuitHint.${kind}`);
+    }
+    return isHeld ? undefined : t('schedules.settings.cancelHint');
+  }
+
+  if (!useHasRight('schedules')) {
+    return <UnavailableScreen reason="forbidden" />;
+  }
+  const dates = Array.from({ length: 7 }, (_, index) => addDays(weekStart, index));
+  return (
+    <FormScreen
+      form={form}
+      title={t('schedules.settings.title')}
+      subtitle={joinDetails([formatDateRange(weekStart, addDays(weekStart, 6)), t(`schedules.kinds.${kind}`)])}
+      onSubmit={saveSettings}
+    >
+      <FormFields
+        form={form}
+        fields={[
+          {
+            kind: 'select',
+            name: 'type',
+            label: t('schedules.part.type'),
+            hint: getTypeHint(),
+            options: ENUM_VALUES.MeetingType.map(value => ({ value, label: t(`schedules.meetingTypes.${value}`) })),
+          },
+          concernsOtherMeeting && { kind: 'switch', name: 'includesOtherMeeting', label: t(`schedules.settings.alsoFor.${otherKind}`) },
+          type === 'circuit_visit' && {
+            kind: 'text',
+            name: 'overseerName',
+            label: t('schedules.settings.overseer'),
+            rules: FIELD_RULES.PartInput.speakerExternal,
+            input: { autoCapitalize: 'words', placeholder: t('common.optional') },
+          },
+          !isHeld && {
+            kind: 'text',
+            name: 'noMeetingReason',
+            label: t(type === 'cancelled' ? 'schedules.settings.reason' : 'schedules.settings.note'),
+            rules: { ...RULES.noMeetingReason, isRequired: type === 'cancelled' },
+          },
+          isHeld && {
+            kind: 'select',
+            name: 'date',
+            label: t('schedules.settings.day'),
+            options: dates.map(value => ({ value, label: capitalizeText(formatDate(value, 'weekdayDayMonth')) })),
+          },
+          isHeld && { kind: 'time', name: 'time', label: t('schedules.settings.time') },
+          isHeld && kind === 'midweek' && { kind: 'text', name: 'bibleReading', label: t('schedules.settings.bibleReading'), rules: RULES.bibleReading },
+          type === 'regular' && kind === 'midweek' && {
+            kind: 'select',
+            name: 'classroomCount',
+            label: t('schedules.settings.classrooms'),
+            hint: t('schedules.settings.classroomsHint'),
+            options: CLASSROOM_COUNTS.map(count => ({
+              value: count,
+              label: count === 0 ? t('schedules.settings.noClassroom') : t('schedules.settings.classroomCount', { count }),
+            })),
+          },
+        ]}
+      />
+    </FormScreen>
+  );
+}

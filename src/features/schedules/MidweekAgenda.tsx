@@ -1,0 +1,42 @@
+import { Fragment, type ReactElement } from 'react';
+
+import { RowCard } from '../../components/Card';
+import { SectionLabel } from '../../components/Headings';
+import { useLocale } from '../../i18n';
+import { type Agenda, getAgendaItemTitle } from './agenda';
+import type { PartEditor } from './partEditor';
+import { PartRow } from './PartRow';
+import { groupBySection, SECTION_STYLES } from './sections';
+
+export function MidweekAgenda({ agenda, editor }: { agenda: Agenda; editor?: PartEditor }): ReactElement {
+  const { t } = useLocale();
+  const { meeting, counselorPart } = agenda;
+  return (
+    <>
+      {meeting.bibleReading ? <SectionLabel icon="book" label={meeting.bibleReading} /> : null}
+      {groupBySection(agenda.items).map((items, index) => {
+        const { section, part } = items[0];
+        return (
+          <Fragment key={part.id}>
+            {section !== 'opening' && <SectionLabel {...SECTION_STYLES[section]} label={t(`schedules.sections.${section}`)} />}
+            <RowCard>
+              {items.map(item => (
+                <PartRow
+                  key={item.part.id}
+                  meeting={meeting}
+                  part={item.part}
+                  title={getAgendaItemTitle(item, t)}
+                  startTime={item.startTime}
+                  editor={editor}
+                />
+              ))}
+              {index === 0 && counselorPart && meeting.classroomCount > 0 && (
+                <PartRow meeting={meeting} part={counselorPart} title={t('schedules.partTypes.counselor')} editor={editor} />
+              )}
+            </RowCard>
+          </Fragment>
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import { Fragment, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Part } from '../../api/types';
+import { RowCard } from '../../components/Card';
+import { SectionLabel } from '../../components/Headings';
+import { Text } from '../../components/Text';
+import { useLocale } from '../../i18n';
+import { SPACING } from '../../theme';
+import { WaitingBadge } from '../syncStatus/WaitingBadge';
+import { type Agenda, type AgendaItem, getPartTitle } from './agenda';
+import { ROW_PADDING, TapArea } from './agendaParts';
+import { joinDetails } from './editDescriptions';
+import type { PartEditor } from './partEditor';
+import { PositionLine } from './PositionLine';
+import { listPositions } from './positions';
+import { SECTION_STYLES } from './sections';
+import { TalkCard } from './TalkCard';
+
+export function WeekendAgenda({ agenda, editor }: { agenda: Agenda; editor?: PartEditor }): ReactElement {
+  const { t } = useLocale();
+  const { meeting, outgoingTalks } = agenda;
+
+  function getLineTitle(part: Part): string {
+    if (part.type !== 'weekend_opening' || part.title) {
+      return getPartTitle(part, t);
+    }
+    return part.songNumber ? t('schedules.chairmanAndSong', { number: part.songNumber }) : t('schedules.roles.chairman');
+  }
+
+  function renderStudy({ part, startTime }: AgendaItem): ReactElement {
+    return (
+      <>
+        <SectionLabel {...SECTION_STYLES.watchtower} label={t('schedules.sections.watchtower')} />
+        <RowCard>
+          <TapArea onPress={editor && (() => editor.openPart(part))} style={styles.studyTitle}>
+            <Text variant="secondary" color="textMuted">
+              {joinDetails([startTime, t('common.minutes', { minutes: part.minutes })])}
+            </Text>
+            <Text variant="bodyStrong">{getPartTitle(part, t)}</Text>
+            <WaitingBadge recordId={part.id} />
+          </TapArea>
+          {listPositions(meeting, part).map(position => (
+            <PositionLine key={position.field} label={t(`schedules.roles.${position.role.name}`)} part={part} position={position} editor={editor} />
+          ))}
+        </RowCard>
+      </>
+    );
+  }
+
+  function renderItem(item: AgendaItem): ReactElement {
+    const { part, startTime } = item;
+    if (part.type === 'public_talk' || part.type === 'circuit_talk') {
+      return (
+        <>
+          <SectionLabel {...SECTION_STYLES.publicTalk} label={t(`schedules.partTypes.${part.type}`)} />
+          <TalkCard meeting={meeting} part={part} startTime={startTime} editor={editor} />
+        </>
+      );
+    }
+    if (part.type === 'watchtower_study') {
+      return renderStudy(item);
+    }
+    return (
+      <RowCard>
+        <PositionLine label={joinDetails([startTime, getLineTitle(part)])} part={part} position={listPositions(meeting, part)[0]} editor={editor} />
+      </RowCard>
+    );
+  }
+
+  return (
+    <>
+      {agenda.items.map(item => (
+        <Fragment key={item.part.id}>{renderItem(item)}</Fragment>
+      ))}
+      {outgoingTalks.length > 0 && <SectionLabel icon="car" label={t('schedules.talks.outgoingTitle')} />}
+      {outgoingTalks.map(part => (
+        <TalkCard key={part.id} meeting={meeting} part={part} editor={editor} />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  studyTitle: { alignItems: 'flex-start', paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.md },
+});
