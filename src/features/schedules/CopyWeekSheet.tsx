@@ -16,7 +16,13 @@ import { startMeetings } from './mutations';
 import { selectSortedMeetings } from './selectors';
 import type { MeetingWithParts } from './templates';
 
-export function CopyWeekSheet({ template, onClose }: { template: MeetingWithParts; onClose: () => void }): ReactElement {
+export function CopyWeekSheet({
+  template,
+  onClose,
+}: {
+  template: MeetingWithParts;
+  onClose: () => void;
+}): ReactElement {
   const { t, formatDate } = useLocale();
   const submitMutation = useSubmitMutation();
   const parts = useTable('parts');
@@ -32,12 +38,21 @@ export function CopyWeekSheet({ template, onClose }: { template: MeetingWithPart
   }
 
   return (
-    <Sheet hasList title={t('schedules.copy.title')} subtitle={t('schedules.copy.subtitle')} onClose={onClose}>
+    <Sheet
+      hasList
+      title={t('schedules.copy.title')}
+      subtitle={t('schedules.copy.subtitle')}
+      onClose={onClose}
+    >
       <VirtualList
         header={
           sources.length > 0 && (
             <RowCard>
-              <SwitchRow title={t('schedules.copy.includeTitles')} isChecked={includesTitles} onChange={setIncludesTitles} />
+              <SwitchRow
+                title={t('schedules.copy.includeTitles')}
+                isChecked={includesTitles}
+                onChange={setIncludesTitles}
+              />
             </RowCard>
           )
         }
@@ -54,7 +69,13 @@ export function CopyWeekSheet({ template, onClose }: { template: MeetingWithPart
             onPress={() => startCopy(meeting)}
           />
         )}
-        emptyState={<EmptyState icon="copy" title={t('schedules.copy.emptyTitle')} message={t('schedules.copy.emptyMessage')} />}
+        emptyState={
+          <EmptyState
+            icon="copy"
+            title={t('schedules.copy.emptyTitle')}
+            message={t('schedules.copy.emptyMessage')}
+          />
+        }
       />
     </Sheet>
   );

@@ -25,19 +25,25 @@ interface SettingsForm extends MeetingSettings {
   includesOtherMeeting: boolean;
 }
 
-export function MeetingSettingsScreen({ route }: StaticScreenProps<{ weekStart: string; kind: MeetingKind }>): ReactElement {
+export function MeetingSettingsScreen({
+  route,
+}: StaticScreenProps<{ weekStart: string; kind: MeetingKind }>): ReactElement {
   const { weekStart, kind } = route.params;
   const otherKind = kind === 'midweek' ? 'weekend' : 'midweek';
   const { t, formatDate, formatDateRange } = useLocale();
   const changeMeetings = useMeetingChange();
   const current = useAppSelector(state => selectMeetingOrTemplate(state, weekStart, kind));
-  const otherType = useAppSelector(state => selectMeetingOrTemplate(state, weekStart, otherKind).meeting.type);
+  const otherType = useAppSelector(
+    state => selectMeetingOrTemplate(state, weekStart, otherKind).meeting.type,
+  );
   const [initial] = useState(() => getSettings(current));
   const form = useForm<SettingsForm>({ defaultValues: { ...initial, includesOtherMeeting: true } });
   const type = useWatch({ control: form.control, name: 'type' });
   const isHeld = isMeetingHeld({ ...current.meeting, type });
-  const isLeavingSharedType = type === 'regular' && isWeekWideType(initial.type) && otherType === initial.type;
-  const concernsOtherMeeting = type !== initial.type && type !== otherType && (isWeekWideType(type) || isLeavingSharedType);
+  const isLeavingSharedType =
+    type === 'regular' && isWeekWideType(initial.type) && otherType === initial.type;
+  const concernsOtherMeeting =
+    type !== initial.type && type !== otherType && (isWeekWideType(type) || isLeavingSharedType);
 
   async function saveSettings({ includesOtherMeeting, ...values }: SettingsForm): Promise<boolean> {
     const settings = {
@@ -78,7 +84,10 @@ export function MeetingSettingsScreen({ route }: StaticScreenProps<{ weekStart: 
     <FormScreen
       form={form}
       title={t('schedules.settings.title')}
-      subtitle={joinDetails([formatDateRange(weekStart, addDays(weekStart, 6)), t(`schedules.kinds.${kind}`)])}
+      subtitle={joinDetails([
+        formatDateRange(weekStart, addDays(weekStart, 6)),
+        t(`schedules.kinds.${kind}`),
+      ])}
       onSubmit={saveSettings}
     >
       <FormFields
@@ -89,9 +98,16 @@ export function MeetingSettingsScreen({ route }: StaticScreenProps<{ weekStart: 
             name: 'type',
             label: t('schedules.part.type'),
             hint: getTypeHint(),
-            options: ENUM_VALUES.MeetingType.map(value => ({ value, label: t(`schedules.meetingTypes.${value}`) })),
+            options: ENUM_VALUES.MeetingType.map(value => ({
+              value,
+              label: t(`schedules.meetingTypes.${value}`),
+            })),
           },
-          concernsOtherMeeting && { kind: 'switch', name: 'includesOtherMeeting', label: t(`schedules.settings.alsoFor.${otherKind}`) },
+          concernsOtherMeeting && {
+            kind: 'switch',
+            name: 'includesOtherMeeting',
+            label: t(`schedules.settings.alsoFor.${otherKind}`),
+          },
           type === 'circuit_visit' && {
             kind: 'text',
             name: 'overseerName',
@@ -109,20 +125,33 @@ export function MeetingSettingsScreen({ route }: StaticScreenProps<{ weekStart: 
             kind: 'select',
             name: 'date',
             label: t('schedules.settings.day'),
-            options: dates.map(value => ({ value, label: capitalizeText(formatDate(value, 'weekdayDayMonth')) })),
-          },
-          isHeld && { kind: 'time', name: 'time', label: t('schedules.settings.time') },
-          isHeld && kind === 'midweek' && { kind: 'text', name: 'bibleReading', label: t('schedules.settings.bibleReading'), rules: RULES.bibleReading },
-          type === 'regular' && kind === 'midweek' && {
-            kind: 'select',
-            name: 'classroomCount',
-            label: t('schedules.settings.classrooms'),
-            hint: t('schedules.settings.classroomsHint'),
-            options: CLASSROOM_COUNTS.map(count => ({
-              value: count,
-              label: count === 0 ? t('schedules.settings.noClassroom') : t('schedules.settings.classroomCount', { count }),
+            options: dates.map(value => ({
+              value,
+              label: capitalizeText(formatDate(value, 'weekdayDayMonth')),
             })),
           },
+          isHeld && { kind: 'time', name: 'time', label: t('schedules.settings.time') },
+          isHeld &&
+            kind === 'midweek' && {
+              kind: 'text',
+              name: 'bibleReading',
+              label: t('schedules.settings.bibleReading'),
+              rules: RULES.bibleReading,
+            },
+          type === 'regular' &&
+            kind === 'midweek' && {
+              kind: 'select',
+              name: 'classroomCount',
+              label: t('schedules.settings.classrooms'),
+              hint: t('schedules.settings.classroomsHint'),
+              options: CLASSROOM_COUNTS.map(count => ({
+                value: count,
+                label:
+                  count === 0
+                    ? t('schedules.settings.noClassroom')
+                    : t('schedules.settings.classroomCount', { count }),
+              })),
+            },
         ]}
       />
     </FormScreen>

@@ -10,7 +10,11 @@ import { STANDARD_MEETING_MINUTES } from './agenda';
 /** The running total, which becomes a warning above the standard length. */
 export function MeetingTotal({ totalMinutes }: { totalMinutes: number }): ReactElement {
   const { t } = useLocale();
-  const values = { total: totalMinutes, limit: STANDARD_MEETING_MINUTES, excess: totalMinutes - STANDARD_MEETING_MINUTES };
+  const values = {
+    total: totalMinutes,
+    limit: STANDARD_MEETING_MINUTES,
+    excess: totalMinutes - STANDARD_MEETING_MINUTES,
+  };
   if (values.excess > 0) {
     return <Banner icon="warning" message={t('schedules.total.over', values)} />;
   }

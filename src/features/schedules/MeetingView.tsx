@@ -51,18 +51,36 @@ export function MeetingView({ agenda }: { agenda: Agenda }): ReactElement {
           icon="clipboard-outline"
           color="accent"
           message={t('schedules.paste.prompt')}
-          action={{ label: t('schedules.paste.short'), onPress: () => navigate('PasteProgramme', { weekStart }) }}
+          action={{
+            label: t('schedules.paste.short'),
+            onPress: () => navigate('PasteProgramme', { weekStart }),
+          }}
         />
       )}
       <AgendaView agenda={agenda} editor={canEdit ? editor : undefined} />
       {canEdit && !isOverlong && <MeetingTotal totalMinutes={agenda.totalMinutes} />}
       {canEdit && (
         <ButtonRow>
-          <Button variant="text" icon="add" label={t('schedules.part.add')} onPress={() => navigate('PartForm', { meetingId })} />
+          <Button
+            variant="text"
+            icon="add"
+            label={t('schedules.part.add')}
+            onPress={() => navigate('PartForm', { meetingId })}
+          />
           {meeting.kind === 'midweek' ? (
-            <Button variant="text" icon="swap-vertical" label={t('schedules.order.title')} onPress={() => navigate('PartOrder', { meetingId })} />
+            <Button
+              variant="text"
+              icon="swap-vertical"
+              label={t('schedules.order.title')}
+              onPress={() => navigate('PartOrder', { meetingId })}
+            />
           ) : (
-            <Button variant="text" icon="car-outline" label={t('schedules.talks.addOutgoing')} onPress={() => navigate('PartForm', { meetingId, type: 'outgoing_talk' })} />
+            <Button
+              variant="text"
+              icon="car-outline"
+              label={t('schedules.talks.addOutgoing')}
+              onPress={() => navigate('PartForm', { meetingId, type: 'outgoing_talk' })}
+            />
           )}
         </ButtonRow>
       )}

@@ -18,7 +18,9 @@ export function MidweekAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
         const { section, part } = items[0];
         return (
           <Fragment key={part.id}>
-            {section !== 'opening' && <SectionLabel {...SECTION_STYLES[section]} label={t(`schedules.sections.${section}`)} />}
+            {section !== 'opening' && (
+              <SectionLabel {...SECTION_STYLES[section]} label={t(`schedules.sections.${section}`)} />
+            )}
             <RowCard>
               {items.map(item => (
                 <PartRow
@@ -31,7 +33,12 @@ export function MidweekAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
                 />
               ))}
               {index === 0 && counselorPart && meeting.classroomCount > 0 && (
-                <PartRow meeting={meeting} part={counselorPart} title={t('schedules.partTypes.counselor')} editor={editor} />
+                <PartRow
+                  meeting={meeting}
+                  part={counselorPart}
+                  title={t('schedules.partTypes.counselor')}
+                  editor={editor}
+                />
               )}
             </RowCard>
           </Fragment>

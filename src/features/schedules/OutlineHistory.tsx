@@ -30,7 +30,11 @@ export function OutlineHistory({ part, date, onUseTitle }: OutlineHistoryProps):
           : t(isComplete ? 'schedules.talks.neverGiven' : 'schedules.talks.notGivenRecently'),
         next && t('schedules.talks.alsoPlanned', { date: formatDate(next.date, 'dayMonthYearShort') }),
       ])}
-      action={knownTitle && knownTitle !== part.title ? { label: t('schedules.talks.useTitle'), onPress: () => onUseTitle(knownTitle) } : undefined}
+      action={
+        knownTitle && knownTitle !== part.title
+          ? { label: t('schedules.talks.useTitle'), onPress: () => onUseTitle(knownTitle) }
+          : undefined
+      }
     />
   );
 }

@@ -19,19 +19,27 @@ import { joinDetails } from './editDescriptions';
 import { buildAddedPart, buildPartEdit, isEmptyEdit, pickChanges } from './edits';
 import { createPart, editPart } from './mutations';
 import { OutlineHistory } from './OutlineHistory';
-import { canHaveVisitor, changePartType, hasOutline, listPrecedingPartIds, listSelectableTypes, normalizePart, PART_RULES } from './partForm';
+import {
+  canHaveVisitor,
+  changePartType,
+  hasOutline,
+  listPrecedingPartIds,
+  listSelectableTypes,
+  normalizePart,
+  PART_RULES,
+} from './partForm';
 import { PartPeople } from './PartPeople';
 import { PART_TYPES } from './partTypes';
 import { buildPart } from './templates';
 import { useDeletePart } from './useDeletePart';
 import { VisitorFields } from './VisitorFields';
 
-interface PartFormParams {
+type PartFormParams = {
   meetingId: string;
   partId?: string;
   /** The type with which a new part starts. */
   type?: PartType;
-}
+};
 
 export function PartFormScreen({ route }: StaticScreenProps<PartFormParams>): ReactElement {
   const { meetingId, partId, type } = route.params;
@@ -55,7 +63,15 @@ export function PartFormScreen({ route }: StaticScreenProps<PartFormParams>): Re
   );
 }
 
-function PartForm({ meeting, initialPart, isNew }: { meeting: Meeting; initialPart: Part; isNew: boolean }): ReactElement {
+function PartForm({
+  meeting,
+  initialPart,
+  isNew,
+}: {
+  meeting: Meeting;
+  initialPart: Part;
+  isNew: boolean;
+}): ReactElement {
   const { t, formatDate } = useLocale();
   const submitMutation = useSubmitFormMutation();
   const deletePart = useDeletePart(submitMutation);
@@ -66,11 +82,18 @@ function PartForm({ meeting, initialPart, isNew }: { meeting: Meeting; initialPa
   const [isSlipOpen, setIsSlipOpen] = useState(false);
   const { type } = part;
   const isCounselor = type === 'counselor';
-  const hasSlips = !isNew && PART_TYPES[type].isStudentPart && part.assigneeId && isEmptyEdit(buildPartEdit(initialPart, part));
+  const hasSlips =
+    !isNew &&
+    PART_TYPES[type].isStudentPart &&
+    part.assigneeId &&
+    isEmptyEdit(buildPartEdit(initialPart, part));
 
   function changeValues(values: Partial<Part>): void {
     for (const [name, value] of Object.entries(pickChanges<Partial<Part>>(part, values))) {
-      form.setValue(name as keyof Part, value, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+      form.setValue(name as keyof Part, value, {
+        shouldDirty: true,
+        shouldValidate: form.formState.isSubmitted,
+      });
     }
   }
 
@@ -78,7 +101,10 @@ function PartForm({ meeting, initialPart, isNew }: { meeting: Meeting; initialPa
     const saved = normalizePart(values);
     if (isNew) {
       const precedingPartIds = listPrecedingPartIds(listMeetingParts(meeting, parts), saved.type);
-      return submitMutation(createPart, { meetingId: meeting.id, part: buildAddedPart(saved, precedingPartIds) });
+      return submitMutation(createPart, {
+        meetingId: meeting.id,
+        part: buildAddedPart(saved, precedingPartIds),
+      });
     }
     const edit = buildPartEdit(initialPart, saved);
     return isEmptyEdit(edit) || submitMutation(editPart, { id: saved.id, edit });
@@ -87,39 +113,92 @@ function PartForm({ meeting, initialPart, isNew }: { meeting: Meeting; initialPa
   return (
     <FormScreen
       form={form}
-      title={isCounselor ? t('schedules.roles.counselor') : t(isNew ? 'schedules.part.add' : 'schedules.part.edit')}
-      subtitle={joinDetails([capitalizeText(formatDate(meeting.date, 'weekdayDayMonth')), t(`schedules.kinds.${meeting.kind}`)])}
+      title={
+        isCounselor ? t('schedules.roles.counselor') : t(isNew ? 'schedules.part.add' : 'schedules.part.edit')
+      }
+      subtitle={joinDetails([
+        capitalizeText(formatDate(meeting.date, 'weekdayDayMonth')),
+        t(`schedules.kinds.${meeting.kind}`),
+      ])}
       submitLabel={t(meeting.status === 'published' ? 'schedules.part.saveAndNotify' : 'common.done')}
       onSubmit={savePart}
-      deleteAction={isNew || isCounselor ? undefined : { label: t('schedules.part.delete'), onDelete: () => deletePart(meeting, initialPart) }}
+      deleteAction={
+        isNew || isCounselor
+          ? undefined
+          : { label: t('schedules.part.delete'), onDelete: () => deletePart(meeting, initialPart) }
+      }
     >
       {!isCounselor && (
         <SelectField
           label={t('schedules.part.type')}
           value={type}
-          options={listSelectableTypes(meeting.kind).map(value => ({ value, label: t(`schedules.partTypes.${value}`) }))}
+          options={listSelectableTypes(meeting.kind).map(value => ({
+            value,
+            label: t(`schedules.partTypes.${value}`),
+          }))}
           onChange={value => value !== type && changeValues(changePartType(meeting, part, value, profiles))}
         />
       )}
       {hasOutline(type) && (
         <FormFields
           form={form}
-          fields={[{ kind: 'number', name: 'outlineNumber', label: t('schedules.part.outlineNumber'), rules: PART_RULES.outlineNumber, input: { placeholder: t('common.optional') } }]}
+          fields={[
+            {
+              kind: 'number',
+              name: 'outlineNumber',
+              label: t('schedules.part.outlineNumber'),
+              rules: PART_RULES.outlineNumber,
+              input: { placeholder: t('common.optional') },
+            },
+          ]}
         />
       )}
-      {hasOutline(type) && <OutlineHistory part={part} date={meeting.date} onUseTitle={title => changeValues({ title })} />}
+      {hasOutline(type) && (
+        <OutlineHistory part={part} date={meeting.date} onUseTitle={title => changeValues({ title })} />
+      )}
       <FormFields
         form={form}
         fields={[
-          PART_TYPES[type].hasSong === true && { kind: 'number', name: 'songNumber', label: t('schedules.part.songNumber'), rules: PART_RULES.songNumber },
-          !isCounselor && { kind: 'text', name: 'title', label: t('schedules.part.title'), rules: PART_RULES.title, input: { placeholder: t('common.optional') } },
-          !isCounselor && { kind: 'number', name: 'minutes', label: t('schedules.part.minutes'), rules: PART_RULES.minutes },
-          type === 'outgoing_talk' && { kind: 'text', name: 'externalCongregation', label: t('schedules.part.hostCongregation'), rules: PART_RULES.externalCongregation, input: { autoCapitalize: 'words' } },
+          PART_TYPES[type].hasSong === true && {
+            kind: 'number',
+            name: 'songNumber',
+            label: t('schedules.part.songNumber'),
+            rules: PART_RULES.songNumber,
+          },
+          !isCounselor && {
+            kind: 'text',
+            name: 'title',
+            label: t('schedules.part.title'),
+            rules: PART_RULES.title,
+            input: { placeholder: t('common.optional') },
+          },
+          !isCounselor && {
+            kind: 'number',
+            name: 'minutes',
+            label: t('schedules.part.minutes'),
+            rules: PART_RULES.minutes,
+          },
+          type === 'outgoing_talk' && {
+            kind: 'text',
+            name: 'externalCongregation',
+            label: t('schedules.part.hostCongregation'),
+            rules: PART_RULES.externalCongregation,
+            input: { autoCapitalize: 'words' },
+          },
         ]}
       />
       <PartPeople meeting={meeting} part={part} onChange={changeValues} />
-      {canHaveVisitor(type, meeting.kind) && <VisitorFields form={form} part={part} onChange={changeValues} />}
-      {hasSlips && <Button variant="text" icon="document-text-outline" label={t('schedules.part.slip')} onPress={() => setIsSlipOpen(true)} />}
+      {canHaveVisitor(type, meeting.kind) && (
+        <VisitorFields form={form} part={part} onChange={changeValues} />
+      )}
+      {hasSlips && (
+        <Button
+          variant="text"
+          icon="document-text-outline"
+          label={t('schedules.part.slip')}
+          onPress={() => setIsSlipOpen(true)}
+        />
+      )}
       {isSlipOpen && <SlipExportSheet partId={part.id} onClose={() => setIsSlipOpen(false)} />}
     </FormScreen>
   );

@@ -38,7 +38,9 @@ export function PartOrderRow({ item, actions, onPress }: PartOrderRowProps): Rea
         onPress={onPress}
         onLongPress={startDrag}
         accessibilityActions={actions.map(({ name, label }) => ({ name, label }))}
-        onAccessibilityAction={({ nativeEvent }) => actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions.find(({ name }) => name === nativeEvent.actionName)?.onPress()
+        }
         style={styles.content}
       >
         <Icon name={icon} color={color} size={18} />
@@ -65,6 +67,13 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md, paddingLeft: 14, paddingVertical: 6 },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingLeft: 14,
+    paddingVertical: 6,
+  },
   handle: { width: MIN_TOUCH_SIZE + SPACING.sm, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -37,7 +37,10 @@ function PartOrder({ meeting }: { meeting: Meeting }): ReactElement {
   // The list needs the new order at the drop, before the edit has been stored.
   const [pendingOrder, setPendingOrder] = useState<string[]>();
   const [selectedId, setSelectedId] = useState<string>();
-  const { items, totalMinutes } = buildAgenda({ ...meeting, partOrder: pendingOrder ?? meeting.partOrder }, useTable('parts'));
+  const { items, totalMinutes } = buildAgenda(
+    { ...meeting, partOrder: pendingOrder ?? meeting.partOrder },
+    useTable('parts'),
+  );
   const selected = items.find(({ part }) => part.id === selectedId);
 
   async function movePart(fromIndex: number, toIndex: number): Promise<void> {
@@ -48,9 +51,16 @@ function PartOrder({ meeting }: { meeting: Meeting }): ReactElement {
       .slice(0, toIndex);
     setPendingOrder(placePart(meeting.partOrder, part.id, precedingPartIds));
     AccessibilityInfo.announceForAccessibility(
-      t('schedules.order.moved', { title: getPartTitle(part, t), position: toIndex + 1, total: items.length }),
+      t('schedules.order.moved', {
+        title: getPartTitle(part, t),
+        position: toIndex + 1,
+        total: items.length,
+      }),
     );
-    await submitMutation(editMeeting, { id: meeting.id, edit: { changes: {}, movedParts: [{ id: part.id, precedingPartIds }] } });
+    await submitMutation(editMeeting, {
+      id: meeting.id,
+      edit: { changes: {}, movedParts: [{ id: part.id, precedingPartIds }] },
+    });
     setPendingOrder(undefined);
   }
 
@@ -58,10 +68,31 @@ function PartOrder({ meeting }: { meeting: Meeting }): ReactElement {
     const { part } = item;
     const index = items.indexOf(item);
     const actions: (RowAction | false)[] = [
-      index > 0 && { name: 'moveUp', icon: 'arrow-up', label: t('schedules.order.moveUp'), onPress: () => movePart(index, index - 1) },
-      index < items.length - 1 && { name: 'moveDown', icon: 'arrow-down', label: t('schedules.order.moveDown'), onPress: () => movePart(index, index + 1) },
-      { name: 'edit', icon: 'create-outline', label: t('schedules.part.edit'), onPress: () => navigation.navigate('PartForm', { meetingId: meeting.id, partId: part.id }) },
-      { name: 'delete', icon: 'trash-outline', label: t('schedules.part.delete'), isDestructive: true, onPress: () => deletePart(meeting, part) },
+      index > 0 && {
+        name: 'moveUp',
+        icon: 'arrow-up',
+        label: t('schedules.order.moveUp'),
+        onPress: () => movePart(index, index - 1),
+      },
+      index < items.length - 1 && {
+        name: 'moveDown',
+        icon: 'arrow-down',
+        label: t('schedules.order.moveDown'),
+        onPress: () => movePart(index, index + 1),
+      },
+      {
+        name: 'edit',
+        icon: 'create-outline',
+        label: t('schedules.part.edit'),
+        onPress: () => navigation.navigate('PartForm', { meetingId: meeting.id, partId: part.id }),
+      },
+      {
+        name: 'delete',
+        icon: 'trash-outline',
+        label: t('schedules.part.delete'),
+        isDestructive: true,
+        onPress: () => deletePart(meeting, part),
+      },
     ];
     return actions.filter(action => action !== false);
   }
@@ -71,7 +102,13 @@ function PartOrder({ meeting }: { meeting: Meeting }): ReactElement {
       hasList
       title={t('schedules.order.title')}
       subtitle={t('schedules.order.hint')}
-      actions={<IconButton icon="add" label={t('schedules.part.add')} onPress={() => navigation.navigate('PartForm', { meetingId: meeting.id })} />}
+      actions={
+        <IconButton
+          icon="add"
+          label={t('schedules.part.add')}
+          onPress={() => navigation.navigate('PartForm', { meetingId: meeting.id })}
+        />
+      }
       footer={
         <>
           <MeetingTotal totalMinutes={totalMinutes} />
@@ -83,12 +120,26 @@ function PartOrder({ meeting }: { meeting: Meeting }): ReactElement {
         data={items}
         keyExtractor={item => item.part.id}
         onReorder={({ from, to }) => movePart(from, to)}
-        renderItem={({ item }) => <PartOrderRow item={item} actions={listActions(item)} onPress={() => setSelectedId(item.part.id)} />}
+        renderItem={({ item }) => (
+          <PartOrderRow item={item} actions={listActions(item)} onPress={() => setSelectedId(item.part.id)} />
+        )}
         initialNumToRender={items.length}
-        ListEmptyComponent={<EmptyState icon="list" title={t('schedules.order.emptyTitle')} message={t('schedules.order.emptyMessage')} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="list"
+            title={t('schedules.order.emptyTitle')}
+            message={t('schedules.order.emptyMessage')}
+          />
+        }
         contentContainerStyle={styles.list}
       />
-      {selected && <ActionSheet title={getAgendaItemTitle(selected, t)} actions={listActions(selected)} onClose={() => setSelectedId(undefined)} />}
+      {selected && (
+        <ActionSheet
+          title={getAgendaItemTitle(selected, t)}
+          actions={listActions(selected)}
+          onClose={() => setSelectedId(undefined)}
+        />
+      )}
     </Screen>
   );
 }

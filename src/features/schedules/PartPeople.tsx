@@ -22,15 +22,24 @@ interface PositionRowProps {
   onPress: () => void;
 }
 
-function PositionRow({ meeting, position: { personId, role, room, field }, showsRoom, onPress }: PositionRowProps): ReactElement {
+function PositionRow({
+  meeting,
+  position: { personId, role, room, field },
+  showsRoom,
+  onPress,
+}: PositionRowProps): ReactElement {
   const locale = useLocale();
   const { t, formatDate } = locale;
   const name = getPersonName(useTable('people'), personId, locale);
-  const lastUsedDate = useAppSelector(state => personId && selectLastUsedDate(state, personId, role.eligibility, meeting.date));
+  const lastUsedDate = useAppSelector(
+    state => personId && selectLastUsedDate(state, personId, role.eligibility, meeting.date),
+  );
   const details = name
     ? [
         t(`schedules.roles.${role.name}`),
-        lastUsedDate ? t('schedules.part.lastUsed', { date: formatDate(lastUsedDate, 'dayMonthShort') }) : t('schedules.part.firstTime'),
+        lastUsedDate
+          ? t('schedules.part.lastUsed', { date: formatDate(lastUsedDate, 'dayMonthShort') })
+          : t('schedules.part.firstTime'),
       ]
     : [field === 'assistantId' && t('common.optional')];
   return (
@@ -81,7 +90,13 @@ export function PartPeople({ meeting, part, onChange }: PartPeopleProps): ReactE
         ))}
       </RowCard>
       {picked && (
-        <PartAssigneePicker meeting={meeting} part={part} position={picked} onSelect={personId => selectPerson(picked, personId)} onClose={() => setPicked(undefined)} />
+        <PartAssigneePicker
+          meeting={meeting}
+          part={part}
+          position={picked}
+          onSelect={personId => selectPerson(picked, personId)}
+          onClose={() => setPicked(undefined)}
+        />
       )}
     </>
   );

@@ -57,7 +57,9 @@ export function PartRow({ meeting, part, title, startTime, editor }: PartRowProp
   const positions = listPositions(meeting, part);
   const openPosition = findOpenPosition(meeting, part);
   const showsRooms = positions.some(({ room }) => room > 0);
-  const shownPositions = positions.filter(({ personId, field }) => personId || (!editor && field === 'assigneeId'));
+  const shownPositions = positions.filter(
+    ({ personId, field }) => personId || (!editor && field === 'assigneeId'),
+  );
   const minutes = startTime && t('common.minutes', { minutes: part.minutes });
   const typeName = part.title && PART_TYPES[part.type].isStudentPart && t(`schedules.partTypes.${part.type}`);
   const detail = joinDetails([typeName, part.speakerExternal]);
@@ -76,7 +78,9 @@ export function PartRow({ meeting, part, title, startTime, editor }: PartRowProp
               {joinDetails([startTime, minutes])}
             </Text>
           )}
-          <Text variant="bodyStrong" style={styles.title}>{title}</Text>
+          <Text variant="bodyStrong" style={styles.title}>
+            {title}
+          </Text>
           {detail ? (
             <Text variant="secondary" color="textMuted">
               {detail}
@@ -97,7 +101,9 @@ export function PartRow({ meeting, part, title, startTime, editor }: PartRowProp
         <AssignLink
           label={joinDetails([
             showsRooms && getRoomName(openPosition.room, t),
-            openPosition.field === 'assigneeId' ? t('schedules.assignSomeone') : t(`schedules.choose.${openPosition.role.name}`),
+            openPosition.field === 'assigneeId'
+              ? t('schedules.assignSomeone')
+              : t(`schedules.choose.${openPosition.role.name}`),
           ])}
           context={title}
           onPress={() => editor.pickPerson(part, openPosition)}
@@ -120,6 +126,11 @@ const styles = StyleSheet.create({
   title: { maxWidth: '100%' },
   minutes: { marginTop: 1 },
   // The link takes over the row's bottom padding, and keeps its label near the title.
-  link: { alignSelf: 'flex-start', marginTop: -VERTICAL_PADDING, paddingBottom: VERTICAL_PADDING, paddingHorizontal: ROW_PADDING },
+  link: {
+    alignSelf: 'flex-start',
+    marginTop: -VERTICAL_PADDING,
+    paddingBottom: VERTICAL_PADDING,
+    paddingHorizontal: ROW_PADDING,
+  },
   indented: { marginLeft: TIME_WIDTH + SPACING.md },
 });

@@ -42,7 +42,11 @@ export function PasteProgrammeScreen({ route }: StaticScreenProps<{ weekStart: s
 
   function openPreview(): void {
     if (!text.trim() || text.length > MAX_TEXT_LENGTH) {
-      setError(text.trim() ? t('common.validation.tooLong', { maxLength: MAX_TEXT_LENGTH }) : t('common.validation.required'));
+      setError(
+        text.trim()
+          ? t('common.validation.tooLong', { maxLength: MAX_TEXT_LENGTH })
+          : t('common.validation.required'),
+      );
       return;
     }
     // Corrections are kept unless the text has changed.
@@ -96,7 +100,12 @@ export function PasteProgrammeScreen({ route }: StaticScreenProps<{ weekStart: s
     );
   }
   return (
-    <Screen title={t('schedules.paste.title')} subtitle={week} canRefresh={false} footer={<Button label={t('schedules.paste.preview')} onPress={openPreview} />}>
+    <Screen
+      title={t('schedules.paste.title')}
+      subtitle={week}
+      canRefresh={false}
+      footer={<Button label={t('schedules.paste.preview')} onPress={openPreview} />}
+    >
       <TextField
         multiline
         autoCorrect={false}

@@ -28,18 +28,35 @@ export function PositionLine({ label, part, position, editor }: PositionLineProp
 
   function renderName(): ReactElement | null {
     if (pickPerson && !position.personId) {
-      return <AssignLink label={t('schedules.assignSomeone')} context={label} onPress={pickPerson} style={!isLargeText && styles.trailing} />;
+      return (
+        <AssignLink
+          label={t('schedules.assignSomeone')}
+          context={label}
+          onPress={pickPerson}
+          style={!isLargeText && styles.trailing}
+        />
+      );
     }
     return position || part.speakerExternal ? (
       <TapArea onPress={pickPerson} style={nameStyle}>
-        {position ? <PersonName personId={position.personId} {...nameProps} /> : <Text {...nameProps}>{part.speakerExternal}</Text>}
+        {position ? (
+          <PersonName personId={position.personId} {...nameProps} />
+        ) : (
+          <Text {...nameProps}>{part.speakerExternal}</Text>
+        )}
       </TapArea>
     ) : null;
   }
 
   return (
-    <OwnHighlight positions={position ? [position] : []} style={[styles.line, !isLargeText && styles.sideBySide]}>
-      <TapArea onPress={editor && (() => editor.openPart(part))} style={[styles.cell, !isLargeText && styles.leading]}>
+    <OwnHighlight
+      positions={position ? [position] : []}
+      style={[styles.line, !isLargeText && styles.sideBySide]}
+    >
+      <TapArea
+        onPress={editor && (() => editor.openPart(part))}
+        style={[styles.cell, !isLargeText && styles.leading]}
+      >
         <Text variant="secondary" color="textMuted">
           {label}
         </Text>

@@ -21,7 +21,12 @@ interface ProgrammePartSheetProps {
 }
 
 /** Corrects one part of a pasted programme. */
-export function ProgrammePartSheet({ part, onSave, onRemove, onClose }: ProgrammePartSheetProps): ReactElement {
+export function ProgrammePartSheet({
+  part,
+  onSave,
+  onRemove,
+  onClose,
+}: ProgrammePartSheetProps): ReactElement {
   const { t } = useLocale();
   const form = useForm({ defaultValues: part });
 
@@ -49,7 +54,12 @@ export function ProgrammePartSheet({ part, onSave, onRemove, onClose }: Programm
       <FormFields
         form={form}
         fields={[
-          { kind: 'select', name: 'type', label: t('schedules.part.type'), options: NUMBERED_TYPES.map(value => ({ value, label: t(`schedules.partTypes.${value}`) })) },
+          {
+            kind: 'select',
+            name: 'type',
+            label: t('schedules.part.type'),
+            options: NUMBERED_TYPES.map(value => ({ value, label: t(`schedules.partTypes.${value}`) })),
+          },
           { kind: 'text', name: 'title', label: t('schedules.part.title'), rules: PART_RULES.title },
           { kind: 'number', name: 'minutes', label: t('schedules.part.minutes'), rules: PART_RULES.minutes },
         ]}

@@ -39,7 +39,10 @@ export function ProgrammePreview({ form, current }: ProgrammePreviewProps): Reac
   const [selection, setSelection] = useState<Selection>();
   const result = applyProgramme(current, programme);
   const removedParts = current.parts.filter(part => !result.meeting.partOrder.includes(part.id));
-  const { totalMinutes } = buildAgenda(result.meeting, Object.fromEntries(result.parts.map(part => [part.id, part])));
+  const { totalMinutes } = buildAgenda(
+    result.meeting,
+    Object.fromEntries(result.parts.map(part => [part.id, part])),
+  );
 
   function renderPart(part: ProgrammePart, partIndex: number): ReactElement {
     const typeName = t(`schedules.partTypes.${part.type}`);
@@ -55,7 +58,11 @@ export function ProgrammePreview({ form, current }: ProgrammePreviewProps): Reac
           t('common.minutes', { minutes: part.minutes }),
           isOmitted(current.meeting, part) && t('schedules.paste.omitted'),
         ])}
-        trailing={!isValidPart(part, t) && <Badge icon="alert-circle" color="primaryText" label={t('schedules.paste.check')} />}
+        trailing={
+          !isValidPart(part, t) && (
+            <Badge icon="alert-circle" color="primaryText" label={t('schedules.paste.check')} />
+          )
+        }
         onPress={() => setSelection({ partIndex })}
       />
     );
@@ -65,32 +72,85 @@ export function ProgrammePreview({ form, current }: ProgrammePreviewProps): Reac
     const onClose = (): void => setSelection(undefined);
     if ('partIndex' in selected) {
       const replacePart = (...replacement: ProgrammePart[]): void =>
-        form.setValue('parts', parts.flatMap((part, index) => (index === selected.partIndex ? replacement : [part])));
-      return <ProgrammePartSheet part={parts[selected.partIndex]} onSave={replacePart} onRemove={() => replacePart()} onClose={onClose} />;
+        form.setValue(
+          'parts',
+          parts.flatMap((part, index) => (index === selected.partIndex ? replacement : [part])),
+        );
+      return (
+        <ProgrammePartSheet
+          part={parts[selected.partIndex]}
+          onSave={replacePart}
+          onRemove={() => replacePart()}
+          onClose={onClose}
+        />
+      );
     }
     const addPart = (part: ProgrammePart): void => {
       form.setValue('parts', insertProgrammePart(parts, part));
-      form.setValue('unrecognizedLines', unrecognizedLines.filter((_line, index) => index !== selected.lineIndex));
+      form.setValue(
+        'unrecognizedLines',
+        unrecognizedLines.filter((_line, index) => index !== selected.lineIndex),
+      );
     };
-    return <ProgrammePartSheet part={parsePartLine(unrecognizedLines[selected.lineIndex], 'living').part} onSave={addPart} onClose={onClose} />;
+    return (
+      <ProgrammePartSheet
+        part={parsePartLine(unrecognizedLines[selected.lineIndex], 'living').part}
+        onSave={addPart}
+        onClose={onClose}
+      />
+    );
   }
 
   return (
     <>
-      {unrecognizedLines.length > 0 && <Banner icon="help-circle" message={t('schedules.paste.unrecognizedCount', { count: unrecognizedLines.length })} />}
-      <FormFields form={form} fields={[{ kind: 'text', name: 'bibleReading', label: t('schedules.settings.bibleReading'), rules: FIELD_RULES.NewMeeting.bibleReading }]} />
+      {unrecognizedLines.length > 0 && (
+        <Banner
+          icon="help-circle"
+          message={t('schedules.paste.unrecognizedCount', { count: unrecognizedLines.length })}
+        />
+      )}
+      <FormFields
+        form={form}
+        fields={[
+          {
+            kind: 'text',
+            name: 'bibleReading',
+            label: t('schedules.settings.bibleReading'),
+            rules: FIELD_RULES.NewMeeting.bibleReading,
+          },
+        ]}
+      />
       <Row align="flex-start">
         {SONG_NAMES.map((name, index) => (
           <Stack key={name} fill>
-            <FormFields form={form} fields={[{ kind: 'number', name: `songNumbers.${index}`, label: t(`schedules.paste.songs.${name}`), rules: FIELD_RULES.PartInput.songNumber }]} />
+            <FormFields
+              form={form}
+              fields={[
+                {
+                  kind: 'number',
+                  name: `songNumbers.${index}`,
+                  label: t(`schedules.paste.songs.${name}`),
+                  rules: FIELD_RULES.PartInput.songNumber,
+                },
+              ]}
+            />
           </Stack>
         ))}
       </Row>
       <SectionTitle title={t('schedules.partCount', { count: parts.length })} />
-      {parts.length > 0 ? <RowCard>{parts.map(renderPart)}</RowCard> : <Text color="textMuted">{t('schedules.paste.noParts')}</Text>}
+      {parts.length > 0 ? (
+        <RowCard>{parts.map(renderPart)}</RowCard>
+      ) : (
+        <Text color="textMuted">{t('schedules.paste.noParts')}</Text>
+      )}
       <MeetingTotal totalMinutes={totalMinutes} />
       {removedParts.length > 0 && (
-        <Banner icon="remove-circle" message={t('schedules.paste.removed', { titles: removedParts.map(part => getPartTitle(part, t)).join(', ') })} />
+        <Banner
+          icon="remove-circle"
+          message={t('schedules.paste.removed', {
+            titles: removedParts.map(part => getPartTitle(part, t)).join(', '),
+          })}
+        />
       )}
       {unrecognizedLines.length > 0 && (
         <>

@@ -50,12 +50,17 @@ export function PublicTalksScreen(): ReactElement {
   const [view, setView] = useState<TalkView>('upcoming');
   const [query, setQuery] = useState('');
 
-  const getSpeaker = ({ part }: Talk): string => part.speakerExternal || getPersonName(people, part.assigneeId, locale);
+  const getSpeaker = ({ part }: Talk): string =>
+    part.speakerExternal || getPersonName(people, part.assigneeId, locale);
   const viewTalks = filterByView([...syncedTalks].reverse().concat(older.talks), view, today);
   // A number finds exactly that outline: "5" does not find 15 or 51.
   const talks = /^\d+$/.test(query.trim())
     ? viewTalks.filter(({ part }) => part.outlineNumber === Number(query))
-    : filterByQuery(viewTalks, query, talk => `${talk.part.title} ${getSpeaker(talk)} ${talk.part.externalCongregation}`);
+    : filterByQuery(
+        viewTalks,
+        query,
+        talk => `${talk.part.title} ${getSpeaker(talk)} ${talk.part.externalCongregation}`,
+      );
 
   function renderTalk(talk: Talk): ReactElement {
     const { part, date } = talk;
@@ -65,9 +70,17 @@ export function PublicTalksScreen(): ReactElement {
       <ListRow
         leading={<DateTile date={date} />}
         title={getPartTitle(part, t)}
-        subtitle={joinDetails([part.outlineNumber !== null && t('schedules.numberedOutline', { number: part.outlineNumber }), speaker, part.externalCongregation])}
-        trailing={!speaker && date >= today && <Badge color="warning" label={t('schedules.talks.noSpeaker')} />}
-        onPress={isSynced ? () => openTab('Schedules', { tab: 'weekend', weekStart: part.weekStart }) : undefined}
+        subtitle={joinDetails([
+          part.outlineNumber !== null && t('schedules.numberedOutline', { number: part.outlineNumber }),
+          speaker,
+          part.externalCongregation,
+        ])}
+        trailing={
+          !speaker && date >= today && <Badge color="warning" label={t('schedules.talks.noSpeaker')} />
+        }
+        onPress={
+          isSynced ? () => openTab('Schedules', { tab: 'weekend', weekStart: part.weekStart }) : undefined
+        }
       />
     );
   }
@@ -79,17 +92,31 @@ export function PublicTalksScreen(): ReactElement {
     <Screen
       hasList
       title={t('schedules.talks.title')}
-      toolbar={<SegmentedControl value={view} onChange={setView} options={VIEWS.map(value => ({ value, label: t(`schedules.talks.views.${value}`) }))} />}
+      toolbar={
+        <SegmentedControl
+          value={view}
+          onChange={setView}
+          options={VIEWS.map(value => ({ value, label: t(`schedules.talks.views.${value}`) }))}
+        />
+      }
     >
       <VirtualList
         header={<SearchBox label={t('schedules.talks.search')} value={query} onChange={setQuery} />}
-        sections={[...groupBy(talks, ({ date }) => getMonth(date))].map(([month, items]) => ({ label: formatMonth(month), items }))}
+        sections={[...groupBy(talks, ({ date }) => getMonth(date))].map(([month, items]) => ({
+          label: formatMonth(month),
+          items,
+        }))}
         getKey={({ part }) => part.id}
         renderItem={renderTalk}
         footer={
           view !== 'upcoming' &&
           (older.hasMore ? (
-            <Button variant="outline" label={t('schedules.talks.loadOlder')} isLoading={older.isLoading} onPress={older.loadMore} />
+            <Button
+              variant="outline"
+              label={t('schedules.talks.loadOlder')}
+              isLoading={older.isLoading}
+              onPress={older.loadMore}
+            />
           ) : (
             <Text variant="secondary" color="textMuted" align="center">
               {t('schedules.talks.noOlder')}
@@ -100,8 +127,15 @@ export function PublicTalksScreen(): ReactElement {
           query ? (
             <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />
           ) : (
-            <EmptyState icon="mic" title={t('schedules.talks.emptyTitle')} message={t('schedules.talks.emptyMessage')}>
-              <Button label={t('schedules.talks.openWeekend')} onPress={() => openTab('Schedules', { tab: 'weekend' })} />
+            <EmptyState
+              icon="mic"
+              title={t('schedules.talks.emptyTitle')}
+              message={t('schedules.talks.emptyMessage')}
+            >
+              <Button
+                label={t('schedules.talks.openWeekend')}
+                onPress={() => openTab('Schedules', { tab: 'weekend' })}
+              />
             </EmptyState>
           )
         }

@@ -28,7 +28,11 @@ export function ScheduleMenu({ meeting, onClose }: ScheduleMenuProps): ReactElem
   function buildWithdrawal({ id, status }: Meeting): SheetAction {
     const name = status === 'draft' ? 'deleteDraft' : 'unpublish';
     const label = t(`schedules.${name}.action`);
-    const question = { title: t(`schedules.${name}.title`), message: t(`schedules.${name}.message`), confirmLabel: label };
+    const question = {
+      title: t(`schedules.${name}.title`),
+      message: t(`schedules.${name}.message`),
+      confirmLabel: label,
+    };
     return {
       icon: status === 'draft' ? 'trash-outline' : 'eye-off-outline',
       label,
@@ -45,10 +49,27 @@ export function ScheduleMenu({ meeting, onClose }: ScheduleMenuProps): ReactElem
     const { id: meetingId, weekStart, kind } = shown;
     const isHeld = isMeetingHeld(shown);
     return [
-      { icon: 'options-outline', label: t('schedules.settings.title'), onPress: () => navigate('MeetingSettings', { weekStart, kind }) },
-      isHeld && kind === 'midweek' && { icon: 'clipboard-outline', label: t('schedules.paste.title'), onPress: () => navigate('PasteProgramme', { weekStart }) },
-      isHeld && { icon: 'add-circle-outline', label: t('schedules.part.add'), onPress: () => navigate('PartForm', { meetingId }) },
-      isHeld && { icon: 'swap-vertical', label: t('schedules.order.title'), onPress: () => navigate('PartOrder', { meetingId }) },
+      {
+        icon: 'options-outline',
+        label: t('schedules.settings.title'),
+        onPress: () => navigate('MeetingSettings', { weekStart, kind }),
+      },
+      isHeld &&
+        kind === 'midweek' && {
+          icon: 'clipboard-outline',
+          label: t('schedules.paste.title'),
+          onPress: () => navigate('PasteProgramme', { weekStart }),
+        },
+      isHeld && {
+        icon: 'add-circle-outline',
+        label: t('schedules.part.add'),
+        onPress: () => navigate('PartForm', { meetingId }),
+      },
+      isHeld && {
+        icon: 'swap-vertical',
+        label: t('schedules.order.title'),
+        onPress: () => navigate('PartOrder', { meetingId }),
+      },
       buildWithdrawal(shown),
     ];
   }
@@ -59,8 +80,16 @@ export function ScheduleMenu({ meeting, onClose }: ScheduleMenuProps): ReactElem
       subtitle={meeting && describeMeeting(meeting, locale)}
       onClose={onClose}
       actions={[
-        canPlan && { icon: 'calendar-number-outline', label: t('schedules.menu.planner'), onPress: () => navigate('Planner') },
-        { icon: 'bar-chart-outline', label: t('schedules.menu.workload'), onPress: () => navigate('Workload') },
+        canPlan && {
+          icon: 'calendar-number-outline',
+          label: t('planning.planner.title'),
+          onPress: () => navigate('Planner'),
+        },
+        {
+          icon: 'bar-chart-outline',
+          label: t('planning.workload.title'),
+          onPress: () => navigate('Workload'),
+        },
         { icon: 'mic-outline', label: t('schedules.talks.title'), onPress: () => navigate('PublicTalks') },
         ...(meeting ? listMeetingActions(meeting) : []),
       ]}

@@ -23,10 +23,10 @@ import { WeekSwitcher } from './WeekSwitcher';
 
 type Tab = MeetingKind | 'duties';
 
-interface SchedulesParams {
+type SchedulesParams = {
   tab?: Tab;
   weekStart?: string;
-}
+};
 
 export function SchedulesScreen({ route }: StaticScreenProps<SchedulesParams | undefined>): ReactElement {
   const { t } = useLocale();
@@ -61,7 +61,11 @@ export function SchedulesScreen({ route }: StaticScreenProps<SchedulesParams | u
           <IconButton icon="print-outline" label={t('common.print')} onPress={() => setSheet('print')} />
           <IconButton icon="share-outline" label={t('common.share')} onPress={() => setSheet('share')} />
           {isElder && (
-            <IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={() => setSheet('menu')} />
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={t('common.moreActions')}
+              onPress={() => setSheet('menu')}
+            />
           )}
         </>
       }
@@ -95,7 +99,9 @@ export function SchedulesScreen({ route }: StaticScreenProps<SchedulesParams | u
       {exportAction && kind && (
         <ScheduleExportSheet weekStart={weekStart} kind={kind} action={exportAction} onClose={closeSheet} />
       )}
-      {exportAction && !kind && <DutyExportSheet weekStart={weekStart} onClose={closeSheet} />}
+      {exportAction && !kind && (
+        <DutyExportSheet weekStart={weekStart} action={exportAction} onClose={closeSheet} />
+      )}
     </Screen>
   );
 }

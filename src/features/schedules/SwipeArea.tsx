@@ -21,7 +21,8 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactElement {
       Animated.timing(offset, { toValue: 0, duration: RETURN_DURATION_MS, useNativeDriver: true }).start();
     }
     return PanResponder.create({
-      onMoveShouldSetPanResponder: (_event, { dx, dy }) => Math.abs(dx) > Math.max(START_DISTANCE, 2 * Math.abs(dy)),
+      onMoveShouldSetPanResponder: (_event, { dx, dy }) =>
+        Math.abs(dx) > Math.max(START_DISTANCE, 2 * Math.abs(dy)),
       onPanResponderTerminationRequest: () => false,
       onPanResponderMove: (_event, { dx }) => offset.setValue(dx / 2),
       onPanResponderTerminate: slideBack,

@@ -38,7 +38,11 @@ function Speaker({ part }: { part: Part }): ReactElement {
     <Row style={styles.speaker}>
       <Avatar icon="person" name={speakerExternal || getPersonName(people, assigneeId, locale)} />
       <Stack fill gap="none" align="flex-start">
-        {speakerExternal ? <Text variant="bodyStrong">{speakerExternal}</Text> : <PersonName personId={assigneeId} variant="bodyStrong" />}
+        {speakerExternal ? (
+          <Text variant="bodyStrong">{speakerExternal}</Text>
+        ) : (
+          <PersonName personId={assigneeId} variant="bodyStrong" />
+        )}
         {speakerExternal && externalCongregation ? (
           <Text variant="secondary" color="textMuted">
             {externalCongregation}
@@ -65,7 +69,9 @@ export function TalkCard({ meeting, part, startTime, editor }: TalkCardProps): R
           <Text variant="secondary" color="textMuted">
             {joinDetails([
               startTime,
-              isOutgoing && part.externalCongregation && t('schedules.talks.inCongregation', { name: part.externalCongregation }),
+              isOutgoing &&
+                part.externalCongregation &&
+                t('schedules.talks.inCongregation', { name: part.externalCongregation }),
               part.outlineNumber !== null && t('schedules.numberedOutline', { number: part.outlineNumber }),
               t('common.minutes', { minutes: part.minutes }),
             ])}
@@ -77,7 +83,12 @@ export function TalkCard({ meeting, part, startTime, editor }: TalkCardProps): R
           </Row>
         </TapArea>
         {openPosition && (
-          <AssignLink label={t('schedules.choose.speaker')} context={title} onPress={() => editor.pickPerson(part, openPosition)} style={styles.link} />
+          <AssignLink
+            label={t('schedules.choose.speaker')}
+            context={title}
+            onPress={() => editor.pickPerson(part, openPosition)}
+            style={styles.link}
+          />
         )}
       </OwnHighlight>
     </RowCard>
@@ -87,5 +98,10 @@ export function TalkCard({ meeting, part, startTime, editor }: TalkCardProps): R
 const styles = StyleSheet.create({
   content: { gap: 2, padding: ROW_PADDING },
   speaker: { marginTop: SPACING.sm },
-  link: { alignSelf: 'flex-start', marginTop: -ROW_PADDING, paddingHorizontal: ROW_PADDING, paddingBottom: SPACING.xs },
+  link: {
+    alignSelf: 'flex-start',
+    marginTop: -ROW_PADDING,
+    paddingHorizontal: ROW_PADDING,
+    paddingBottom: SPACING.xs,
+  },
 });

@@ -13,7 +13,13 @@ import { CopyWeekSheet } from './CopyWeekSheet';
 import { startMeetings } from './mutations';
 import { selectMeetingOrTemplate } from './selectors';
 
-export function UnplannedMeeting({ weekStart, kind }: { weekStart: string; kind: MeetingKind }): ReactElement {
+export function UnplannedMeeting({
+  weekStart,
+  kind,
+}: {
+  weekStart: string;
+  kind: MeetingKind;
+}): ReactElement {
   const { t, formatDate } = useLocale();
   const { navigate } = useNavigation();
   const submitMutation = useSubmitMutation();
@@ -34,7 +40,11 @@ export function UnplannedMeeting({ weekStart, kind }: { weekStart: string; kind:
   }
   return (
     <>
-      <EmptyState icon="calendar" title={t('schedules.unplanned.title')} message={t('schedules.unplanned.message', start)}>
+      <EmptyState
+        icon="calendar"
+        title={t('schedules.unplanned.title')}
+        message={t('schedules.unplanned.message', start)}
+      >
         <Button
           label={t('schedules.unplanned.useTemplate')}
           onPress={() => submitMutation(startMeetings, { meetings: [template] })}
@@ -42,11 +52,23 @@ export function UnplannedMeeting({ weekStart, kind }: { weekStart: string; kind:
       </EmptyState>
       <RowCard>
         {kind === 'midweek' && (
-          <ListRow icon="clipboard-outline" title={t('schedules.paste.title')} onPress={() => navigate('PasteProgramme', { weekStart })} />
+          <ListRow
+            icon="clipboard-outline"
+            title={t('schedules.paste.title')}
+            onPress={() => navigate('PasteProgramme', { weekStart })}
+          />
         )}
         <ListRow icon="copy-outline" title={t('schedules.copy.title')} onPress={() => setIsCopying(true)} />
-        <ListRow icon="options-outline" title={t('schedules.unplanned.special')} onPress={() => navigate('MeetingSettings', { weekStart, kind })} />
-        <ListRow icon="calendar-number-outline" title={t('schedules.unplanned.planSeveral')} onPress={() => navigate('Planner')} />
+        <ListRow
+          icon="options-outline"
+          title={t('schedules.unplanned.special')}
+          onPress={() => navigate('MeetingSettings', { weekStart, kind })}
+        />
+        <ListRow
+          icon="calendar-number-outline"
+          title={t('schedules.unplanned.planSeveral')}
+          onPress={() => navigate('Planner')}
+        />
       </RowCard>
       {isCopying && <CopyWeekSheet template={template} onClose={() => setIsCopying(false)} />}
     </>

@@ -25,7 +25,9 @@ interface VisitorFieldsProps {
 export function VisitorFields({ form, part, onChange }: VisitorFieldsProps): ReactElement {
   const { t } = useLocale();
   const visitors = useAppSelector(selectVisitors);
-  const isKnownVisitor = visitors.some(({ name, congregation }) => name === part.speakerExternal && congregation === part.externalCongregation);
+  const isKnownVisitor = visitors.some(
+    ({ name, congregation }) => name === part.speakerExternal && congregation === part.externalCongregation,
+  );
   const suggestions = isKnownVisitor
     ? []
     : filterByQuery(visitors, part.speakerExternal, ({ name, congregation }) => `${name} ${congregation}`);
@@ -39,7 +41,11 @@ export function VisitorFields({ form, part, onChange }: VisitorFieldsProps): Rea
             name: 'speakerExternal',
             label: t('schedules.part.visitor'),
             rules: RULES.speakerExternal,
-            input: { autoCapitalize: 'words', autoCorrect: false, placeholder: t('schedules.part.visitorPlaceholder') },
+            input: {
+              autoCapitalize: 'words',
+              autoCorrect: false,
+              placeholder: t('schedules.part.visitorPlaceholder'),
+            },
           },
         ]}
       />

@@ -42,7 +42,8 @@ export function WeekSwitcher({ weekStart, agenda, onStep, onReset }: WeekSwitche
       return t(`schedules.meetingTypes.${meeting.type}`);
     }
     // The line has room for the chairman only while it holds no badge or link.
-    const name = meeting.kind === 'midweek' && !isDraft && !onReset && getPersonName(people, chairmanId, locale);
+    const name =
+      meeting.kind === 'midweek' && !isDraft && !onReset && getPersonName(people, chairmanId, locale);
     return joinDetails([
       `${capitalizeText(formatDate(meeting.date, 'weekdayShort'))} ${meeting.time}–${endTime}`,
       name && t('schedules.roleAndName', { role: t('schedules.roles.chairman'), name }),
@@ -64,7 +65,10 @@ export function WeekSwitcher({ weekStart, agenda, onStep, onReset }: WeekSwitche
         {isDraft && (
           <Badge
             color="warning"
-            label={joinDetails([t('schedules.draft'), openCount > 0 && t('schedules.openCount', { count: openCount })])}
+            label={joinDetails([
+              t('schedules.draft'),
+              openCount > 0 && t('schedules.openCount', { count: openCount }),
+            ])}
           />
         )}
         <WaitingBadge recordId={agenda?.meeting.id} />

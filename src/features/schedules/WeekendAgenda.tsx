@@ -25,7 +25,9 @@ export function WeekendAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
     if (part.type !== 'weekend_opening' || part.title) {
       return getPartTitle(part, t);
     }
-    return part.songNumber ? t('schedules.chairmanAndSong', { number: part.songNumber }) : t('schedules.roles.chairman');
+    return part.songNumber
+      ? t('schedules.chairmanAndSong', { number: part.songNumber })
+      : t('schedules.roles.chairman');
   }
 
   function renderStudy({ part, startTime }: AgendaItem): ReactElement {
@@ -41,7 +43,13 @@ export function WeekendAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
             <WaitingBadge recordId={part.id} />
           </TapArea>
           {listPositions(meeting, part).map(position => (
-            <PositionLine key={position.field} label={t(`schedules.roles.${position.role.name}`)} part={part} position={position} editor={editor} />
+            <PositionLine
+              key={position.field}
+              label={t(`schedules.roles.${position.role.name}`)}
+              part={part}
+              position={position}
+              editor={editor}
+            />
           ))}
         </RowCard>
       </>
@@ -63,7 +71,12 @@ export function WeekendAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
     }
     return (
       <RowCard>
-        <PositionLine label={joinDetails([startTime, getLineTitle(part)])} part={part} position={listPositions(meeting, part)[0]} editor={editor} />
+        <PositionLine
+          label={joinDetails([startTime, getLineTitle(part)])}
+          part={part}
+          position={listPositions(meeting, part)[0]}
+          editor={editor}
+        />
       </RowCard>
     );
   }

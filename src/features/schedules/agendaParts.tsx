@@ -31,7 +31,11 @@ export function TapArea({ onPress, style, children }: AreaProps & { onPress?: ()
 }
 
 /** Tints its content if the viewer holds one of `positions`. */
-export function OwnHighlight({ positions, style, children }: AreaProps & { positions: Position[] }): ReactElement {
+export function OwnHighlight({
+  positions,
+  style,
+  children,
+}: AreaProps & { positions: Position[] }): ReactElement {
   const styles = useStyles();
   const viewerId = useAppSelector(selectViewerId);
   const isOwn = positions.some(({ personId }) => personId === viewerId);

@@ -9,7 +9,8 @@ export function reuseParts(meeting: Meeting, existing: Part[], contents: PartCon
   const unusedParts = [...existing];
   return contents.map(content => {
     const index = unusedParts.findIndex(part => part.type === content.type);
-    const part = index >= 0 ? unusedParts.splice(index, 1)[0] : buildPart(meeting, generateId(), content.type);
+    const part =
+      index >= 0 ? unusedParts.splice(index, 1)[0] : buildPart(meeting, generateId(), content.type);
     return { ...part, ...content };
   });
 }
@@ -22,8 +23,15 @@ export function copyMeeting(
 ): MeetingWithParts {
   const contents = source.parts
     .filter(part => part.type !== 'outgoing_talk')
-    .map(({ type, minutes, title, songNumber }) => ({ type, minutes, ...(includesTitles && { title, songNumber }) }));
+    .map(({ type, minutes, title, songNumber }) => ({
+      type,
+      minutes,
+      ...(includesTitles && { title, songNumber }),
+    }));
   const parts = reuseParts(template.meeting, template.parts, contents);
   const { type, classroomCount } = source.meeting;
-  return { meeting: { ...template.meeting, type, classroomCount, partOrder: parts.map(part => part.id) }, parts };
+  return {
+    meeting: { ...template.meeting, type, classroomCount, partOrder: parts.map(part => part.id) },
+    parts,
+  };
 }

@@ -1,5 +1,12 @@
 import type { Part, Schemas } from '../../api/types';
-import { buildAddedPart, buildPartEdit, isEmptyEdit, type MeetingEdit, pickChanges, placePart } from './edits';
+import {
+  buildAddedPart,
+  buildPartEdit,
+  isEmptyEdit,
+  type MeetingEdit,
+  pickChanges,
+  placePart,
+} from './edits';
 import { getMeetingValues, type MeetingWithParts } from './templates';
 
 function listMoves(currentIds: string[], targetIds: string[]): Schemas['MovedPart'][] {

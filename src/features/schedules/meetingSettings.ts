@@ -45,7 +45,9 @@ function startCircuitVisit(meeting: Meeting, parts: Part[]): Part[] {
   const keptParts = parts
     .filter(part => part.type !== 'bible_study')
     .map(part =>
-      part.type === 'watchtower_study' ? { ...part, minutes: CIRCUIT_VISIT_STUDY_MINUTES, assistantId: null } : part,
+      part.type === 'watchtower_study'
+        ? { ...part, minutes: CIRCUIT_VISIT_STUDY_MINUTES, assistantId: null }
+        : part,
     );
   return insertBefore(keptParts, buildDerivedPart(meeting, 'circuit_talk'), ['song_and_prayer']);
 }
@@ -57,7 +59,10 @@ function endCircuitVisit(meeting: Meeting, parts: Part[]): Part[] {
       part.type === 'watchtower_study' ? { ...part, minutes: PART_TYPES[part.type].defaultMinutes } : part,
     );
   return meeting.kind === 'midweek' && !parts.some(part => part.type === 'bible_study')
-    ? insertBefore(keptParts, buildDerivedPart(meeting, 'bible_study'), ['concluding_comments', 'song_and_prayer'])
+    ? insertBefore(keptParts, buildDerivedPart(meeting, 'bible_study'), [
+        'concluding_comments',
+        'song_and_prayer',
+      ])
     : keptParts;
 }
 
@@ -71,7 +76,10 @@ function setOverseer(parts: Part[], name: string): Part[] {
 }
 
 /** Returns a copy with `changes` applied. A meeting that is not held keeps its parts as they are. */
-export function applySettings(current: MeetingWithParts, changes: Partial<MeetingSettings>): MeetingWithParts {
+export function applySettings(
+  current: MeetingWithParts,
+  changes: Partial<MeetingSettings>,
+): MeetingWithParts {
   const { overseerName, ...values } = changes;
   const meeting = { ...current.meeting, ...values };
   const isCircuitVisit = meeting.type === 'circuit_visit';

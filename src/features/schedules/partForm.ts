@@ -16,7 +16,9 @@ export const PART_RULES = {
 
 /** The counselor is not listed: that part comes with the classrooms. */
 export function listSelectableTypes(kind: MeetingKind): PartType[] {
-  return ENUM_VALUES.PartType.filter(type => type !== 'counselor' && (PART_TYPES[type].meetingKind ?? kind) === kind);
+  return ENUM_VALUES.PartType.filter(
+    type => type !== 'counselor' && (PART_TYPES[type].meetingKind ?? kind) === kind,
+  );
 }
 
 export function hasOutline(type: PartType): boolean {
@@ -24,7 +26,9 @@ export function hasOutline(type: PartType): boolean {
 }
 
 export function canHaveVisitor(type: PartType, kind: MeetingKind): boolean {
-  return type === 'public_talk' || type === 'circuit_talk' || (type === 'song_and_prayer' && kind === 'weekend');
+  return (
+    type === 'public_talk' || type === 'circuit_talk' || (type === 'song_and_prayer' && kind === 'weekend')
+  );
 }
 
 export function clonePart(part: Part): Part {
@@ -48,11 +52,16 @@ export function changePartType(meeting: Meeting, part: Part, type: PartType, pro
   for (const { room, field, personId } of listStoredPositions(part)) {
     const profile = findRecord(profiles, personId);
     const assignment = assignments.find(
-      ({ source }) => source.kind === 'part' && source.position.room === room && source.position.field === field,
+      ({ source }) =>
+        source.kind === 'part' && source.position.room === room && source.position.field === field,
     );
-    const student = field === 'assistantId' && findRecord(profiles, getPositionPersonId(retyped, { room, field: 'assigneeId' }));
+    const student =
+      field === 'assistantId' &&
+      findRecord(profiles, getPositionPersonId(retyped, { room, field: 'assigneeId' }));
     const isAllowed =
-      assignment && profile?.eligibility.includes(assignment.eligibility) && (!student || canWorkTogether(assignment, student, profile));
+      assignment &&
+      profile?.eligibility.includes(assignment.eligibility) &&
+      (!student || canWorkTogether(assignment, student, profile));
     if (personId && !isAllowed) {
       setPositionPersonId(retyped, { room, field }, null);
     }
@@ -79,7 +88,12 @@ const CLOSING_TYPES: PartType[] = ['bible_study', 'concluding_comments', 'circui
 export function listPrecedingPartIds(parts: Part[], type: PartType): string[] {
   const { section } = PART_TYPES[type];
   const sectionEnd = parts
-    .map(part => section !== undefined && PART_TYPES[part.type].section === section && !CLOSING_TYPES.includes(part.type))
+    .map(
+      part =>
+        section !== undefined &&
+        PART_TYPES[part.type].section === section &&
+        !CLOSING_TYPES.includes(part.type),
+    )
     .lastIndexOf(true);
   const closingSongIndex = parts.map(part => part.type).lastIndexOf('song_and_prayer');
   const fallbackCount = closingSongIndex > 0 && type !== 'outgoing_talk' ? closingSongIndex : parts.length;

@@ -27,7 +27,9 @@ function findSectionIndex(parts: Part[], section: Section): number {
 }
 
 function replaceSection(meeting: Meeting, parts: Part[], section: Section, pasted: ProgrammePart[]): Part[] {
-  const oldParts = parts.filter(({ type }) => PART_TYPES[type].isNumbered && PART_TYPES[type].section === section);
+  const oldParts = parts.filter(
+    ({ type }) => PART_TYPES[type].isNumbered && PART_TYPES[type].section === section,
+  );
   const result = parts.filter(part => !oldParts.includes(part));
   const index = oldParts.length > 0 ? parts.indexOf(oldParts[0]) : findSectionIndex(result, section);
   result.splice(index, 0, ...reuseParts(meeting, oldParts, pasted));
@@ -44,7 +46,9 @@ function setSongs(parts: Part[], songNumbers: Programme['songNumbers']): Part[] 
 export function applyProgramme({ meeting, parts }: MeetingWithParts, programme: Programme): MeetingWithParts {
   let newParts = parts;
   for (const section of PROGRAMME_SECTIONS) {
-    const pasted = programme.parts.filter(part => PART_TYPES[part.type].section === section && !isOmitted(meeting, part));
+    const pasted = programme.parts.filter(
+      part => PART_TYPES[part.type].section === section && !isOmitted(meeting, part),
+    );
     if (pasted.length > 0) {
       newParts = replaceSection(meeting, newParts, section, pasted);
     }
@@ -62,7 +66,9 @@ export function applyProgramme({ meeting, parts }: MeetingWithParts, programme: 
 /** Adds `part` after the last part of its section or an earlier one, and before the study. */
 export function insertProgrammePart(parts: ProgrammePart[], part: ProgrammePart): ProgrammePart[] {
   const getRank = ({ type }: ProgrammePart): number =>
-    type === 'bible_study' ? PROGRAMME_SECTIONS.length : PROGRAMME_SECTIONS.findIndex(section => section === PART_TYPES[type].section);
+    type === 'bible_study'
+      ? PROGRAMME_SECTIONS.length
+      : PROGRAMME_SECTIONS.findIndex(section => section === PART_TYPES[type].section);
   return sortBy([...parts, part], getRank);
 }
 
@@ -71,7 +77,11 @@ export function isValidPart({ title, minutes }: ProgrammePart, t: Translate): bo
 }
 
 /** Returns the message for what the server would refuse. */
-export function findProgrammeError(current: MeetingWithParts, programme: Programme, t: Translate): string | undefined {
+export function findProgrammeError(
+  current: MeetingWithParts,
+  programme: Programme,
+  t: Translate,
+): string | undefined {
   if (applyProgramme(current, programme).parts.length > MAX_PART_COUNT) {
     return t('schedules.errors.too_many_parts', { limit: MAX_PART_COUNT });
   }

@@ -58,7 +58,10 @@ function findSection(key: string): ProgrammeSection | undefined {
 function splitLines(text: string): string[] {
   const lines: string[] = [];
   for (const rawLine of text.split(/[\r\n|]+/)) {
-    const line = rawLine.replace(/[\0\u00ad\u200b]/g, '').replace(/\s+/g, ' ').trim();
+    const line = rawLine
+      .replace(/[\0\u00ad\u200b]/g, '')
+      .replace(/\s+/g, ' ')
+      .trim();
     const previous = lines.at(-1) ?? '';
     if (line.search(MINUTES_PATTERN) === 0 && previous && !MINUTES_PATTERN.test(previous)) {
       lines[lines.length - 1] = `${previous} ${line}`;
@@ -83,7 +86,10 @@ function inferType(title: string, detail: string, section: ProgrammeSection): Pa
 }
 
 /** Reads "4. Following Up (4 min.) House to house." A part that has only its type's name gets no title. */
-export function parsePartLine(line: string, section: ProgrammeSection): { part: ProgrammePart; detail: string } {
+export function parsePartLine(
+  line: string,
+  section: ProgrammeSection,
+): { part: ProgrammePart; detail: string } {
   const [title, minutes, ...rest] = line.replace(NUMBER_PATTERN, '').split(MINUTES_PATTERN);
   const detail = rest.join(' ').trim();
   const type = inferType(title, detail, section);
@@ -102,7 +108,9 @@ function isBibleReading(line: string): boolean {
 
 /** Returns the section that follows `part` in a programme without headings. */
 function getNextSection({ type }: ProgrammePart, section: ProgrammeSection): ProgrammeSection {
-  return type === 'bible_reading' ? 'ministry' : (PROGRAMME_SECTIONS.find(name => name === PART_TYPES[type].section) ?? section);
+  return type === 'bible_reading'
+    ? 'ministry'
+    : (PROGRAMME_SECTIONS.find(name => name === PART_TYPES[type].section) ?? section);
 }
 
 function getSongIndex({ parts, songNumbers }: Programme): number {
@@ -114,7 +122,12 @@ function getSongIndex({ parts, songNumbers }: Programme): number {
 
 /** Every line, and any text after a part's minutes, is either used or listed in `unrecognizedLines`. */
 export function parseProgramme(text: string): Programme {
-  const programme: Programme = { bibleReading: '', songNumbers: [null, null, null], parts: [], unrecognizedLines: [] };
+  const programme: Programme = {
+    bibleReading: '',
+    songNumbers: [null, null, null],
+    parts: [],
+    unrecognizedLines: [],
+  };
   let section: ProgrammeSection = 'treasures';
 
   for (const line of splitLines(text)) {

@@ -25,5 +25,7 @@ export const selectMeetingOrTemplate = createAppSelector(
     (_state: RootState, _weekStart: string, kind: MeetingKind) => kind,
   ],
   (meeting, parts, congregation, weekStart, kind): MeetingWithParts =>
-    meeting ? { meeting, parts: listMeetingParts(meeting, parts) } : buildMeetingFromTemplate(congregation, weekStart, kind),
+    meeting
+      ? { meeting, parts: listMeetingParts(meeting, parts) }
+      : buildMeetingFromTemplate(congregation, weekStart, kind),
 );

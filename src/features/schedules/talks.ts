@@ -28,7 +28,10 @@ export const selectVisitors = createAppSelector([selectTalks], (talks): Visitor[
   const visitors = new Map<string, Visitor>();
   for (const { part } of [...talks].reverse()) {
     if (part.speakerExternal && !visitors.has(part.speakerExternal)) {
-      visitors.set(part.speakerExternal, { name: part.speakerExternal, congregation: part.externalCongregation });
+      visitors.set(part.speakerExternal, {
+        name: part.speakerExternal,
+        congregation: part.externalCongregation,
+      });
     }
   }
   return [...visitors.values()];
@@ -37,6 +40,7 @@ export const selectVisitors = createAppSelector([selectTalks], (talks): Visitor[
 /** Keeps the talks given in this congregation with `outlineNumber`; an outgoing talk does not count. */
 export function filterByOutline(talks: Talk[], outlineNumber: number | null): Talk[] {
   return talks.filter(
-    ({ part }) => outlineNumber !== null && part.type === 'public_talk' && part.outlineNumber === outlineNumber,
+    ({ part }) =>
+      outlineNumber !== null && part.type === 'public_talk' && part.outlineNumber === outlineNumber,
   );
 }

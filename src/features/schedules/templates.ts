@@ -27,7 +27,10 @@ export interface MeetingWithParts {
   parts: Part[];
 }
 
-export type MeetingValues = Pick<Meeting, 'date' | 'time' | 'type' | 'noMeetingReason' | 'bibleReading' | 'classroomCount'>;
+export type MeetingValues = Pick<
+  Meeting,
+  'date' | 'time' | 'type' | 'noMeetingReason' | 'bibleReading' | 'classroomCount'
+>;
 
 /** Returns the fields of a meeting that an elder edits. */
 export function getMeetingValues(meeting: Meeting): MeetingValues {

@@ -7,7 +7,9 @@ import { buildAddedPart } from './edits';
 import { createPart, deletePart } from './mutations';
 
 /** Returns a function that deletes a part and offers Undo, which restores its people and its index. */
-export function useDeletePart(submitMutation: SubmitMutation): (meeting: Meeting, part: Part) => Promise<boolean> {
+export function useDeletePart(
+  submitMutation: SubmitMutation,
+): (meeting: Meeting, part: Part) => Promise<boolean> {
   const { t } = useLocale();
   return async ({ id: meetingId, partOrder }, part) => {
     const isDeleted = await submitMutation(deletePart, { id: part.id, meetingId });

@@ -31,7 +31,9 @@ export function useMeetingChange(): (change: MeetingChange) => Promise<boolean> 
       const current = selectMeetingOrTemplate(state, weekStart, kind);
       return { id: current.meeting.id, current, target: transform(current) };
     });
-    const meetings = versions.map(({ current }) => current).filter(({ meeting }) => !selectMeeting(state, weekStart, meeting.kind));
+    const meetings = versions
+      .map(({ current }) => current)
+      .filter(({ meeting }) => !selectMeeting(state, weekStart, meeting.kind));
     if (meetings.length > 0 && !(await submitMutation(startMeetings, { meetings }))) {
       return false;
     }

@@ -25,7 +25,9 @@ export function useOlderTalks(): OlderTalks {
   const [{ talks, hasMore }, setLoaded] = useState({ talks: [] as Talk[], hasMore: !isDemo });
 
   async function loadPage(): Promise<void> {
-    const page = await engine.send(buildRequest('get', '/parts/talks', { query: { before, offset: talks.length } }));
+    const page = await engine.send(
+      buildRequest('get', '/parts/talks', { query: { before, offset: talks.length } }),
+    );
     setLoaded({ talks: [...talks, ...page.talks], hasMore: page.hasMore });
   }
 

@@ -1,0 +1,115 @@
+import type { Translate } from '../../src/i18n';
+import type { Phone } from '../support/Phone';
+import { test } from '../support/screenshots';
+
+const PROGRAMME = `January 11-17
+Isaiah 17-20
+Song 12 and Prayer | Opening Comments (1 min.)
+TREASURES FROM GOD’S WORD
+1. Comfort That Lasts (10 min.)
+2. Spiritual Gems (10 min.)
+3. Bible Reading (4 min.)
+APPLY YOURSELF TO THE FIELD MINISTRY
+4. Starting a Conversation (3 min.)
+5. Talk (5 min.)
+LIVING AS CHRISTIANS
+Song 90
+6. Make Room for Newcomers (15 min.)
+7. Congregation Bible Study (30 min.)
+Concluding Comments (3 min.) | Song 151 and Prayer`;
+
+async function stepWeeks(phone: Phone, t: Translate, weekCount: number): Promise<void> {
+  for (let step = 0; step < weekCount; step += 1) {
+    await phone.press(t('common.next.week'));
+  }
+}
+
+async function chooseAction(phone: Phone, t: Translate, label: string): Promise<void> {
+  await phone.press(t('common.moreActions'));
+  await phone.press(label);
+}
+
+test('reading the schedule', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed()).logins.publisher);
+  await phone.openTab(t('common.tabs.Schedules'));
+  await capture(phone, 'schedules-midweek');
+
+  await phone.press(t('schedules.kinds.weekend'), 'tab');
+  await capture(phone, 'schedules-weekend');
+
+  await stepWeeks(phone, t, 4);
+  await capture(phone, 'schedules-unpublished');
+});
+
+test('editing a draft', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed()).logins.admin);
+  await phone.openTab(t('common.tabs.Schedules'));
+  await stepWeeks(phone, t, 4);
+  await phone.getText(`6. ${t('schedules.partTypes.making_disciples')}`).scrollIntoViewIfNeeded();
+  await capture(phone, 'schedules-draft');
+
+  await phone.getText(`4. ${t('schedules.partTypes.starting_conversation')}`).click();
+  await phone.fill(t('schedules.part.minutes'), '140');
+  await phone.press(t('common.done'));
+  await capture(phone, 'schedules-part-form-error');
+
+  await phone.fill(t('schedules.part.minutes'), '9');
+  await phone.press(t('common.done'));
+  await phone.press(t('common.moreActions'));
+  await capture(phone, 'schedules-menu');
+
+  await phone.press(t('schedules.order.title'));
+  await capture(phone, 'schedules-order');
+
+  await phone.press(t('common.done'));
+  await chooseAction(phone, t, t('schedules.settings.title'));
+  await phone.press(t('schedules.settings.classrooms'));
+  await phone.press(t('schedules.settings.classroomCount', { count: 1 }), 'radio');
+  await capture(phone, 'schedules-settings');
+
+  await phone.press(t('common.save'));
+  await capture(phone, 'schedules-classroom');
+});
+
+test('starting a week', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed()).logins.admin);
+  await phone.openTab(t('common.tabs.Schedules'));
+  await stepWeeks(phone, t, 5);
+  await capture(phone, 'schedules-unplanned');
+
+  await phone.press(t('schedules.copy.title'));
+  await capture(phone, 'schedules-copy');
+
+  await phone.press(t('common.close'));
+  await phone.press(t('schedules.paste.title'));
+  await capture(phone, 'schedules-paste');
+
+  await phone.fill(t('schedules.paste.field'), PROGRAMME);
+  await phone.press(t('schedules.paste.preview'));
+  await capture(phone, 'schedules-paste-preview');
+
+  await phone.press(t('schedules.paste.apply'));
+  await chooseAction(phone, t, t('schedules.settings.title'));
+  await phone.press(t('schedules.part.type'));
+  await phone.press(t('schedules.meetingTypes.assembly'), 'radio');
+  await phone.press(t('common.save'));
+  await capture(phone, 'schedules-assembly');
+});
+
+test('weekend talks', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed()).logins.admin);
+  await phone.openTab(t('common.tabs.Schedules'));
+  await phone.press(t('schedules.kinds.weekend'), 'tab');
+  await stepWeeks(phone, t, 4);
+  await capture(phone, 'schedules-weekend-draft');
+
+  await phone.getText('Friends for Every Season').click();
+  await phone.fill(t('schedules.part.outlineNumber'), '5');
+  await phone.fill(t('schedules.part.visitor'), '');
+  await capture(phone, 'schedules-talk-form');
+
+  await phone.press(t('common.done'));
+  await chooseAction(phone, t, t('schedules.talks.title'));
+  await phone.press(t('schedules.talks.views.history'), 'tab');
+  await capture(phone, 'schedules-talk-history');
+});
