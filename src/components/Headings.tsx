@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.md,
     marginTop: -SPACING.xs,
     columnGap: SPACING.md,
+    alignContent: 'center',
   },
   label: { marginBottom: -SPACING.xs, marginTop: SPACING.xs },
   text: { flexShrink: 1 },
