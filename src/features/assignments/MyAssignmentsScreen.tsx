@@ -30,7 +30,8 @@ function getSectionLabel(date: string, today: string, { t, formatMonth }: Locale
   if (dayCount < 14) {
     return t(dayCount < 7 ? 'common.thisWeek' : 'common.next.week');
   }
-  return formatMonth(getMonth(date));
+  const month = getMonth(date);
+  return month === getMonth(today) ? t('assignments.laterThisMonth') : formatMonth(month);
 }
 
 function MyAssignmentRow({ assignment }: { assignment: Assignment }): ReactElement {
