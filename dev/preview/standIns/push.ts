@@ -29,6 +29,8 @@ export interface FakePushState {
   delayMs: number;
   /** A tap that the app has not received yet. */
   pendingTap: PushTap | null;
+  /** The tap that starts the app at the next reload. */
+  launchingTap: PushTap | null;
 }
 
 const INITIAL_STATE: FakePushState = {
@@ -40,6 +42,7 @@ const INITIAL_STATE: FakePushState = {
   isRefusing: false,
   delayMs: 0,
   pendingTap: null,
+  launchingTap: null,
 };
 
 function readState(): FakePushState {
@@ -86,13 +89,16 @@ const pushGateway: PushGateway = {
   },
   openSystemSettings: async () => updateState({ permission: 'granted' }),
   subscribeToTaps(listener) {
-    const timer = setInterval(() => {
-      const { pendingTap } = readState();
-      if (pendingTap) {
-        updateState({ pendingTap: null });
-        listener(pendingTap);
+    function reportTap(field: 'pendingTap' | 'launchingTap'): void {
+      const tap = readState()[field];
+      if (tap) {
+        updateState({ [field]: null });
+        listener(tap);
       }
-    }, TIMER_INTERVAL_MS);
+    }
+
+    reportTap('launchingTap');
+    const timer = setInterval(() => reportTap('pendingTap'), TIMER_INTERVAL_MS);
     return () => clearInterval(timer);
   },
 };

@@ -4,6 +4,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { useLocale } from '../../i18n';
 import { useAppSelector, useSubmitMutation } from '../../store/hooks';
 import { selectTables } from '../../store/selectors';
+import { DutyAssigneePicker } from '../duties/DutyAssigneePicker';
 import { PartAssigneePicker } from '../planning/AssigneePicker';
 import { assignPositions } from '../schedules/mutations';
 import { describeAssignment } from './describeAssignment';
@@ -37,6 +38,9 @@ export function ReplacementSheet({
         onClose={onClose}
       />
     );
+  }
+  if (assignment.targetType === 'duty' && assignment.duty.personId) {
+    return <DutyAssigneePicker dutyId={assignment.targetId} onClose={onClose} />;
   }
   return (
     <ActionSheet

@@ -9,6 +9,7 @@ import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAppSelector, useHasRight } from '../../store/hooks';
 import { type ColorName, SPACING, useIsLargeText } from '../../theme';
 import { selectMissingReports } from '../reports/homeSelectors';
+import { selectOverdueTerritoryCount } from '../territories/selectors';
 
 interface CountTileProps {
   count: number;
@@ -44,6 +45,19 @@ function MissingReportsTile(): ReactElement {
   );
 }
 
+function OverdueTerritoriesTile(): ReactElement {
+  const openTab = useOpenTab();
+  const count = useAppSelector(selectOverdueTerritoryCount);
+  return (
+    <CountTile
+      count={count}
+      label={useLocale().t('home.territoriesOverdue', { count })}
+      color="primaryText"
+      onPress={() => openTab('Ministry', { tab: 'territories', filter: count > 0 ? 'overdue' : undefined })}
+    />
+  );
+}
+
 /** Shows each count to the elders who have its right. */
 export function ElderCounts(): ReactElement | null {
   const hasReportsRight = useHasRight('reports');
@@ -51,6 +65,7 @@ export function ElderCounts(): ReactElement | null {
   return hasReportsRight || hasTerritoriesRight ? (
     <Row wrap align="stretch">
       {hasReportsRight && <MissingReportsTile />}
+      {hasTerritoriesRight && <OverdueTerritoriesTile />}
     </Row>
   ) : null;
 }

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { PushPermission } from '../../platform/push';
 import { createFakePushGateway } from '../../testing/fakes/push';
 import { buildReminder } from '../../testing/notifications';
-import { getTestCongregation, pressButton, pressControl, renderScreen } from '../../testing/renderScreen';
+import { flushUpdates, getTestCongregation, pressButton, pressControl, renderScreen } from '../../testing/renderScreen';
 
 async function renderWithPermission(permission: PushPermission) {
   const pushGateway = createFakePushGateway();
@@ -74,6 +74,7 @@ it('opens My Assignments when a reminder launches the app', async () => {
   });
 
   await renderScreen('Home', undefined, { platform: { pushGateway } });
+  await flushUpdates();
 
   expect(screen.getByRole('button', { name: 'Print' })).toBeOnTheScreen();
 });

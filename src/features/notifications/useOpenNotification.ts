@@ -41,9 +41,9 @@ export function useOpenNotification(): (notification: Notification) => void {
       case 'notice_posted':
         return navigation.navigate('Notice', { noticeId: parameters.noticeId });
       case 'territory_assigned':
-        return openTab('Ministry', { tab: 'territories' });
+        return navigation.navigate('Territory', { territoryId: parameters.territoryId });
       case 'person_deactivated':
-        return openTab('Schedules');
+        return navigation.navigate('Planner');
       case 'mfa_locked':
         return openTab('More');
     }
