@@ -1,6 +1,7 @@
 import { resetSchedule, updatePart } from '../src/testing/schedule';
 import type { DemoCongregation } from '../src/features/demo/demoCongregation';
 import { expect, test } from './support/fixtures';
+import type { Phone } from './support/Phone';
 import { listSentTitles, readPushState, tapMessage, waitForFirstDelivery } from './support/push';
 
 function assignPart({ tables, publisherId }: DemoCongregation): void {
@@ -8,8 +9,47 @@ function assignPart({ tables, publisherId }: DemoCongregation): void {
   updatePart(tables, 'following_up', { assigneeId: publisherId });
 }
 
+async function draftWeek(elder: Phone, studentName: string): Promise<void> {
+  await elder.openTab('Schedules');
+  await elder.press('Start from the template');
+  await elder.press(/Following Up/);
+  await elder.press('Choose a student');
+  await elder.fill('Search', studentName);
+  await elder.press(new RegExp(studentName));
+  await elder.press('Done');
+  await elder.synchronize();
+}
+
+test('acceptance check 4: a draft stays hidden until publishing notifies its assignee', async ({
+  seed,
+  openPhone,
+}) => {
+  const { logins } = await seed(({ tables }) => {
+    resetSchedule(tables);
+    Object.assign(tables, { meetings: {}, parts: {} });
+  });
+  const elder = await openPhone(logins.elder);
+  const publisher = await openPhone(logins.publisher);
+  await waitForFirstDelivery(publisher);
+  await draftWeek(elder, 'Ana Ribeiro');
+
+  await publisher.synchronize();
+  await publisher.openTab('Schedules');
+  await expect(publisher.getText('Not published yet')).toBeVisible();
+  expect(await readPushState(publisher)).toMatchObject({ sent: [], scheduled: [] });
+
+  await elder.press('Save and publish');
+  await elder.press('Publish anyway');
+  await elder.synchronize();
+  await publisher.synchronize();
+  await expect(publisher.getText('5. Following Up')).toBeVisible();
+  await expect.poll(() => listSentTitles(publisher)).toEqual(['New schedule published']);
+});
+
 test('acceptance check 5: a reminder arrives 24 hours before the part', async ({ seed, openPhone }) => {
-  const phone = await openPhone((await seed(assignPart)).logins.publisher, { timezoneId: 'Pacific/Auckland' });
+  const phone = await openPhone((await seed(assignPart)).logins.publisher, {
+    timezoneId: 'Pacific/Auckland',
+  });
   await waitForFirstDelivery(phone);
   await phone.setOffline(true);
 

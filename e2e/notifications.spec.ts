@@ -1,4 +1,4 @@
-import { resetSchedule } from '../src/testing/schedule';
+import { signInAs } from './support/auth';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
 import { listSentTitles, readPushState, updatePushState, waitForFirstDelivery } from './support/push';
@@ -15,8 +15,11 @@ async function postNotice(phone: Phone, title: string): Promise<void> {
   await expect(phone.getControl('button', title)).toBeVisible();
 }
 
-test('acceptance check 12: a notice added in the demo never reaches the real congregation', async ({ seed, openPhone }) => {
-  const { code, logins } = await seed();
+test('acceptance check 12: a notice added in the demo never reaches the real congregation', async ({
+  seed,
+  openPhone,
+}) => {
+  const congregation = await seed();
   const phone = await openPhone();
   const apiRequests: string[] = [];
   phone.page.on('request', request => request.url().includes('/api/') && apiRequests.push(request.url()));
@@ -27,13 +30,13 @@ test('acceptance check 12: a notice added in the demo never reaches the real con
   await phone.press('Exit demo');
   expect(apiRequests).toEqual([]);
 
-  await signIn(phone, code, logins.publisher.personalCode);
+  await signInAs(phone, congregation, 'publisher');
   await openNotices(phone);
   await expect(phone.getText('Parking at the Kingdom Hall')).toBeVisible();
   await expect(phone.getText('Garden day')).toBeHidden();
 });
 
-test.describe('after an elder posts a notice', () => {
+test.describe('a posted notice', () => {
   let publisher: Phone;
   let elder: Phone;
 
@@ -50,7 +53,7 @@ test.describe('after an elder posts a notice', () => {
     await publisher.synchronize();
   }
 
-  test('its notification shows once across syncs and restarts', async () => {
+  test('is shown once across syncs and restarts', async () => {
     await deliverNotice();
     await expect.poll(() => listSentTitles(publisher)).toEqual(['New notice']);
 
@@ -61,7 +64,7 @@ test.describe('after an elder posts a notice', () => {
     expect(await listSentTitles(publisher)).toEqual(['New notice']);
   });
 
-  test('a tap opens it from a cold start', async () => {
+  test('opens from a tap on a cold start', async () => {
     await deliverNotice();
     await expect.poll(() => listSentTitles(publisher)).toHaveLength(1);
 
@@ -71,7 +74,7 @@ test.describe('after an elder posts a notice', () => {
     await expect(publisher.getControl('heading', 'Garden day')).toBeVisible();
   });
 
-  test('a refusing, then slow, gateway shows it in the end', async () => {
+  test('is shown once by a gateway that first refuses and is then slow', async () => {
     await updatePushState(publisher, { isRefusing: true });
     await deliverNotice();
     expect(await listSentTitles(publisher)).toEqual([]);
@@ -83,7 +86,7 @@ test.describe('after an elder posts a notice', () => {
     await expect.poll(() => listSentTitles(publisher)).toEqual(['New notice']);
   });
 
-  test('the in-app list has it although permission is denied', async () => {
+  test('is in the in-app list although permission is denied', async () => {
     await updatePushState(publisher, { permission: 'denied' });
     await deliverNotice();
 

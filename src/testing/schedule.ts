@@ -21,7 +21,10 @@ export function getMeeting(tables: Tables, kind: MeetingKind): Tables['meetings'
 }
 
 export function updatePart(tables: Tables, type: PartType, changes: Partial<Part>): Part {
-  return Object.assign(Object.values(tables.parts).find(part => part.type === type)!, changes);
+  return Object.assign(
+    Object.values(tables.parts).find(part => part.type === type)!,
+    changes,
+  );
 }
 
 export function addDuty(tables: Tables, values: Partial<Duty>): void {
@@ -46,5 +49,11 @@ export function addShift(tables: Tables, personId: string, values: Partial<Shift
   };
   const id = '00000000-0000-4000-8000-00000000e002';
   tables.shiftSlots[slot.id] = slot;
-  tables.shiftSignups[id] = { id, slotId: slot.id, date: slot.date, personId, createdAt: '2027-01-10T09:00:00Z' };
+  tables.shiftSignups[id] = {
+    id,
+    slotId: slot.id,
+    date: slot.date,
+    personId,
+    createdAt: '2027-01-10T09:00:00Z',
+  };
 }

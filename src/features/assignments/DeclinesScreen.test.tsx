@@ -9,7 +9,14 @@ const { publisherId: personId } = getTestCongregation();
 
 function addDecline(tables: Tables, target: Target): void {
   const createdAt = '2027-01-11T08:00:00Z';
-  tables.declines.decline = { id: 'decline', ...target, personId, reason: 'Ill', isAcknowledged: false, createdAt };
+  tables.declines.decline = {
+    id: 'decline',
+    ...target,
+    personId,
+    reason: 'Ill',
+    isAcknowledged: false,
+    createdAt,
+  };
 }
 
 function declinePart(tables: Tables): void {
@@ -51,7 +58,11 @@ it('acknowledges a declined shift', async () => {
     arrange(tables) {
       resetSchedule(tables);
       addShift(tables, personId);
-      addDecline(tables, { targetType: 'shift', targetId: Object.keys(tables.shiftSlots)[0], date: '2027-01-16' });
+      addDecline(tables, {
+        targetType: 'shift',
+        targetId: Object.keys(tables.shiftSlots)[0],
+        date: '2027-01-16',
+      });
     },
   });
 

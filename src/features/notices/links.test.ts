@@ -16,5 +16,9 @@ it.each([
 it('keeps every character of the text', () => {
   const text = '<b>Map</b>:\nhttps://example.org, thanks';
 
-  expect(splitLinks(text).map(segment => segment.text).join('')).toBe(text);
+  expect(
+    splitLinks(text)
+      .map(segment => segment.text)
+      .join(''),
+  ).toBe(text);
 });

@@ -3,7 +3,13 @@ import { screen } from '@testing-library/react-native';
 import type { PushPermission } from '../../platform/push';
 import { createFakePushGateway } from '../../testing/fakes/push';
 import { buildReminder } from '../../testing/notifications';
-import { flushUpdates, getTestCongregation, pressButton, pressControl, renderScreen } from '../../testing/renderScreen';
+import {
+  flushUpdates,
+  getTestCongregation,
+  pressButton,
+  pressControl,
+  renderScreen,
+} from '../../testing/renderScreen';
 
 async function renderWithPermission(permission: PushPermission) {
   const pushGateway = createFakePushGateway();

@@ -30,7 +30,12 @@ it('registers the same device token again', async () => {
 });
 
 it('shows what it fetches with the device token', async () => {
-  const feed = { personId: 'person', notifications: [buildNotification()], reminders: [], mutedCategories: [] };
+  const feed = {
+    personId: 'person',
+    notifications: [buildNotification()],
+    reminders: [],
+    mutedCategories: [],
+  };
   sendRequest.mockResolvedValue(feed);
 
   await deliverInBackground(platform);

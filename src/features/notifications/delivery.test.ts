@@ -31,7 +31,12 @@ describe('notifications', () => {
     await deliver({ notifications });
 
     expect(gateway.send.mock.calls).toEqual([
-      ['person', 'New notice', 'Tap to see it.', { id: 'notification', channel: { id: 'notices', name: 'Notices' } }],
+      [
+        'person',
+        'New notice',
+        'Tap to see it.',
+        { id: 'notification', channel: { id: 'notices', name: 'Notices' } },
+      ],
     ]);
   });
 
@@ -67,7 +72,11 @@ describe('notifications', () => {
   it('shows one once when deliveries overlap on a slow gateway', async () => {
     gateway.send.mockImplementation(() => new Promise(resolve => setTimeout(resolve, 5000)));
 
-    await Promise.all([deliver({ notifications }), deliver({ notifications }), jest.advanceTimersByTimeAsync(10_000)]);
+    await Promise.all([
+      deliver({ notifications }),
+      deliver({ notifications }),
+      jest.advanceTimersByTimeAsync(10_000),
+    ]);
 
     expect(gateway.send).toHaveBeenCalledTimes(1);
   });
@@ -116,7 +125,9 @@ describe('reminders', () => {
   });
 
   it('schedules at most 25', async () => {
-    await deliver({ reminders: Array.from({ length: 30 }, (_, index) => buildReminder({ id: String(index) })) });
+    await deliver({
+      reminders: Array.from({ length: 30 }, (_, index) => buildReminder({ id: String(index) })),
+    });
 
     expect(await gateway.listScheduledIds()).toHaveLength(25);
   });

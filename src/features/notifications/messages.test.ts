@@ -5,7 +5,11 @@ import { buildNotification, buildReminder } from '../../testing/notifications';
 import { describeNotification, describeReminder } from './messages';
 
 it.each(ENUM_VALUES.NotificationType)('describes %s without any synced table', type => {
-  const { title, body } = describeNotification(buildNotification({ type }), getLocale('de'), createEmptyTables());
+  const { title, body } = describeNotification(
+    buildNotification({ type }),
+    getLocale('de'),
+    createEmptyTables(),
+  );
 
   expect(body).not.toBe('');
   expect(`${title} ${body}`).not.toMatch(/undefined|Invalid|{{|notifications\./);

@@ -65,9 +65,12 @@ function describeContent(notification: Notification, locale: Locale, tables: Tab
         body: tables.notices[parameters.noticeId]?.title ?? t('notifications.bodies.openApp'),
       };
     case 'territory_assigned': {
- const territory = findRecord(tables.territories, parameters.territoryId);
-      return { category: 'territories', body: joinDetails([territory?.number, territory?.name]) || t('notifications.bodies.openApp') };
-}
+      const territory = findRecord(tables.territories, parameters.territoryId);
+      return {
+        category: 'territories',
+        body: joinDetails([territory?.number, territory?.name]) || t('notifications.bodies.openApp'),
+      };
+    }
     case 'person_deactivated':
       return { category: 'alerts', body: joinDetails([name, t('notifications.bodies.released', { count })]) };
     case 'mfa_locked':
