@@ -6,7 +6,7 @@ import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import { useIsWaiting, useTable } from '../../store/hooks';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
-import { describeOrigin, describeReport, joinDetails, STATE_COLORS } from './describeReport';
+import { describeReport, STATE_COLORS } from './describeReport';
 import { getReportState } from './reporters';
 import type { ServiceReport } from './types';
 
@@ -22,9 +22,7 @@ export function ReportRow({ report, ...rowProps }: ReportRowProps): ReactElement
   return (
     <ListRow
       {...rowProps}
-      subtitle={
-        report && joinDetails([describeReport(report, locale), describeOrigin(report, people, locale)])
-      }
+      subtitle={report && describeReport(report, people, locale)}
       trailing={
         isWaiting ? (
           <WaitingBadge recordId={report?.id} />

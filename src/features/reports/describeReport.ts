@@ -24,7 +24,7 @@ export function formatMonthTitle(month: string, locale: Locale, style?: 'month')
 }
 
 /** "2 Bible studies · 40 hours", or "" for a report without figures. */
-export function describeFigures(
+function describeFigures(
   { studies, hours, creditHours }: Pick<ReportInput, 'studies' | 'hours' | 'creditHours'>,
   { t }: Locale,
 ): string {
@@ -48,19 +48,20 @@ export function describeLateness(report: ServiceReport, { t, formatMonth }: Loca
     : t('reports.late.countedIn', { month: formatMonth(report.countedMonth) });
 }
 
-/** Everything about a report apart from its state and comment. */
-export function describeReport(report: ServiceReport, locale: Locale): string {
-  const { hours, creditHours } = getPioneerHours(report);
-  return joinDetails([
-    report.category !== 'publisher' && locale.t(`reports.category.${report.category}`),
-    describeFigures({ studies: report.studies, hours, creditHours }, locale),
-    describeLateness(report, locale),
-  ]);
-}
-
 /** Names who entered the report, unless that is the person whom it is about. */
 export function describeOrigin(report: ServiceReport, people: Tables['people'], locale: Locale): string {
   return report.enteredById && report.enteredById !== report.personId
     ? locale.t('reports.enteredBy', { name: getPersonName(people, report.enteredById, locale) })
     : '';
+}
+
+/** The figures on one line and the circumstances on the next, without the state and the comment. */
+export function describeReport(report: ServiceReport, people: Tables['people'], locale: Locale): string {
+  const { hours, creditHours } = getPioneerHours(report);
+  const circumstances = joinDetails([
+    report.category !== 'publisher' && locale.t(`reports.category.${report.category}`),
+    describeLateness(report, locale),
+    describeOrigin(report, people, locale),
+  ]);
+  return [describeFigures({ studies: report.studies, hours, creditHours }, locale), circumstances].filter(Boolean).join('\n');
 }
