@@ -63,5 +63,7 @@ export function describeReport(report: ServiceReport, people: Tables['people'], 
     describeLateness(report, locale),
     describeOrigin(report, people, locale),
   ]);
-  return [describeFigures({ studies: report.studies, hours, creditHours }, locale), circumstances].filter(Boolean).join('\n');
+  return [describeFigures({ studies: report.studies, hours, creditHours }, locale), circumstances]
+    .filter(Boolean)
+    .join('\n');
 }
