@@ -8,7 +8,7 @@ from sqlmodel import col, select
 from lampstand.errors import ApiError, NotFoundError
 from lampstand.schedules import parts
 from lampstand.schedules.inputs import MeetingEdit, NewMeeting
-from lampstand.schedules.merging import merge_fields
+from lampstand.schedules.merging import check_deletion_conflict, merge_fields
 from lampstand.schedules.models import Meeting, MeetingStatus, Part
 from lampstand.schedules.notifying import (
     notify_of_meeting_change,
@@ -105,8 +105,8 @@ def delete_meeting(write: RequestWrite, meeting_id: UUID) -> None:
         return
     if meeting.status == MeetingStatus.PUBLISHED:
         raise ApiError(409, "meeting_published", f"Meeting {meeting_id} is published.")
-    write.check_conflict(meeting)
+    check_deletion_conflict(write, meeting)
     for part in write.list_rows(Part, Part.meeting_id == meeting.id):
-        write.check_conflict(part)
+        check_deletion_conflict(write, part)
     # The foreign key deletes its parts.
     write.delete_row(meeting)

@@ -8,12 +8,24 @@ from lampstand.schedules.models import MergeableRow
 from lampstand.sync.write import RequestWrite
 
 
-def claim_field(write: RequestWrite, row: MergeableRow, field_name: str) -> None:
-    """Record that `write` changes a field; a 409 if another device changed it after `base_version`."""
+def check_field_conflict(write: RequestWrite, row: MergeableRow, field_name: str) -> None:
+    """Raise a 409 if another device changed the field after the caller's `base_version`."""
     last_edit = row.field_edits.get(field_name)
     if last_edit and last_edit["version"] > write.base_version and last_edit["device_id"] != write.device_id:
         message = f"{type(row).__name__}.{field_name} changed after baseVersion {write.base_version}."
         raise ApiError(409, "conflict", message, {"changedByPersonId": row.changed_by_person_id})
+
+
+def check_deletion_conflict(write: RequestWrite, row: MergeableRow) -> None:
+    """Raise a 409 if deleting `row` would discard anything that the caller has not seen."""
+    write.check_conflict(row)
+    for field_name in row.field_edits:
+        check_field_conflict(write, row, field_name)
+
+
+def claim_field(write: RequestWrite, row: MergeableRow, field_name: str) -> None:
+    """Record that `write` changes the field, unless that is a conflict."""
+    check_field_conflict(write, row, field_name)
     edit = {"version": write.congregation.version + 1, "device_id": write.device_id}
     row.field_edits = row.field_edits | {field_name: edit}
 

@@ -9,7 +9,7 @@ from sqlmodel import col
 from lampstand.errors import ApiError, NotFoundError
 from lampstand.people.models import Person
 from lampstand.schedules.inputs import MAX_PART_COUNT, AddedPart, PartEdit, PartInput, PositionAssignment
-from lampstand.schedules.merging import merge_fields
+from lampstand.schedules.merging import check_deletion_conflict, merge_fields
 from lampstand.schedules.models import Meeting, Part, PartType
 from lampstand.schedules.notifying import notify_of_part_changes
 from lampstand.schedules.part_types import PART_RULES
@@ -60,7 +60,7 @@ def edit_part(write: RequestWrite, meeting: Meeting, part: Part, edit: PartEdit)
 
 
 def delete_part(write: RequestWrite, meeting: Meeting, part: Part) -> None:
-    write.check_conflict(part)
+    check_deletion_conflict(write, part)
     write.delete_row(part)
     write.save_row(meeting, {"part_order": [part_id for part_id in meeting.part_order if part_id != part.id]})
 

@@ -108,3 +108,11 @@ def test_deleting_what_was_edited_meanwhile_is_a_conflict(elder, admin, draft, v
     response = elder.delete(f"/parts/{part_id}" if target == "part" else draft.path, base_version=version)
 
     assert get_error(response) == (409, "conflict")
+
+
+def test_own_edit_does_not_hide_a_conflict_from_a_later_deletion(elder, admin, draft, version):
+    part_id = draft.part_ids["treasures_talk"]
+    edit_part(admin, part_id, title="Comfort", base_version=version)
+    edit_part(elder, part_id, minutes=8, base_version=version)
+
+    assert get_error(elder.delete(f"/parts/{part_id}", base_version=version)) == (409, "conflict")

@@ -7,9 +7,8 @@ import { showToast } from '../../components/toast';
 import { useLocale } from '../../i18n';
 import { useSubmitMutation } from '../../store/hooks';
 import { AutoAssignButton } from '../planning/AutoAssignButton';
-import { type Agenda, isMeetingHeld } from './agenda';
+import { type Agenda, countOpenPositions, isMeetingHeld } from './agenda';
 import { publishMeetings } from './mutations';
-import { countOpenParts } from './openParts';
 
 export function DraftFooter({ agenda }: { agenda: Agenda }): ReactElement {
   const { t } = useLocale();
@@ -18,7 +17,7 @@ export function DraftFooter({ agenda }: { agenda: Agenda }): ReactElement {
   const meetingIds = [agenda.meeting.id];
 
   async function publishMeeting(): Promise<void> {
-    const count = countOpenParts(agenda);
+    const count = countOpenPositions(agenda);
     const isConfirmed =
       count === 0 ||
       (await confirm({

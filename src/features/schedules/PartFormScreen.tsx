@@ -103,7 +103,7 @@ function PartForm({
       const precedingPartIds = listPrecedingPartIds(listMeetingParts(meeting, parts), saved.type);
       return submitMutation(createPart, {
         meetingId: meeting.id,
-        part: buildAddedPart(saved, precedingPartIds),
+        part: buildAddedPart(meeting, saved, precedingPartIds),
       });
     }
     const edit = buildPartEdit(initialPart, saved);

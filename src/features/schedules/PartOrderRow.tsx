@@ -12,7 +12,7 @@ import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
 import { type AgendaItem, getAgendaItemTitle } from './agenda';
 import { joinDetails } from './editDescriptions';
 import { PART_TYPES } from './partTypes';
-import { SECTION_STYLES } from './sections';
+import { SECTION_STYLES, SONG_STYLE } from './sections';
 
 export interface RowAction extends SheetAction {
   name: string;
@@ -31,7 +31,7 @@ export function PartOrderRow({ item, actions, onPress }: PartOrderRowProps): Rea
   const startDrag = useReorderableDrag();
   const { part, section, startTime } = item;
   const title = getAgendaItemTitle(item, t);
-  const { icon, color } = SECTION_STYLES[PART_TYPES[part.type].hasSong ? 'opening' : section];
+  const { icon, color } = PART_TYPES[part.type].hasSong ? SONG_STYLE : SECTION_STYLES[section];
   return (
     <View style={styles.row}>
       <Touchable

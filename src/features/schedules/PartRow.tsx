@@ -2,14 +2,14 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Meeting, Part } from '../../api/types';
-import { Stack } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import { groupBy } from '../../lib/collections';
 import { MIN_TOUCH_SIZE, SPACING, useIsLargeText } from '../../theme';
-import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { AssignLink, OwnHighlight, ROW_PADDING, TapArea } from './agendaParts';
 import { joinDetails } from './editDescriptions';
+import { PartBadges } from './PartBadges';
 import type { PartEditor } from './partEditor';
 import { PART_TYPES } from './partTypes';
 import { PersonName } from './PersonName';
@@ -72,15 +72,22 @@ export function PartRow({ meeting, part, title, startTime, editor }: PartRowProp
             {startTime}
           </Text>
         )}
-        <Stack fill gap="none" align="flex-start">
+        <Stack fill gap="none">
           {isLargeText && startTime && (
             <Text variant="secondary" color="textMuted">
               {joinDetails([startTime, minutes])}
             </Text>
           )}
-          <Text variant="bodyStrong" style={styles.title}>
-            {title}
-          </Text>
+          <Row align="flex-start" gap="sm">
+            <Text variant="bodyStrong" style={styles.title}>
+              {title}
+            </Text>
+            {!isLargeText && (
+              <Text variant="secondary" color="textMuted" style={styles.minutes}>
+                {minutes}
+              </Text>
+            )}
+          </Row>
           {detail ? (
             <Text variant="secondary" color="textMuted">
               {detail}
@@ -89,13 +96,8 @@ export function PartRow({ meeting, part, title, startTime, editor }: PartRowProp
           {[...groupBy(shownPositions, ({ room }) => room)].map(([room, roomPositions]) => (
             <RoomPeople key={room} positions={roomPositions} showsRoom={showsRooms} />
           ))}
-          <WaitingBadge recordId={part.id} />
+          <PartBadges part={part} positions={editor ? positions : []} />
         </Stack>
-        {!isLargeText && (
-          <Text variant="secondary" color="textMuted" style={styles.minutes}>
-            {minutes}
-          </Text>
-        )}
       </TapArea>
       {editor && openPosition && (
         <AssignLink
@@ -123,7 +125,7 @@ const styles = StyleSheet.create({
     paddingVertical: VERTICAL_PADDING,
   },
   time: { width: TIME_WIDTH, marginTop: 1 },
-  title: { maxWidth: '100%' },
+  title: { flex: 1 },
   minutes: { marginTop: 1 },
   // The link takes over the row's bottom padding, and keeps its label near the title.
   link: {

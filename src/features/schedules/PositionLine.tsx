@@ -6,6 +6,7 @@ import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import { MIN_TOUCH_SIZE, SPACING, useIsLargeText } from '../../theme';
 import { AssignLink, OwnHighlight, ROW_PADDING, TapArea } from './agendaParts';
+import { PartBadges } from './PartBadges';
 import type { PartEditor } from './partEditor';
 import { PersonName } from './PersonName';
 import type { Position } from './positions';
@@ -16,10 +17,18 @@ interface PositionLineProps {
   /** Absent for a song, or if a visitor has the part. */
   position: Position | undefined;
   editor?: PartEditor;
+  /** False if the card around the line shows the part's badges. */
+  showsBadges?: boolean;
 }
 
 /** A label beside one name. For an editor the label opens the part's form, and the name the picker. */
-export function PositionLine({ label, part, position, editor }: PositionLineProps): ReactElement {
+export function PositionLine({
+  label,
+  part,
+  position,
+  editor,
+  showsBadges,
+}: PositionLineProps): ReactElement {
   const { t } = useLocale();
   const isLargeText = useIsLargeText();
   const pickPerson = editor && position && (() => editor.pickPerson(part, position));
@@ -60,6 +69,7 @@ export function PositionLine({ label, part, position, editor }: PositionLineProp
         <Text variant="secondary" color="textMuted">
           {label}
         </Text>
+        {showsBadges && <PartBadges part={part} positions={editor && position ? [position] : []} />}
       </TapArea>
       {renderName()}
     </OwnHighlight>

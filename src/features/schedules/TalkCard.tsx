@@ -11,10 +11,10 @@ import { useLocale } from '../../i18n';
 import { useTable } from '../../store/hooks';
 import { SPACING, useIsLargeText } from '../../theme';
 import { getPersonName } from '../people/selectors';
-import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { getPartTitle } from './agenda';
 import { AssignLink, OwnHighlight, ROW_PADDING, TapArea } from './agendaParts';
 import { joinDetails } from './editDescriptions';
+import { PartBadges } from './PartBadges';
 import type { PartEditor } from './partEditor';
 import { PersonName } from './PersonName';
 import { findOpenPosition, listPositions } from './positions';
@@ -78,9 +78,7 @@ export function TalkCard({ meeting, part, startTime, editor }: TalkCardProps): R
           </Text>
           <Text variant={isOutgoing ? 'bodyStrong' : 'figureSmall'}>{title}</Text>
           {hasSpeaker && <Speaker part={part} />}
-          <Row>
-            <WaitingBadge recordId={part.id} />
-          </Row>
+          <PartBadges part={part} positions={editor ? positions : []} />
         </TapArea>
         {openPosition && (
           <AssignLink

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Badge } from '../../components/Badge';
+import { Icon } from '../../components/Icon';
 import { PeriodSwitcher } from '../../components/PeriodSwitcher';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -14,9 +15,8 @@ import { selectToday } from '../../store/selectors';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { getPersonName } from '../people/selectors';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
-import { type Agenda, isMeetingHeld } from './agenda';
+import { type Agenda, countOpenPositions, isMeetingHeld } from './agenda';
 import { joinDetails } from './editDescriptions';
-import { countOpenParts } from './openParts';
 
 interface WeekSwitcherProps {
   weekStart: string;
@@ -35,7 +35,7 @@ export function WeekSwitcher({ weekStart, agenda, onStep, onReset }: WeekSwitche
   const year = weekEnd.slice(0, 4);
   const isCurrentYear = useAppSelector(selectToday).startsWith(year);
   const isDraft = agenda?.meeting.status === 'draft';
-  const openCount = agenda ? countOpenParts(agenda) : 0;
+  const openCount = agenda ? countOpenPositions(agenda) : 0;
 
   function describeMeeting({ meeting, endTime, chairmanId }: Agenda): string {
     if (!isMeetingHeld(meeting)) {
@@ -74,6 +74,7 @@ export function WeekSwitcher({ weekStart, agenda, onStep, onReset }: WeekSwitche
         <WaitingBadge recordId={agenda?.meeting.id} />
         {onReset && (
           <Touchable onPress={onReset} style={styles.link}>
+            <Icon name="arrow-undo" size={14} />
             <Text variant="secondaryStrong" color="accent">
               {t('common.thisWeek')}
             </Text>
@@ -88,5 +89,12 @@ const styles = StyleSheet.create({
   details: { minHeight: 22, maxWidth: '100%', columnGap: SPACING.sm },
   text: { flexShrink: 1 },
   // A full touch target that adds no height to the line.
-  link: { minHeight: MIN_TOUCH_SIZE, paddingVertical: 11, marginVertical: -11, justifyContent: 'center' },
+  link: {
+    minHeight: MIN_TOUCH_SIZE,
+    paddingVertical: 11,
+    marginVertical: -11,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+  },
 });

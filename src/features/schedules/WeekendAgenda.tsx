@@ -7,10 +7,10 @@ import { SectionLabel } from '../../components/Headings';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import { SPACING } from '../../theme';
-import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { type Agenda, type AgendaItem, getPartTitle } from './agenda';
 import { ROW_PADDING, TapArea } from './agendaParts';
 import { joinDetails } from './editDescriptions';
+import { PartBadges } from './PartBadges';
 import type { PartEditor } from './partEditor';
 import { PositionLine } from './PositionLine';
 import { listPositions } from './positions';
@@ -40,7 +40,7 @@ export function WeekendAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
               {joinDetails([startTime, t('common.minutes', { minutes: part.minutes })])}
             </Text>
             <Text variant="bodyStrong">{getPartTitle(part, t)}</Text>
-            <WaitingBadge recordId={part.id} />
+            <PartBadges part={part} positions={editor ? listPositions(meeting, part) : []} />
           </TapArea>
           {listPositions(meeting, part).map(position => (
             <PositionLine
@@ -75,6 +75,7 @@ export function WeekendAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
           label={joinDetails([startTime, getLineTitle(part)])}
           part={part}
           position={listPositions(meeting, part)[0]}
+          showsBadges
           editor={editor}
         />
       </RowCard>
@@ -95,5 +96,5 @@ export function WeekendAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
 }
 
 const styles = StyleSheet.create({
-  studyTitle: { alignItems: 'flex-start', paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.md },
+  studyTitle: { paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.md },
 });

@@ -3,6 +3,7 @@ import type { Translate } from '../../i18n';
 import { addMinutes } from '../../lib/dates';
 import type { Table } from '../../sync/tables';
 import { PART_TYPES, type Section } from './partTypes';
+import { listPositions } from './positions';
 
 export const STANDARD_MEETING_MINUTES = 105;
 const COUNSEL_MINUTES = 1;
@@ -69,6 +70,16 @@ export function buildAgenda(meeting: Meeting, partTable: Table<Part>): Agenda {
     totalMinutes,
     endTime: addMinutes(meeting.time, Math.max(totalMinutes, STANDARD_MEETING_MINUTES)),
   };
+}
+
+export function countOpenPositions({ meeting, items, counselorPart, outgoingTalks }: Agenda): number {
+  const parts = [
+    ...items.map(({ part }) => part),
+    ...outgoingTalks,
+    ...(counselorPart ? [counselorPart] : []),
+  ];
+  const positions = isMeetingHeld(meeting) ? parts.flatMap(part => listPositions(meeting, part)) : [];
+  return positions.filter(({ personId }) => !personId).length;
 }
 
 /** Returns the typed title, or else the type's name, with the song's number where there is one. */

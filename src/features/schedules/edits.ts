@@ -1,7 +1,7 @@
 /** Builds the requests that edit parts, and predicts their results. */
 import type { Meeting, Part, Schemas } from '../../api/types';
 import type { Tables } from '../../sync/tables';
-import { getPositionPersonId, type PositionKey, setPositionPersonId } from './positions';
+import { getPositionPersonId, listPositions, type PositionKey, setPositionPersonId } from './positions';
 
 export type AddedPart = Schemas['AddedPart'];
 export type PartEdit = Schemas['PartEdit'];
@@ -44,8 +44,10 @@ export function isEmptyEdit({ changes, positions }: PartEdit): boolean {
   return Object.keys(changes).length === 0 && positions.length === 0;
 }
 
-export function buildAddedPart(part: Part, precedingPartIds: string[]): AddedPart {
-  const positions = listStoredPositions(part).filter(position => position.personId);
+export function buildAddedPart(meeting: Meeting, part: Part, precedingPartIds: string[]): AddedPart {
+  const positions = listPositions(meeting, part).flatMap(({ room, field, personId }) =>
+    personId ? [{ room, field, personId }] : [],
+  );
   return { ...getPartInput(part), positions, precedingPartIds };
 }
 

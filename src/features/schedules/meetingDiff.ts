@@ -43,7 +43,7 @@ export function diffMeetings(current: MeetingWithParts, target: MeetingWithParts
       targetIds.filter(id => currentIds.includes(id)),
     ),
     addedParts: target.parts.flatMap((part, index) =>
-      currentIds.includes(part.id) ? [] : [buildAddedPart(part, targetIds.slice(0, index))],
+      currentIds.includes(part.id) ? [] : [buildAddedPart(target.meeting, part, targetIds.slice(0, index))],
     ),
   };
 }

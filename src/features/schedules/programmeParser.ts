@@ -75,7 +75,7 @@ function splitLines(text: string): string[] {
 function inferType(title: string, detail: string, section: ProgrammeSection): PartType {
   const key = buildKey(title);
   const namedType = NAMED_TYPES.find(type => listKeys(type).includes(key));
-  const isTalk = TALK_KEYS.some(talkKey => key === talkKey || buildKey(detail).startsWith(talkKey));
+  const isTalk = TALK_KEYS.includes(key) || TALK_KEYS.includes(buildKey(detail.split(/[\s.:]/)[0]));
   if (namedType) {
     return namedType === 'explaining_beliefs' && isTalk ? 'explaining_beliefs_talk' : namedType;
   }
@@ -90,8 +90,9 @@ export function parsePartLine(
   line: string,
   section: ProgrammeSection,
 ): { part: ProgrammePart; detail: string } {
-  const [title, minutes, ...rest] = line.replace(NUMBER_PATTERN, '').split(MINUTES_PATTERN);
-  const detail = rest.join(' ').trim();
+  const text = line.replace(NUMBER_PATTERN, '');
+  const [title, minutes] = text.split(MINUTES_PATTERN);
+  const detail = text.slice(title.length).replace(MINUTES_PATTERN, '').trim();
   const type = inferType(title, detail, section);
   const isTypeName = NAMED_TYPES.flatMap(listKeys).concat(TALK_KEYS).includes(buildKey(title));
   const part = {
@@ -103,7 +104,8 @@ export function parsePartLine(
 }
 
 function isBibleReading(line: string): boolean {
-  return READING_PATTERN.test(line) && !MONTH_PATTERN.test(normalizeText(line));
+  const text = normalizeText(line);
+  return READING_PATTERN.test(line) && !MONTH_PATTERN.test(text) && !SONG_PATTERN.test(text);
 }
 
 /** Returns the section that follows `part` in a programme without headings. */
@@ -130,6 +132,12 @@ export function parseProgramme(text: string): Programme {
   };
   let section: ProgrammeSection = 'treasures';
 
+  function listDetail(detail: string): void {
+    if (detail) {
+      programme.unrecognizedLines.push(detail);
+    }
+  }
+
   for (const line of splitLines(text)) {
     const key = buildKey(line);
     const songNumber = Number(SONG_PATTERN.exec(normalizeText(line))?.[1]);
@@ -140,15 +148,16 @@ export function parseProgramme(text: string): Programme {
     } else if (songNumber && programme.songNumbers[songIndex] === null) {
       programme.songNumbers[songIndex] = songNumber;
       section = songIndex > 0 ? 'living' : section;
+      listDetail(parsePartLine(line, section).detail);
     } else if (COMMENT_KEYS.some(commentKey => key.startsWith(commentKey))) {
       // Every meeting already has its opening and concluding comments.
-      continue;
+      listDetail(parsePartLine(line, section).detail);
     } else if (!programme.bibleReading && programme.parts.length === 0 && isBibleReading(line)) {
       programme.bibleReading = line;
     } else if (MINUTES_PATTERN.test(line)) {
       const { part, detail } = parsePartLine(line, section);
       programme.parts.push(part);
-      programme.unrecognizedLines.push(...(detail ? [detail] : []));
+      listDetail(detail);
       section = getNextSection(part, section);
     } else {
       programme.unrecognizedLines.push(line);

@@ -11,10 +11,11 @@ export function useDeletePart(
   submitMutation: SubmitMutation,
 ): (meeting: Meeting, part: Part) => Promise<boolean> {
   const { t } = useLocale();
-  return async ({ id: meetingId, partOrder }, part) => {
+  return async (meeting, part) => {
+    const { id: meetingId, partOrder } = meeting;
     const isDeleted = await submitMutation(deletePart, { id: part.id, meetingId });
     if (isDeleted) {
-      const restored = buildAddedPart(part, partOrder.slice(0, partOrder.indexOf(part.id)));
+      const restored = buildAddedPart(meeting, part, partOrder.slice(0, partOrder.indexOf(part.id)));
       showToast(t('schedules.part.deleted', { title: getPartTitle(part, t) }), {
         label: t('common.undo'),
         onPress: () => submitMutation(createPart, { meetingId, part: restored }),
