@@ -5,11 +5,10 @@ type PathsWith<M extends Method> = {
   [P in keyof paths]: paths[P][M] extends object ? P : never;
 }[keyof paths];
 
-type Options<Operation> = (Operation extends { parameters: { path: infer Path } } ? { path: Path } : object) &
+// The outer condition distributes over operations, which keeps the type small enough to check.
+type Options<Operation> = Operation extends unknown ? (Operation extends { parameters: { path: infer Path } } ? { path: Path } : object) &
   (Operation extends { parameters: { query?: infer Query } } ? { query?: Query } : object) &
-  (Operation extends { requestBody: { content: { 'application/json': infer Body } } }
-    ? { body: Body }
-    : object);
+  (Operation extends { requestBody: { content: { 'application/json': infer Body } } } ? { body: Body } : object) : never;
 
 type ResponseOf<Operation> = Operation extends {
   responses: { 200: { content: { 'application/json': infer Body } } };
