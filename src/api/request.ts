@@ -6,9 +6,13 @@ type PathsWith<M extends Method> = {
 }[keyof paths];
 
 // The outer condition distributes over operations, which keeps the type small enough to check.
-type Options<Operation> = Operation extends unknown ? (Operation extends { parameters: { path: infer Path } } ? { path: Path } : object) &
-  (Operation extends { parameters: { query?: infer Query } } ? { query?: Query } : object) &
-  (Operation extends { requestBody: { content: { 'application/json': infer Body } } } ? { body: Body } : object) : never;
+type Options<Operation> = Operation extends unknown
+  ? (Operation extends { parameters: { path: infer Path } } ? { path: Path } : object) &
+      (Operation extends { parameters: { query?: infer Query } } ? { query?: Query } : object) &
+      (Operation extends { requestBody: { content: { 'application/json': infer Body } } }
+        ? { body: Body }
+        : object)
+  : never;
 
 type ResponseOf<Operation> = Operation extends {
   responses: { 200: { content: { 'application/json': infer Body } } };

@@ -1,27 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
 import { RowCard } from '../../components/Card';
+import { SectionLabel } from '../../components/Headings';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { useLocale } from '../../i18n';
-import { useHasRight } from '../../store/hooks';
+import { getFullName } from '../../lib/names';
+import { useAppSelector, useHasRight } from '../../store/hooks';
+import { selectCongregation, selectViewer } from '../../store/selectors';
+import { selectUnreadNoticeCount } from '../notices/selectors';
 
 export function MoreScreen(): ReactElement {
   const { t } = useLocale();
   const navigation = useNavigation();
+  const name = getFullName(useAppSelector(selectViewer));
+  const congregation = useAppSelector(selectCongregation);
+  const unreadCount = useAppSelector(selectUnreadNoticeCount);
   const canManagePeople = useHasRight('people');
   return (
     <Screen isRoot title={t('common.tabs.More')}>
       <RowCard>
-        {canManagePeople && (
-          <ListRow
-            icon="people-outline"
-            title={t('people.title')}
-            onPress={() => navigation.navigate('People')}
-          />
-        )}
+        <ListRow leading={<Avatar name={name} size={48} />} title={name} subtitle={congregation.name} />
       </RowCard>
+      <RowCard>
+        <ListRow
+          icon="megaphone-outline"
+          title={t('notices.title')}
+          trailing={unreadCount > 0 && <Badge label={String(unreadCount)} />}
+          onPress={() => navigation.navigate('Notices')}
+        />
+        <ListRow
+          icon="airplane-outline"
+          title={t('absences.title')}
+          onPress={() => navigation.navigate('Absences', {})}
+        />
+      </RowCard>
+      {canManagePeople && (
+        <>
+          <SectionLabel label={t('common.forElders')} />
+          <RowCard>
+            <ListRow
+              icon="people-outline"
+              title={t('people.title')}
+              onPress={() => navigation.navigate('People')}
+            />
+          </RowCard>
+        </>
+      )}
     </Screen>
   );
 }
