@@ -1,0 +1,59 @@
+import type { Phone } from '../support/Phone';
+import { openPlanner, openWeek } from '../support/planning';
+import { test } from '../support/screenshots';
+
+function closeSheet({ page }: Phone, label: string): Promise<void> {
+  return page.getByRole('dialog').last().getByRole('button', { name: label, exact: true }).click();
+}
+
+test('planner', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed()).logins.admin);
+  await openPlanner(phone, t);
+  await capture(phone, 'planner');
+  await phone.press(t('planning.planner.plan'));
+  await capture(phone, 'planner-range');
+  await phone.press(t('planning.planner.createAndAssign'));
+  await capture(phone, 'planner-review');
+  await closeSheet(phone, t('common.close'));
+  await capture(phone, 'planner-drafts');
+
+  await phone.press(t('planning.workload.title'));
+  await capture(phone, 'workload');
+  await phone.press(t('common.back'));
+
+  await phone.press(t('absences.title'));
+  await capture(phone, 'absences-everyone');
+  await phone.press(t('absences.scopes.mine'), 'tab');
+  await capture(phone, 'absences-mine');
+  await phone.press(t('absences.add'));
+  await phone.pickDateTime(t('absences.startDate'), '2027-01-13');
+  await phone.pickDateTime(t('absences.endDate'), '2027-01-18');
+  await capture(phone, 'absence-form');
+});
+
+test('duties', async ({ seed, openPhone, t, capture }) => {
+  const { logins } = await seed();
+  const phone = await openPhone(logins.admin);
+  await openWeek(phone, t('duties.title'), 0, t);
+  await capture(phone, 'duties-elder');
+  await phone.press(`${t('people.eligibility.cleaning')}:`);
+  await capture(phone, 'duties-group-picker');
+  await closeSheet(phone, t('common.close'));
+
+  await openWeek(phone, t('duties.title'), 4, t);
+  await capture(phone, 'duties-empty');
+  await phone.press(t('duties.start'));
+  await capture(phone, 'duties-open');
+  await phone.press(`${t('people.eligibility.microphone')}:`);
+  await capture(phone, 'picker');
+  await phone.page.getByRole('dialog').getByRole('searchbox').hover();
+  await phone.page.mouse.wheel(0, 4000);
+  await capture(phone, 'picker-end');
+  await closeSheet(phone, t('common.close'));
+  await phone.press(t('duties.add'));
+  await capture(phone, 'duty-form');
+
+  const publisher = await openPhone(logins.publisher);
+  await openWeek(publisher, t('duties.title'), 0, t);
+  await capture(publisher, 'duties-publisher');
+});
