@@ -30,8 +30,12 @@ test('the monthly roster holds every name of the month on one page', async ({ se
 
   const pdf = await readExportedPdf(phone);
 
-  const januaryDuties = Object.values(tables.duties).filter(({ weekStart }) => weekStart.startsWith('2027-01'));
-  const names = januaryDuties.map(({ personId, groupId }) => (personId ? getFullName(tables.people[personId]) : tables.groups[groupId!].name));
+  const januaryDuties = Object.values(tables.duties).filter(({ weekStart }) =>
+    weekStart.startsWith('2027-01'),
+  );
+  const names = januaryDuties.map(({ personId, groupId }) =>
+    personId ? getFullName(tables.people[personId]) : tables.groups[groupId!].name,
+  );
   expect(names.filter(name => !pdf.text.includes(name))).toEqual([]);
   expect(pdf).toMatchObject({ pageTexts: [expect.stringContaining('January 2027')], overflowingTexts: [] });
 });

@@ -57,7 +57,9 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
         ? `${formatDate(date, 'weekdayDayMonthShort')}, ${time}`
         : formatDate(date, 'weekdayDayMonthShort'),
     );
-    return capitalizeText(dates.join(' · ')) || t('duties.noMeeting');
+    // A narrow row wraps between dates, not within one.
+    const text = dates.map(date => date.replace(/ /g, '\u00a0')).join(' · ');
+    return capitalizeText(text) || t('duties.noMeeting');
   }
 
   const autoAssignButton = !isPast && (

@@ -12,7 +12,14 @@ const { weekStart } = UNPLANNED_WEEK;
 
 /** Gives the unplanned week one open duty, whose id is "duty". */
 function addOpenDuty(tables: Tables, type: Duty['type']): void {
-  tables.duties.duty = { id: 'duty', weekStart, type, ...getDefaultTiming(type, weekStart), personId: null, groupId: null };
+  tables.duties.duty = {
+    id: 'duty',
+    weekStart,
+    type,
+    ...getDefaultTiming(type, weekStart),
+    personId: null,
+    groupId: null,
+  };
 }
 
 /** Opens the picker for a sound duty, for which only Free and Away are eligible. */
@@ -78,7 +85,10 @@ it('gives cleaning to a person in place of a group', async () => {
   await pressControl('tab', 'Person');
   await pressButton(/Suggested/);
 
-  expect(listWeekDuties(server.tables.duties, '2027-01-11').at(-1)).toMatchObject({ personId: expect.any(String), groupId: null });
+  expect(listWeekDuties(server.tables.duties, '2027-01-11').at(-1)).toMatchObject({
+    personId: expect.any(String),
+    groupId: null,
+  });
 });
 
 it('adds a duty for one meeting', async () => {
@@ -87,7 +97,9 @@ it('adds a duty for one meeting', async () => {
   await pressControl('checkbox', 'Midweek');
   await pressButton('Save');
 
-  expect(listWeekDuties(server.tables.duties, weekStart)).toMatchObject([{ type: 'attendant', meetingKinds: ['weekend'] }]);
+  expect(listWeekDuties(server.tables.duties, weekStart)).toMatchObject([
+    { type: 'attendant', meetingKinds: ['weekend'] },
+  ]);
 });
 
 it('requires a meeting', async () => {
@@ -101,7 +113,11 @@ it('requires a meeting', async () => {
 });
 
 it('moves cleaning to another day', async () => {
-  const { server } = await renderScreen('DutyForm', { weekStart, dutyId: 'duty' }, { arrange: tables => addOpenDuty(tables, 'cleaning') });
+  const { server } = await renderScreen(
+    'DutyForm',
+    { weekStart, dutyId: 'duty' },
+    { arrange: tables => addOpenDuty(tables, 'cleaning') },
+  );
 
   await pressButton(/^Day:/);
   await pressControl('radio', 'Friday 11 June');
@@ -111,7 +127,11 @@ it('moves cleaning to another day', async () => {
 });
 
 it('deletes a duty after a confirmation', async () => {
-  const { server } = await renderScreen('DutyForm', { weekStart, dutyId: 'duty' }, { arrange: tables => addOpenDuty(tables, 'sound') });
+  const { server } = await renderScreen(
+    'DutyForm',
+    { weekStart, dutyId: 'duty' },
+    { arrange: tables => addOpenDuty(tables, 'sound') },
+  );
 
   await pressButton('Delete duty');
   await pressButton('Delete');

@@ -19,7 +19,10 @@ function listDates(tables: Tables, month: string): string[] {
 it('puts each date of a week in its own month', () => {
   const tables = createTables();
 
-  expect([listDates(tables, '2027-03'), listDates(tables, '2027-04')]).toEqual([['2027-03-30'], ['2027-04-03', '2027-04-04']]);
+  expect([listDates(tables, '2027-03'), listDates(tables, '2027-04')]).toEqual([
+    ['2027-03-30'],
+    ['2027-04-03', '2027-04-04'],
+  ]);
 });
 
 it.each([{ status: 'draft' }, { type: 'cancelled' }])('leaves out a meeting with %j', changes => {

@@ -47,7 +47,9 @@ it('says why auto-assign chose each person', async () => {
 
   await runAutoAssign();
 
-  expect(screen.getAllByText(/^(Longest wait|Fewest assignments) · /).length).toBeGreaterThan(0);
+  expect(
+    screen.getAllByText(/^(Longest wait|Fewest assignments)\s+(Never had|Last used)/).length,
+  ).toBeGreaterThan(0);
 });
 
 it('undoes the parts and duties of a range in one step', async () => {

@@ -57,6 +57,13 @@ export function listPartAssignments(meeting: Meeting, part: Part): Assignment[] 
   return assignments;
 }
 
+/** A meeting that is not held has none. */
+export function listMeetingAssignments(meeting: Meeting, parts: Tables['parts']): Assignment[] {
+  return isMeetingHeld(meeting)
+    ? listMeetingParts(meeting, parts).flatMap(part => listPartAssignments(meeting, part))
+    : [];
+}
+
 /** Without an occurrence, as in an assembly week, the duty counts on the Monday of its week. */
 export function buildDutyAssignment(duty: Duty, occurrences: Occurrence[]): Assignment {
   return {
@@ -76,11 +83,9 @@ export function buildDutyAssignment(duty: Duty, occurrences: Occurrence[]): Assi
 /** Lists the open and filled assignments of everything that takes place, apart from a group's cleaning. */
 export function listAssignments(tables: Tables): Assignment[] {
   const listOccurrences = createOccurrenceLister(tables);
-  const partAssignments = Object.values(tables.meetings)
-    .filter(isMeetingHeld)
-    .flatMap(meeting =>
-      listMeetingParts(meeting, tables.parts).flatMap(part => listPartAssignments(meeting, part)),
-    );
+  const partAssignments = Object.values(tables.meetings).flatMap(meeting =>
+    listMeetingAssignments(meeting, tables.parts),
+  );
   const dutyAssignments = Object.values(tables.duties).flatMap(duty => {
     const occurrences = duty.groupId ? [] : listOccurrences(duty);
     return occurrences.length > 0 ? buildDutyAssignment(duty, occurrences) : [];

@@ -4,8 +4,7 @@ import { addDays, getFirstDay, getLastDay, getMonth, getWeekStart, listWeekStart
 import type { RootState } from '../../store/store';
 import { createAppSelector, selectTables, selectToday } from '../../store/selectors';
 import type { Tables } from '../../sync/tables';
-import { isMeetingHeld, listMeetingParts } from '../schedules/agenda';
-import { listPartAssignments } from './assignment';
+import { listMeetingAssignments } from './assignment';
 import { listRangeMeetings } from './plan';
 import { selectConflicts } from './selectors';
 
@@ -25,8 +24,7 @@ export const selectMonthSummaries = createAppSelector(
     listRangeMeetings(tables, listWeekStarts(getFirstDay(month), getLastDay(month)), ENUM_VALUES.MeetingKind)
       .filter(({ meeting }) => getMonth(meeting.date) === month)
       .map(({ meeting, template }) => {
-        const parts = isMeetingHeld(meeting) ? listMeetingParts(meeting, tables.parts) : [];
-        const assignments = parts.flatMap(part => listPartAssignments(meeting, part));
+        const assignments = listMeetingAssignments(meeting, tables.parts);
         return {
           meeting,
           status: template ? 'notStarted' : meeting.status,

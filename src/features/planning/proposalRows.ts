@@ -53,7 +53,7 @@ function buildDecisionRow(
   return {
     ...row,
     assigneeName: getPersonName(tables.people, personId, locale),
-    reason: `${t(`planning.reasons.${suggestion.reason}`)} · ${describeLastUse(assignment, suggestion.candidate, locale)}`,
+    reason: `${t(`planning.reasons.${suggestion.reason}`)}\n${describeLastUse(assignment, suggestion.candidate, locale)}`,
   };
 }
 
@@ -65,7 +65,7 @@ function buildGroupRow(decision: GroupDecision, locale: Locale): ProposalRow {
     title: getDutyName(duty.type, t),
     ...getDutySection(duty.weekStart, locale),
     assigneeName: t('duties.groupName', { name: group.name }),
-    reason: `${t('planning.reasons.longestWait')} · ${describeGroupWait(decision, duty, locale)}`,
+    reason: `${t('planning.reasons.longestWait')}\n${describeGroupWait(decision, duty, locale)}`,
   };
 }
 

@@ -115,7 +115,14 @@ export function rankCandidates(
 }
 
 export type Criterion =
-  'partnerAvailable' | 'freeAtMeeting' | 'rested' | 'newPartner' | 'fewest' | 'roleTurn' | 'longestWait';
+  | 'partnerAvailable'
+  | 'freeAtMeeting'
+  | 'rested'
+  | 'newPartner'
+  | 'variety'
+  | 'fewest'
+  | 'roleTurn'
+  | 'longestWait';
 
 export interface Suggestion {
   candidate: Candidate;
@@ -145,6 +152,7 @@ function listCriteria(
     ['newPartner', ({ hasRecentPartner }) => Number(hasRecentPartner)],
     // A reading or a student talk goes round everyone in turn; demonstrations then even out the totals.
     ['longestWait', ({ lastUse }) => (isStudentPart && !partner ? -countWeeksApart(assignment, lastUse) : 0)],
+    ['variety', ({ lastUse }) => Number(countWeeksApart(assignment, lastUse) <= 1)],
     ['fewest', ({ sameKindCount }) => sameKindCount],
     ['rested', candidate => getRestDeficit(candidate, STUDENT_REST_WEEKS)],
     ['roleTurn', ({ roleSurplus }) => Math.sign(roleSurplus)],

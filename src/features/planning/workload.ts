@@ -1,8 +1,10 @@
 import type { Eligibility, Person } from '../../api/types';
-import { groupBy, sortBy } from '../../lib/collections';
+import { groupBy, sortBy, sumBy } from '../../lib/collections';
 import type { Translate } from '../../i18n';
 import type { Assignment } from './assignment';
 import type { Roster } from './Roster';
+
+const NAMED_KIND_COUNT = 3;
 
 export interface WorkloadFilter {
   fromDate: string;
@@ -37,15 +39,18 @@ export function listWorkloads(roster: Roster, people: Person[], filter: Workload
   return sortBy(workloads, ({ assignments }) => -assignments.length);
 }
 
-/** Returns "Prayer × 3 · Attendant", most frequent first. */
+/** Returns "Prayer × 3 · Attendant × 2 · 4 more", most frequent first. */
 export function describeWorkload({ assignments }: Workload, t: Translate): string {
-  return sortBy(
+  const groups = sortBy(
     groupBy(assignments, ({ eligibility }) => eligibility),
     ([, items]) => -items.length,
-  )
+  );
+  const texts = groups
+    .slice(0, NAMED_KIND_COUNT)
     .map(
       ([eligibility, { length }]) =>
         t(`people.eligibility.${eligibility}`) + (length > 1 ? `\u00a0×\u00a0${length}` : ''),
-    )
-    .join(' · ');
+    );
+  const otherCount = sumBy(groups.slice(NAMED_KIND_COUNT), ([, items]) => items.length);
+  return [...texts, ...(otherCount > 0 ? [t('planning.workload.more', { otherCount })] : [])].join(' · ');
 }
