@@ -1,11 +1,10 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, StringConstraints
 
 from lampstand.people.models import MAX_PERSON_COUNT, Eligibility, Gender, Privilege, Right, Role
 from lampstand.schemas import (
-    Month,
     Name,
     OptionalName,
     RequestModel,
@@ -27,7 +26,8 @@ class PersonInput(RequestModel):
     eligibility: EligibilityList
     group_id: UUID | None
     household_id: UUID | None
-    publisher_since: Month | None
+    # Not a `Month`, whose year must be near today: a stored value ages past that limit.
+    publisher_since: Annotated[str, StringConstraints(pattern=r"^(19|20)[0-9]{2}-(0[1-9]|1[0-2])$")] | None
     phone: Phone
     email: OptionalName
 

@@ -1,28 +1,58 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { ActionSheet } from '../../components/ActionSheet';
 import { Avatar } from '../../components/Avatar';
+import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
-import { SearchBox } from '../../components/SearchBox';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { VirtualList } from '../../components/VirtualList';
 import { useLocale } from '../../i18n';
 import { getFullName } from '../../lib/names';
-import { filterByQuery } from '../../lib/search';
-import { useAppSelector, useHasRight, useTable } from '../../store/hooks';
-import { findRecord } from '../../sync/tables';
+import { useAppSelector, useHasRight } from '../../store/hooks';
+import { selectIsAdmin } from '../../store/selectors';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
-import { selectSortedPeople } from './selectors';
+import { selectMembers } from './selectors';
+import { useMemberFilter } from './useMemberFilter';
+
+function PeopleMenu({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const isAdmin = useAppSelector(selectIsAdmin);
+  return (
+    <ActionSheet
+      title={t('people.title')}
+      onClose={onClose}
+      actions={[
+        {
+          icon: 'checkbox-outline',
+          label: t('people.bulk.title'),
+          description: t('people.bulk.description'),
+          onPress: () => navigation.navigate('BulkEligibility'),
+        },
+        {
+          icon: 'albums-outline',
+          label: t('groups.title'),
+          description: t('groups.description'),
+          onPress: () => navigation.navigate('Groups'),
+        },
+        //MENU
+      ]}
+    />
+  );
+}
 
 export function PeopleScreen(): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const navigation = useNavigation();
-  const people = useAppSelector(state => selectSortedPeople(state, locale));
-  const groups = useTable('groups');
-  const [query, setQuery] = useState('');
+  const members = useAppSelector(state => selectMembers(state, locale));
+  const { controls, matches, emptyState, describeMember } = useMemberFilter(members);
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isOnlyViewer = members.length === 1;
 
   if (!useHasRight('people')) {
     return <UnavailableScreen reason="forbidden" />;
@@ -31,27 +61,32 @@ export function PeopleScreen(): ReactElement {
     <Screen
       title={t('people.title')}
       hasList
+      actions={<IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={() => setIsMenuOpen(true)} />}
       addButton={{ label: t('people.add'), onPress: () => navigation.navigate('PersonForm', {}) }}
     >
       <VirtualList
-        header={
-          <SearchBox label={t('people.search', { count: people.length })} value={query} onChange={setQuery} />
-        }
-        sections={[{ items: filterByQuery(people, query, getFullName) }]}
-        getKey={person => person.id}
-        renderItem={person => (
+        header={!isOnlyViewer && controls}
+        sections={[{ items: matches }]}
+        getKey={member => member.id}
+        renderItem={member => (
           <ListRow
-            leading={<Avatar name={getFullName(person)} />}
-            title={getFullName(person)}
-            subtitle={findRecord(groups, person.groupId)?.name}
-            trailing={<WaitingBadge recordId={person.id} />}
-            onPress={() => navigation.navigate('PersonForm', { personId: person.id })}
+            leading={<Avatar name={getFullName(member)} />}
+            title={getFullName(member)}
+            subtitle={describeMember(member)}
+            trailing={<WaitingBadge recordId={member.id} />}
+            onPress={() => navigation.navigate('Person', { personId: member.id })}
           />
         )}
-        emptyState={
-          <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />
+        emptyState={emptyState}
+        footer={
+          isOnlyViewer && (
+            <EmptyState icon="people" title={t('people.empty.title')} message={t('people.empty.message')}>
+              <Button label={t('imports.people.title')} onPress={() => navigation.navigate('ImportFile', { kind: 'people' })} />
+            </EmptyState>
+          )
         }
       />
+      {isMenuOpen && <PeopleMenu onClose={() => setIsMenuOpen(false)} />}
     </Screen>
   );
 }

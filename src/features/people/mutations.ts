@@ -3,7 +3,8 @@ import { buildRequest } from '../../api/request';
 import type { Schemas } from '../../api/types';
 import { getFullName } from '../../lib/names';
 import type { MutationDefinition } from '../../sync/mutation';
-import { type Tables, updateRecord } from '../../sync/tables';
+import { findRecord, type Tables, updateRecord } from '../../sync/tables';
+import { moveToGroup } from '../groups/membership';
 
 interface PersonPayload {
   id: string;
@@ -12,7 +13,8 @@ interface PersonPayload {
 
 function applyPersonInput(tables: Tables, { id, values }: PersonPayload): void {
   const { firstName, lastName, groupId, ...profileValues } = values;
-  updateRecord(tables.people, id, { firstName, lastName, groupId });
+  updateRecord(tables.people, id, { firstName, lastName });
+  moveToGroup(tables, [id], groupId);
   updateRecord(tables.profiles, id, profileValues);
 }
 
@@ -42,4 +44,19 @@ export const updatePerson: MutationDefinition<PersonPayload> = {
   apply: applyPersonInput,
   getRecordIds: ({ id }) => [id],
   describe: ({ values }, { t }) => t('people.edits.update', { name: getFullName(values) }),
+};
+
+export const changeEligibility: MutationDefinition<Schemas['EligibilityChanges']> = {
+  type: 'people/changeEligibility',
+  buildRequest: body => buildRequest('post', '/eligibility-changes', { body }),
+  apply(tables, { changes }) {
+    for (const { personId, added, removed } of changes) {
+      const values = [...(findRecord(tables.profiles, personId)?.eligibility ?? []), ...added];
+      updateRecord(tables.profiles, personId, {
+        eligibility: ENUM_VALUES.Eligibility.filter(value => values.includes(value) && !removed.includes(value)),
+      });
+    }
+  },
+  getRecordIds: ({ changes }) => changes.map(change => change.personId),
+  describe: ({ changes }, { t }) => t('people.edits.eligibility', { count: changes.length }),
 };

@@ -1,5 +1,7 @@
+import { BulkEligibilityScreen } from './BulkEligibilityScreen';
 import { PeopleScreen } from './PeopleScreen';
 import { PersonFormScreen } from './PersonFormScreen';
+import { PersonScreen } from './PersonScreen';
 
-export const screens = { People: PeopleScreen };
+export const screens = { People: PeopleScreen, Person: PersonScreen, BulkEligibility: BulkEligibilityScreen };
 export const forms = { PersonForm: PersonFormScreen };

@@ -1,9 +1,9 @@
-import type { Person } from '../../api/types';
+import type { Person, Profile } from '../../api/types';
 import type { Locale } from '../../i18n';
 import { getFullName, sortByName } from '../../lib/names';
 import { createAppSelector } from '../../store/selectors';
 import type { RootState } from '../../store/store';
-import { findRecord, type Table } from '../../sync/tables';
+import { findRecord, type Table, type Tables } from '../../sync/tables';
 
 /** Returns "" for an open assignment, and a placeholder for someone whose data was erased. */
 export function getPersonName(
@@ -37,3 +37,27 @@ export const selectSortedGroups = createAppSelector(
   (groups, locale) =>
     Object.values(groups).sort((first, second) => locale.compareText(first.name, second.name)),
 );
+
+/** A person with the details that only elders sync. */
+export type Member = Person & Profile;
+
+export function findMember(tables: Pick<Tables, 'people' | 'profiles'>, personId: string | null | undefined): Member | undefined {
+  const person = findRecord(tables.people, personId);
+  const profile = findRecord(tables.profiles, personId);
+  return person && profile && !person.isErased ? { ...person, ...profile } : undefined;
+}
+
+export const selectMembers = createAppSelector(
+  [selectSortedPeople, state => state.sync.tables.profiles],
+  (people, profiles): Member[] =>
+    people.flatMap(person => (person.id in profiles ? [{ ...person, ...profiles[person.id] }] : [])),
+);
+
+export const selectActiveMembers = createAppSelector([selectMembers], members =>
+  members.filter(member => member.active),
+);
+
+/** Only an admin issues a code to, or deactivates, an elder or admin. */
+export function canManageAccess(isAdmin: boolean, { role }: Profile): boolean {
+  return isAdmin || role === 'publisher';
+}

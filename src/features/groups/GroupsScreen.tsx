@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import type { Group } from '../../api/types';
+import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
+import { Button } from '../../components/Button';
+import { RowCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
+import { ListRow } from '../../components/ListRow';
+import { Screen } from '../../components/Screen';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useLocale } from '../../i18n';
+import { groupBy } from '../../lib/collections';
+import { useAppSelector, useHasRight, useIsWaiting, useTable } from '../../store/hooks';
+import { getPersonName, selectActivePeople, selectSortedGroups } from '../people/selectors';
+import { WaitingBadge } from '../syncStatus/WaitingBadge';
+
+function GroupRow({ group, memberCount }: { group: Group; memberCount: number }): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const navigation = useNavigation();
+  const overseerName = getPersonName(useTable('people'), group.overseerId, locale);
+  return (
+    <ListRow
+      leading={<Avatar name={group.name} />}
+      title={group.name}
+      subtitle={overseerName || t('groups.noOverseer')}
+      trailing={useIsWaiting(group.id) ? <WaitingBadge recordId={group.id} /> : <Badge color="textMuted" label={t('people.count', { count: memberCount })} />}
+      onPress={() => navigation.navigate('Group', { groupId: group.id })}
+    />
+  );
+}
+
+export function GroupsScreen(): ReactElement {
+  const locale = useLocale();
+  const { t } = locale;
+  const navigation = useNavigation();
+  const groups = useAppSelector(state => selectSortedGroups(state, locale));
+  const peopleByGroupId = groupBy(useAppSelector(state => selectActivePeople(state, locale)), person => person.groupId);
+  const ungroupedCount = peopleByGroupId.get(null)?.length ?? 0;
+  const addAction = { label: t('groups.add'), onPress: () => navigation.navigate('GroupForm', {}) };
+
+  if (!useHasRight('people')) {
+    return <UnavailableScreen reason="forbidden" />;
+  }
+  if (groups.length === 0) {
+    return (
+      <Screen title={t('groups.title')}>
+        <EmptyState icon="albums" title={t('groups.empty.title')} message={t('groups.empty.message')}>
+          <Button {...addAction} />
+        </EmptyState>
+      </Screen>
+    );
+  }
+  return (
+    <Screen title={t('groups.title')} addButton={addAction}>
+      <RowCard>
+        {groups.map(group => (
+          <GroupRow key={group.id} group={group} memberCount={peopleByGroupId.get(group.id)?.length ?? 0} />
+        ))}
+      </RowCard>
+      {ungroupedCount > 0 && (
+        <RowCard>
+          <ListRow
+            leading={<Avatar icon="help" />}
+            title={t('people.noGroup')}
+            trailing={<Badge color="warning" label={t('people.count', { count: ungroupedCount })} />}
+            onPress={() => navigation.navigate('Group', { groupId: null })}
+          />
+        </RowCard>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+
+import { Badge } from '../../components/Badge';
+import { Banner } from '../../components/Banner';
+import { IconButton } from '../../components/IconButton';
+import { Screen } from '../../components/Screen';
+import { Row } from '../../components/Stack';
+import { UnavailableScreen } from '../../components/UnavailableScreen';
+import { useLocale } from '../../i18n';
+import { getFullName } from '../../lib/names';
+import { useAppSelector, useHasRight } from '../../store/hooks';
+import { selectTables } from '../../store/selectors';
+import { WaitingBadge } from '../syncStatus/WaitingBadge';
+import { ActivationButton } from './ActivationButton';
+import { AssignmentHistory } from './AssignmentHistory';
+import { ContactCard, EligibilitySection, HouseholdSection } from './PersonDetails';
+import { findMember } from './selectors';
+import { SignInCard } from './SignInCard';
+import { getStanding } from './standing';
+
+export function PersonScreen({ route }: StaticScreenProps<{ personId: string }>): ReactElement {
+  const { personId } = route.params;
+  const { t } = useLocale();
+  const navigation = useNavigation();
+  const member = findMember(useAppSelector(selectTables), personId);
+
+  if (!useHasRight('people')) {
+    return <UnavailableScreen reason="forbidden" />;
+  }
+  if (!member) {
+    return <UnavailableScreen reason="missing" />;
+  }
+  return (
+    <Screen
+      title={getFullName(member)}
+      actions={<IconButton icon="create-outline" label={t('people.edit')} onPress={() => navigation.navigate('PersonForm', { personId })} />}
+    >
+      <Row wrap gap="sm">
+        <Badge label={t(`people.standings.${getStanding(member)}`)} />
+        {member.gender && <Badge color="textMuted" label={t(`people.genders.${member.gender}`)} />}
+        {member.role !== 'publisher' && <Badge icon="shield-checkmark-outline" color="warning" label={t(`people.roles.${member.role}`)} />}
+        <WaitingBadge recordId={personId} />
+      </Row>
+      {member.active ? (
+        <SignInCard member={member} />
+      ) : (
+        <>
+          <Banner icon="person-remove-outline" message={t('people.deactivate.banner')} />
+          <ActivationButton member={member} />
+        </>
+      )}
+      <ContactCard member={member} />
+      <HouseholdSection member={member} />
+      <EligibilitySection member={member} />
+      <AssignmentHistory personId={personId} />
+      {member.active && <ActivationButton member={member} />}
+    </Screen>
+  );
+}
