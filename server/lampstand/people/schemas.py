@@ -13,9 +13,10 @@ from lampstand.schemas import (
     declare_collection,
 )
 
+MAX_PHONE_LENGTH = 40
+
 PersonIds = Annotated[list[UUID], Field(min_length=1, max_length=MAX_PERSON_COUNT)]
 EligibilityList = Annotated[list[Eligibility], Field(max_length=len(Eligibility))]
-Phone = Annotated[str, constrain_text(40)]
 
 
 class PersonInput(RequestModel):
@@ -28,7 +29,7 @@ class PersonInput(RequestModel):
     household_id: UUID | None
     # Not a `Month`, whose year must be near today: a stored value ages past that limit.
     publisher_since: Annotated[str, StringConstraints(pattern=r"^(19|20)[0-9]{2}-(0[1-9]|1[0-2])$")] | None
-    phone: Phone
+    phone: Annotated[str, constrain_text(MAX_PHONE_LENGTH)]
     email: OptionalName
 
 

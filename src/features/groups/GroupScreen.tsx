@@ -33,6 +33,7 @@ function GroupActions({ group }: { group: Group }): ReactElement {
 
   return (
     <>
+      <IconButton icon="qr-code-outline" label={t('people.cards.title')} onPress={() => navigation.navigate('CodeCards', { groupId: id })} />
       <IconButton icon="create-outline" label={t('groups.edit')} onPress={() => navigation.navigate('GroupForm', { groupId: id })} />
       <IconButton icon="trash-outline" color="primaryText" label={t('groups.delete.action')} onPress={confirmDeletion} />
     </>

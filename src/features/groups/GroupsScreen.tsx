@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import type { Group } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
@@ -7,6 +7,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
+import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
@@ -14,7 +15,9 @@ import { useLocale } from '../../i18n';
 import { groupBy } from '../../lib/collections';
 import { useAppSelector, useHasRight, useIsWaiting, useTable } from '../../store/hooks';
 import { getPersonName, selectActivePeople, selectSortedGroups } from '../people/selectors';
+import { ExportSheet } from '../printing/ExportSheet';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
+import { buildGroupListDocument } from './groupListDocument';
 
 function GroupRow({ group, memberCount }: { group: Group; memberCount: number }): ReactElement {
   const locale = useLocale();
@@ -39,6 +42,7 @@ export function GroupsScreen(): ReactElement {
   const groups = useAppSelector(state => selectSortedGroups(state, locale));
   const peopleByGroupId = groupBy(useAppSelector(state => selectActivePeople(state, locale)), person => person.groupId);
   const ungroupedCount = peopleByGroupId.get(null)?.length ?? 0;
+  const [isExportOpen, setIsExportOpen] = useState(false);
   const addAction = { label: t('groups.add'), onPress: () => navigation.navigate('GroupForm', {}) };
 
   if (!useHasRight('people')) {
@@ -54,7 +58,7 @@ export function GroupsScreen(): ReactElement {
     );
   }
   return (
-    <Screen title={t('groups.title')} addButton={addAction}>
+    <Screen title={t('groups.title')} addButton={addAction} actions={<IconButton icon="print-outline" label={t('groups.list.print')} onPress={() => setIsExportOpen(true)} />}>
       <RowCard>
         {groups.map(group => (
           <GroupRow key={group.id} group={group} memberCount={peopleByGroupId.get(group.id)?.length ?? 0} />
@@ -70,6 +74,7 @@ export function GroupsScreen(): ReactElement {
           />
         </RowCard>
       )}
+      {isExportOpen && <ExportSheet title={t('groups.list.title')} summary={t('groups.list.count', { count: groups.length })} details={t('groups.list.details')} action="print" buildDocument={buildGroupListDocument} onClose={() => setIsExportOpen(false)} />}
     </Screen>
   );
 }

@@ -1,2 +1,4 @@
-export const screens = {};
+import { ImportFileScreen } from './ImportFileScreen';
+
+export const screens = { ImportFile: ImportFileScreen };
 export const forms = {};

@@ -39,7 +39,9 @@ function PeopleMenu({ onClose }: { onClose: () => void }): ReactElement {
           description: t('groups.description'),
           onPress: () => navigation.navigate('Groups'),
         },
-        //MENU
+        { icon: 'qr-code-outline', label: t('people.cards.title'), description: t('people.cards.description'), onPress: () => navigation.navigate('CodeCards', {}) },
+{ icon: 'document-attach-outline', label: t('imports.people.title'), description: t('imports.description'), onPress: () => navigation.navigate('ImportFile', { kind: 'people' }) },
+isAdmin && { icon: 'stats-chart-outline', label: t('imports.reports.title'), description: t('imports.description'), onPress: () => navigation.navigate('ImportFile', { kind: 'reports' }) },
       ]}
     />
   );

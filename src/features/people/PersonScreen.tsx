@@ -8,9 +8,11 @@ import { Screen } from '../../components/Screen';
 import { Row } from '../../components/Stack';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
+import { getMonth } from '../../lib/dates';
 import { getFullName } from '../../lib/names';
 import { useAppSelector, useHasRight } from '../../store/hooks';
-import { selectTables } from '../../store/selectors';
+import { selectTables, selectToday } from '../../store/selectors';
+import { getPioneerCategory } from '../reports/pioneers';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { ActivationButton } from './ActivationButton';
 import { AssignmentHistory } from './AssignmentHistory';
@@ -23,7 +25,9 @@ export function PersonScreen({ route }: StaticScreenProps<{ personId: string }>)
   const { personId } = route.params;
   const { t } = useLocale();
   const navigation = useNavigation();
-  const member = findMember(useAppSelector(selectTables), personId);
+  const tables = useAppSelector(selectTables);
+  const member = findMember(tables, personId);
+  const pioneerCategory = getPioneerCategory(tables, personId, getMonth(useAppSelector(selectToday)));
 
   if (!useHasRight('people')) {
     return <UnavailableScreen reason="forbidden" />;
@@ -38,6 +42,7 @@ export function PersonScreen({ route }: StaticScreenProps<{ personId: string }>)
     >
       <Row wrap gap="sm">
         <Badge label={t(`people.standings.${getStanding(member)}`)} />
+        {pioneerCategory && <Badge color="success" label={t(`reports.category.${pioneerCategory}`)} />}
         {member.gender && <Badge color="textMuted" label={t(`people.genders.${member.gender}`)} />}
         {member.role !== 'publisher' && <Badge icon="shield-checkmark-outline" color="warning" label={t(`people.roles.${member.role}`)} />}
         <WaitingBadge recordId={personId} />

@@ -1,3 +1,6 @@
+import { getMonth } from '../../lib/dates';
+import { createAppSelector, selectToday } from '../../store/selectors';
+import { includesMonth } from '../reports/pioneers';
 import type { Member } from './selectors';
 
 const PREDICATES = {
@@ -20,3 +23,10 @@ export const PEOPLE_FILTERS = Object.keys(PREDICATES) as PeopleFilter[];
 export function filterMembers(members: Member[], filter: PeopleFilter, pioneerIds: ReadonlySet<string>): Member[] {
   return members.filter(member => member.active !== (filter === 'deactivated') && PREDICATES[filter](member, pioneerIds));
 }
+
+/** Those who are enrolled as pioneers this month. */
+export const selectPioneerIds = createAppSelector(
+  [state => state.sync.tables.pioneerEnrolments, selectToday],
+  (enrolments, today) =>
+    new Set(Object.values(enrolments).filter(enrolment => includesMonth(enrolment, getMonth(today))).map(enrolment => enrolment.personId)),
+);

@@ -7,9 +7,9 @@ import { SearchBox } from '../../components/SearchBox';
 import { useLocale } from '../../i18n';
 import { getFullName } from '../../lib/names';
 import { filterByQuery } from '../../lib/search';
-import { useTable } from '../../store/hooks';
+import { useAppSelector, useTable } from '../../store/hooks';
 import { findRecord } from '../../sync/tables';
-import { filterMembers, PEOPLE_FILTERS, type PeopleFilter } from './filters';
+import { filterMembers, PEOPLE_FILTERS, type PeopleFilter, selectPioneerIds } from './filters';
 import type { Member } from './selectors';
 import { getStanding } from './standing';
 
@@ -26,7 +26,7 @@ interface MemberFilter {
 export function useMemberFilter(members: Member[]): MemberFilter {
   const { t } = useLocale();
   const groups = useTable('groups');
-  const pioneerIds = new Set<string>();
+  const pioneerIds = useAppSelector(selectPioneerIds);
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<PeopleFilter>('all');
   const filteredMembers = filterMembers(members, filter, pioneerIds);
