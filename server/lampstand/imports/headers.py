@@ -1,4 +1,4 @@
-"""The column headers that are recognized, in English, German, Spanish and French and in other apps' exports."""
+"""The recognized column headers: English, German, Spanish, French, and those of other apps."""
 
 from lampstand.imports.schemas import ColumnField, ImportField, ImportKind
 from lampstand.imports.text import index_spellings

@@ -67,10 +67,16 @@ class PeopleImport:
         if match and not match.active:
             raise SkippedRowError(SkipReason.DEACTIVATED)
         person = match or Person(
-            congregation_id=self.context.congregation.id, first_name=entry.first_name, last_name=entry.last_name
+            congregation_id=self.context.congregation.id,
+            first_name=entry.first_name,
+            last_name=entry.last_name,
         )
         # Someone who has a group keeps it, so a group that was renamed since an import is not created again.
-        group = self.context.get_row(Group, person.group_id) if person.group_id else self.plan_group(entry.group_name)
+        group = (
+            self.context.get_row(Group, person.group_id)
+            if person.group_id
+            else self.plan_group(entry.group_name)
+        )
         self.plans_by_name_key[name_key] = PlannedPerson(record.number, entry, person, match is None, group)
         return self.plans_by_name_key[name_key]
 
@@ -86,7 +92,11 @@ class PeopleImport:
         households = defaultdict(list)
         for plan in self.plans_by_name_key.values():
             households[plan.entry.household_key].append(plan.person.household_id)
-        return {key: next(filter(None, ids), None) or uuid4() for key, ids in households.items() if key and len(ids) > 1}
+        return {
+            key: next(filter(None, ids), None) or uuid4()
+            for key, ids in households.items()
+            if key and len(ids) > 1
+        }
 
     def save_person(self, write: Write, plan: PlannedPerson, household_id: UUID | None) -> None:
         entry = plan.entry
@@ -115,7 +125,9 @@ class PeopleImport:
         category = plan.entry.pioneer_category
         enrolments = self.directory.enrolments_by_person_id[plan.person.id]
         if category and all(other.end_month and other.end_month < self.start_month for other in enrolments):
-            write.save_row(build_enrolment(plan.person, category, start_month=self.start_month, end_month=None))
+            write.save_row(
+                build_enrolment(plan.person, category, start_month=self.start_month, end_month=None)
+            )
             if not plan.is_new:
                 update_open_reports(write, plan.person.id)
 

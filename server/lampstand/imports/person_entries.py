@@ -14,7 +14,10 @@ from lampstand.reports.models import ReportCategory
 # Excel shortens a long number to this form, and the digits are lost.
 SCIENTIFIC_NOTATION = re.compile(r"\d[.,]\d+e\+\d+", re.IGNORECASE)
 STATUS_SEPARATOR = re.compile(r"[,;/+&]")
-PRIVILEGE_FLAGS = {ImportField.IS_ELDER: Privilege.ELDER, ImportField.IS_SERVANT: Privilege.MINISTERIAL_SERVANT}
+PRIVILEGE_FLAGS = {
+    ImportField.IS_ELDER: Privilege.ELDER,
+    ImportField.IS_SERVANT: Privilege.MINISTERIAL_SERVANT,
+}
 
 
 @dataclass(frozen=True)
@@ -68,9 +71,14 @@ def parse_person_entry(record: Record, genders: dict[str, Gender]) -> PersonEntr
         raise SkippedRowError(SkipReason.HAS_LEFT)
     statuses = parse_statuses(record)
     privileges = [privilege for privilege in Privilege if privilege in statuses][:1]
-    pioneer_category = next((category for category in reversed(vocabulary.PIONEER_SPELLINGS) if category in statuses), None)
+    pioneer_category = next(
+        (category for category in reversed(vocabulary.PIONEER_SPELLINGS) if category in statuses), None
+    )
     overseer_name = record.parse_text(ImportField.GROUP_OVERSEER)
-    is_overseer = build_key(overseer_name) in (build_key(first_name + last_name), build_key(last_name + first_name))
+    is_overseer = build_key(overseer_name) in (
+        build_key(first_name + last_name),
+        build_key(last_name + first_name),
+    )
     group_office = record.parse_choice(ImportField.GROUP_OFFICE, vocabulary.GROUP_OFFICES)
     return PersonEntry(
         first_name=first_name,

@@ -84,7 +84,11 @@ class Record:
             next(iter(self.list_texts(field)), "")
             for field in (ImportField.FIRST_NAME, ImportField.LAST_NAME, ImportField.FULL_NAME)
         )
-        return split_full_name(full_name) if full_name and not (first_name and last_name) else (first_name, last_name)
+        return (
+            split_full_name(full_name)
+            if full_name and not (first_name and last_name)
+            else (first_name, last_name)
+        )
 
     def parse_name(self) -> tuple[str, str]:
         """Return the first and last name of a row that is well-formed."""

@@ -81,7 +81,9 @@ class ReportImport:
             raise SkippedRowError(SkipReason.NOT_A_PUBLISHER)
         return person
 
-    def infer_category(self, record: Record, person: Person, month: str, *, has_hours: bool) -> ReportCategory:
+    def infer_category(
+        self, record: Record, person: Person, month: str, *, has_hours: bool
+    ) -> ReportCategory:
         """Use the row's own statement, then the enrolment in `month`, then what reporting hours implies."""
         if record.parse_flag(ImportField.IS_AUXILIARY):
             return ReportCategory.AUXILIARY
@@ -89,7 +91,11 @@ class ReportImport:
             return stated_category
         enrolments = self.directory.enrolments_by_person_id[person.id]
         category = get_category(enrolments, month)
-        if category != ReportCategory.PUBLISHER or not has_hours or month < FIRST_MONTH_WITHOUT_PUBLISHER_HOURS:
+        if (
+            category != ReportCategory.PUBLISHER
+            or not has_hours
+            or month < FIRST_MONTH_WITHOUT_PUBLISHER_HOURS
+        ):
             return category
         current_category = get_category(enrolments, self.last_month)
         if self.has_auxiliary_column and current_category != ReportCategory.SPECIAL:
@@ -122,7 +128,7 @@ class ReportImport:
         )
 
     def enrol_pioneer(self, write: Write, person: Person, report: ServiceReport) -> None:
-        """Cover the report's month with an enrolment, by extending one that starts a month later if possible."""
+        """Cover the report's month with an enrolment, if possible by extending the next month's."""
         enrolments = self.directory.enrolments_by_person_id[person.id]
         if any(enrolment.includes_month(report.month) for enrolment in enrolments):
             return
@@ -130,7 +136,9 @@ class ReportImport:
             if enrolment.category == report.category and enrolment.start_month == add_months(report.month, 1):
                 write.save_row(enrolment, {"start_month": report.month})
                 return
-        enrolments.append(build_enrolment(person, report.category, start_month=report.month, end_month=report.month))
+        enrolments.append(
+            build_enrolment(person, report.category, start_month=report.month, end_month=report.month)
+        )
         write.save_row(enrolments[-1])
 
     def apply_plan(self, write: Write) -> None:

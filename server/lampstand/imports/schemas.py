@@ -1,6 +1,6 @@
 from enum import StrEnum
 
-from pydantic import ConfigDict, Field
+from pydantic import Field
 
 from lampstand.people.models import Eligibility
 from lampstand.reports.models import ReportCategory
@@ -97,8 +97,6 @@ class ImportColumn(ResponseModel):
 
 
 class ImportRow(ResponseModel):
-    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
-
     number: int
     status: RowStatus
     first_name: str = ""
@@ -113,8 +111,6 @@ class ImportRow(ResponseModel):
 
 
 class ImportPreview(ResponseModel):
-    model_config = ConfigDict(json_schema_serialization_defaults_required=True)
-
     sheet_names: list[str]
     sheet_name: str
     is_header_recognized: bool
@@ -123,6 +119,6 @@ class ImportPreview(ResponseModel):
     # While a required field has no column, `rows` is empty.
     missing_fields: list[ImportField]
     # A date such as 01/02/2026. Unless `dateOrder` is given, `rows` is empty.
-    ambiguous_date: str | None = None
-    rows: list[ImportRow] = Field(default_factory=list)
-    new_group_names: list[str] = Field(default_factory=list)
+    ambiguous_date: str | None
+    rows: list[ImportRow]
+    new_group_names: list[str]

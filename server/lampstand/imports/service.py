@@ -13,7 +13,9 @@ from lampstand.sync.write import RequestWrite
 
 
 def list_missing_fields(kind: ImportKind, fields: set[ColumnField]) -> list[ImportField]:
-    required_fields = [] if ImportField.FULL_NAME in fields else [ImportField.FIRST_NAME, ImportField.LAST_NAME]
+    required_fields = (
+        [] if ImportField.FULL_NAME in fields else [ImportField.FIRST_NAME, ImportField.LAST_NAME]
+    )
     if kind == ImportKind.REPORTS:
         required_fields.append(ImportField.MONTH)
         if ImportField.HOURS not in fields:
@@ -34,6 +36,9 @@ def plan_import(
         columns=table.columns,
         available_fields=list(HEADERS_BY_KIND[kind]),
         missing_fields=list_missing_fields(kind, table.fields),
+        ambiguous_date=None,
+        rows=[],
+        new_group_names=[],
     )
     if preview.missing_fields:
         return preview, None
@@ -57,6 +62,8 @@ def plan_import(
 def run_import(write: RequestWrite, kind: ImportKind, request: ImportRequest) -> None:
     preview, plan = plan_import(write, kind, request)
     if plan is None:
-        cause = f"no column holds {preview.missing_fields[0]}" if preview.missing_fields else "dateOrder is null"
+        cause = (
+            f"no column holds {preview.missing_fields[0]}" if preview.missing_fields else "dateOrder is null"
+        )
         raise ApiError(422, "import_incomplete", f"The options are incomplete: {cause}.")
     plan.apply_plan(write)

@@ -78,7 +78,9 @@ class RowCollector:
             if any(cells):
                 self.row_count += 1
                 if self.row_count > MAX_ROW_COUNT or any(cells[MAX_COLUMN_COUNT:]):
-                    raise OversizedFileError(f"The file exceeds {MAX_ROW_COUNT} rows or {MAX_COLUMN_COUNT} columns.")
+                    raise OversizedFileError(
+                        f"The file exceeds {MAX_ROW_COUNT} rows or {MAX_COLUMN_COUNT} columns."
+                    )
                 yield SheetRow(number, cells[:MAX_COLUMN_COUNT])
 
 
@@ -98,12 +100,16 @@ def read_csv(content: bytes) -> Sheet:
     try:
         delimiter = max(DELIMITERS, key=lambda candidate: count_separators(text, candidate))
         # Without `strict`, an unclosed quote would silently merge all later rows into one cell.
-        reader = csv.reader(io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True)
+        reader = csv.reader(
+            io.StringIO(text, newline=""), delimiter=delimiter, skipinitialspace=True, strict=True
+        )
         for row in RowCollector().collect_rows(reader):
             rows.append(row)
     except csv.Error as error:
         row_number = rows[-1].number + 1 if rows else 1
-        raise ApiError(422, "import_malformed_csv", f"Row {row_number}: {error}.", {"row": row_number}) from error
+        raise ApiError(
+            422, "import_malformed_csv", f"Row {row_number}: {error}.", {"row": row_number}
+        ) from error
     return Sheet("", rows)
 
 

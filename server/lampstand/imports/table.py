@@ -67,7 +67,8 @@ def build_record(row: SheetRow, columns: list[ImportColumn], *, width: int) -> R
 
 def build_table(kind: ImportKind, sheets: list[Sheet], options: ImportOptions) -> Table:
     sheet = max(
-        sheets, key=lambda sheet: (sheet.name == options.sheet_name, score_header(kind, find_header(kind, sheet)))
+        sheets,
+        key=lambda sheet: (sheet.name == options.sheet_name, score_header(kind, find_header(kind, sheet))),
     )
     first_row = find_header(kind, sheet)
     width = len(first_row.cells)

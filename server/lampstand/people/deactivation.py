@@ -1,21 +1,27 @@
+from lampstand.admin.guards import check_not_last_admin
 from lampstand.audit.models import AuditAction
 from lampstand.audit.service import record_audit_entry
 from lampstand.auth.sessions import end_sessions
+from lampstand.duties import release as duties
 from lampstand.groups.membership import vacate_group_offices
 from lampstand.notifications.models import NotificationType
 from lampstand.notifications.sending import list_elder_ids, notify_people
 from lampstand.people.models import Person
+from lampstand.schedules import release as schedules
 from lampstand.sync.write import RequestWrite, Write
+
+RELEASING_AREAS = (schedules, duties)
 
 
 def deactivate_person(write: RequestWrite, person: Person) -> None:
     """Revoke the access of `person`, release their future assignments, and alert the elders."""
     if not person.active:
         return
+    check_not_last_admin(write, person)
     write.save_row(person, {"active": False, "personal_code_hash": None, "has_signed_in": False})
     end_sessions(write.database, person_id=person.id)
     vacate_group_offices(write, {person.id})
-    released_count = 0
+    released_count = sum(area.release_person(write, person.id) for area in RELEASING_AREAS)
     notify_people(
         write,
         list_elder_ids(write),

@@ -1,6 +1,6 @@
 from uuid import uuid4
 
-from lampstand.people.models import Group, Right, Role
+from lampstand.people.models import Group, Person, Right, Role
 
 
 def build_person_input(**values):
@@ -47,3 +47,20 @@ def test_publisher_syncs_only_their_own_profile(congregation, publisher):
     congregation.add_person(phone="+49 30 23125001")
 
     assert [profile["id"] for profile in publisher.list_records("profiles")] == [str(publisher.person.id)]
+
+
+def test_eligibility_changes_by_two_elders_are_both_kept(congregation, admin, elder):
+    person = congregation.add_person(eligibility=["sound"])
+    first_change = {"personId": person.id, "added": ["prayer"], "removed": []}
+    second_change = {"personId": person.id, "added": ["video"], "removed": ["sound"]}
+
+    admin.post("/eligibility-changes", {"changes": [first_change]}, base_version=0)
+    elder.post("/eligibility-changes", {"changes": [second_change]}, base_version=0)
+
+    assert congregation.get_row(Person, person.id).eligibility == ["prayer", "video"]
+
+
+def test_erased_person_cannot_be_edited(congregation, elder):
+    person = congregation.add_person(active=False, is_erased=True)
+
+    assert elder.put(f"/people/{person.id}", build_person_input()).status_code == 404

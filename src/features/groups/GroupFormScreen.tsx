@@ -43,12 +43,18 @@ export function GroupFormScreen({ route }: StaticScreenProps<{ groupId?: string 
 
   function validateName(values: GroupInput): string | undefined {
     const lowerCaseName = values.name.trim().toLowerCase();
-    const isTaken = Object.values(groups).some(other => other.id !== groupId && other.name.toLowerCase() === lowerCaseName);
+    const isTaken = Object.values(groups).some(
+      other => other.id !== groupId && other.name.toLowerCase() === lowerCaseName,
+    );
     return isTaken ? t('groups.errors.group_name_taken') : undefined;
   }
 
   function saveGroup(values: GroupInput): Promise<boolean> {
-    return submitMutation(groupId ? updateGroup : createGroup, { ...values, id: groupId ?? generateId(), name: values.name.trim() });
+    return submitMutation(groupId ? updateGroup : createGroup, {
+      ...values,
+      id: groupId ?? generateId(),
+      name: values.name.trim(),
+    });
   }
 
   if (!useHasRight('people')) {
@@ -77,7 +83,10 @@ export function GroupFormScreen({ route }: StaticScreenProps<{ groupId?: string 
             label: t('groups.assistant'),
             hint: t('groups.officeHint'),
             options: personOptions,
-            validate: values => (values.assistantId && values.assistantId === values.overseerId ? t('groups.sameOffice') : undefined),
+            validate: values =>
+              values.assistantId && values.assistantId === values.overseerId
+                ? t('groups.sameOffice')
+                : undefined,
           },
         ]}
       />

@@ -27,7 +27,10 @@ export function GroupMemberList({ group, members, header, onSelect }: GroupMembe
       header={header}
       sections={[
         { items: members.filter(member => getOffice(group, member.id)) },
-        { label: group && t('groups.members'), items: members.filter(member => !getOffice(group, member.id)) },
+        {
+          label: group && t('groups.members'),
+          items: members.filter(member => !getOffice(group, member.id)),
+        },
       ]}
       getKey={member => member.id}
       renderItem={member => {
@@ -37,7 +40,9 @@ export function GroupMemberList({ group, members, header, onSelect }: GroupMembe
           <ListRow
             leading={<Avatar name={getFullName(member)} />}
             title={getFullName(member)}
-            subtitle={[office && t(`groups.${office}`), isViewer && t('common.you')].filter(Boolean).join(' · ')}
+            subtitle={[office && t(`groups.${office}`), isViewer && t('common.you')]
+              .filter(Boolean)
+              .join(' · ')}
             isHighlighted={isViewer}
             trailing={<WaitingBadge recordId={member.id} />}
             onPress={onSelect && (() => onSelect(member.id))}
@@ -46,7 +51,11 @@ export function GroupMemberList({ group, members, header, onSelect }: GroupMembe
       }}
       emptyState={
         group ? (
-          <EmptyState icon="people" title={t('groups.noMembers.title')} message={t('groups.noMembers.message')} />
+          <EmptyState
+            icon="people"
+            title={t('groups.noMembers.title')}
+            message={t('groups.noMembers.message')}
+          />
         ) : (
           <EmptyState icon="checkmark-done" title={t('groups.allGrouped')} />
         )

@@ -25,7 +25,11 @@ function GroupActions({ group }: { group: Group }): ReactElement {
   const { id, name } = group;
 
   async function confirmDeletion(): Promise<void> {
-    const question = { title: t('groups.delete.title', { name }), message: t('groups.delete.message'), confirmLabel: t('common.delete') };
+    const question = {
+      title: t('groups.delete.title', { name }),
+      message: t('groups.delete.message'),
+      confirmLabel: t('common.delete'),
+    };
     if ((await confirm(question)) && (await submitMutation(deleteGroup, { id, name }))) {
       navigation.goBack();
     }
@@ -33,9 +37,22 @@ function GroupActions({ group }: { group: Group }): ReactElement {
 
   return (
     <>
-      <IconButton icon="qr-code-outline" label={t('people.cards.title')} onPress={() => navigation.navigate('CodeCards', { groupId: id })} />
-      <IconButton icon="create-outline" label={t('groups.edit')} onPress={() => navigation.navigate('GroupForm', { groupId: id })} />
-      <IconButton icon="trash-outline" color="primaryText" label={t('groups.delete.action')} onPress={confirmDeletion} />
+      <IconButton
+        icon="qr-code-outline"
+        label={t('people.cards.title')}
+        onPress={() => navigation.navigate('CodeCards', { groupId: id })}
+      />
+      <IconButton
+        icon="create-outline"
+        label={t('groups.edit')}
+        onPress={() => navigation.navigate('GroupForm', { groupId: id })}
+      />
+      <IconButton
+        icon="trash-outline"
+        color="primaryText"
+        label={t('groups.delete.action')}
+        onPress={confirmDeletion}
+      />
     </>
   );
 }
@@ -47,7 +64,10 @@ export function GroupScreen({ route }: StaticScreenProps<{ groupId: string | nul
   const { t } = locale;
   const navigation = useNavigation();
   const group = findRecord(useTable('groups'), groupId);
-  const members = listGroupMembers(useAppSelector(state => selectActivePeople(state, locale)), group);
+  const members = listGroupMembers(
+    useAppSelector(state => selectActivePeople(state, locale)),
+    group,
+  );
   const [direction, setDirection] = useState<'in' | 'out'>();
 
   if (!useHasRight('people')) {
@@ -69,14 +89,30 @@ export function GroupScreen({ route }: StaticScreenProps<{ groupId: string | nul
         onSelect={personId => navigation.navigate('Person', { personId })}
         header={
           <ButtonRow>
-            {group && <Button variant="outline" isCompact icon="person-add-outline" label={t('groups.move.in')} onPress={() => setDirection('in')} />}
+            {group && (
+              <Button
+                variant="outline"
+                isCompact
+                icon="person-add-outline"
+                label={t('groups.move.in')}
+                onPress={() => setDirection('in')}
+              />
+            )}
             {members.length > 0 && (
-              <Button variant="outline" isCompact icon="swap-horizontal" label={t('groups.move.out')} onPress={() => setDirection('out')} />
+              <Button
+                variant="outline"
+                isCompact
+                icon="swap-horizontal"
+                label={t('groups.move.out')}
+                onPress={() => setDirection('out')}
+              />
             )}
           </ButtonRow>
         }
       />
-      {direction && <MoveMembersSheet group={group} direction={direction} onClose={() => setDirection(undefined)} />}
+      {direction && (
+        <MoveMembersSheet group={group} direction={direction} onClose={() => setDirection(undefined)} />
+      )}
     </Screen>
   );
 }

@@ -29,7 +29,13 @@ function GroupRow({ group, memberCount }: { group: Group; memberCount: number })
       leading={<Avatar name={group.name} />}
       title={group.name}
       subtitle={overseerName || t('groups.noOverseer')}
-      trailing={useIsWaiting(group.id) ? <WaitingBadge recordId={group.id} /> : <Badge color="textMuted" label={t('people.count', { count: memberCount })} />}
+      trailing={
+        useIsWaiting(group.id) ? (
+          <WaitingBadge recordId={group.id} />
+        ) : (
+          <Badge color="textMuted" label={t('people.count', { count: memberCount })} />
+        )
+      }
       onPress={() => navigation.navigate('Group', { groupId: group.id })}
     />
   );
@@ -40,7 +46,10 @@ export function GroupsScreen(): ReactElement {
   const { t } = locale;
   const navigation = useNavigation();
   const groups = useAppSelector(state => selectSortedGroups(state, locale));
-  const peopleByGroupId = groupBy(useAppSelector(state => selectActivePeople(state, locale)), person => person.groupId);
+  const peopleByGroupId = groupBy(
+    useAppSelector(state => selectActivePeople(state, locale)),
+    person => person.groupId,
+  );
   const ungroupedCount = peopleByGroupId.get(null)?.length ?? 0;
   const [isExportOpen, setIsExportOpen] = useState(false);
   const addAction = { label: t('groups.add'), onPress: () => navigation.navigate('GroupForm', {}) };
@@ -58,7 +67,17 @@ export function GroupsScreen(): ReactElement {
     );
   }
   return (
-    <Screen title={t('groups.title')} addButton={addAction} actions={<IconButton icon="print-outline" label={t('groups.list.print')} onPress={() => setIsExportOpen(true)} />}>
+    <Screen
+      title={t('groups.title')}
+      addButton={addAction}
+      actions={
+        <IconButton
+          icon="print-outline"
+          label={t('groups.list.print')}
+          onPress={() => setIsExportOpen(true)}
+        />
+      }
+    >
       <RowCard>
         {groups.map(group => (
           <GroupRow key={group.id} group={group} memberCount={peopleByGroupId.get(group.id)?.length ?? 0} />
@@ -74,7 +93,16 @@ export function GroupsScreen(): ReactElement {
           />
         </RowCard>
       )}
-      {isExportOpen && <ExportSheet title={t('groups.list.title')} summary={t('groups.list.count', { count: groups.length })} details={t('groups.list.details')} action="print" buildDocument={buildGroupListDocument} onClose={() => setIsExportOpen(false)} />}
+      {isExportOpen && (
+        <ExportSheet
+          title={t('groups.list.title')}
+          summary={t('groups.list.count', { count: groups.length })}
+          details={t('groups.list.details')}
+          action="print"
+          buildDocument={buildGroupListDocument}
+          onClose={() => setIsExportOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

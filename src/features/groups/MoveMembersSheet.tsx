@@ -63,7 +63,12 @@ export function MoveMembersSheet({ group, direction, onClose }: MoveMembersSheet
         />
       </Sheet>
       {isChoosingGroup && (
-        <OptionSheet title={t('groups.move.target')} options={targetOptions} onSelect={moveMembers} onClose={() => setIsChoosingGroup(false)} />
+        <OptionSheet
+          title={t('groups.move.target')}
+          options={targetOptions}
+          onSelect={moveMembers}
+          onClose={() => setIsChoosingGroup(false)}
+        />
       )}
     </>
   );

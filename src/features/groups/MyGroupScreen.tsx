@@ -14,17 +14,29 @@ export function MyGroupScreen(): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const group = findRecord(useTable('groups'), useAppSelector(selectViewer).groupId);
-  const members = listGroupMembers(useAppSelector(state => selectActivePeople(state, locale)), group);
+  const members = listGroupMembers(
+    useAppSelector(state => selectActivePeople(state, locale)),
+    group,
+  );
 
   if (!group) {
     return (
       <Screen title={t('groups.mine')}>
-        <EmptyState icon="people" title={t('groups.notInGroup.title')} message={t('groups.notInGroup.message')} />
+        <EmptyState
+          icon="people"
+          title={t('groups.notInGroup.title')}
+          message={t('groups.notInGroup.message')}
+        />
       </Screen>
     );
   }
   return (
-    <Screen overline={t('groups.mine')} title={group.name} subtitle={t('people.count', { count: members.length })} hasList>
+    <Screen
+      overline={t('groups.mine')}
+      title={group.name}
+      subtitle={t('people.count', { count: members.length })}
+      hasList
+    >
       <GroupMemberList group={group} members={members} />
     </Screen>
   );

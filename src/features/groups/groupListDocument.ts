@@ -15,7 +15,9 @@ function buildGroupTable(context: DocumentContext, group: Group | undefined, mem
     const name = getFullName(member);
     const office = getOffice(group, member.id);
     const label = office && t(`groups.${office}`);
-    return label ? { content: html`<b>${name}</b> <span class="muted">${label}</span>`, text: `${name} ${label}` } : name;
+    return label
+      ? { content: html`<b>${name}</b> <span class="muted">${label}</span>`, text: `${name} ${label}` }
+      : name;
   });
   // Names run down each column, as in a directory.
   const rowCount = Math.ceil(cells.length / COLUMNS.length);
@@ -29,13 +31,21 @@ function buildGroupTable(context: DocumentContext, group: Group | undefined, mem
 /** Every group with its active members. It is meant for the notice board, so it has no contact details. */
 export function buildGroupListDocument(context: DocumentContext): PdfDocument {
   const { tables, locale } = context;
-  const people = sortByName(Object.values(tables.people).filter(person => person.active), locale.compareText);
-  const groups = Object.values(tables.groups).sort((first, second) => locale.compareText(first.name, second.name));
+  const people = sortByName(
+    Object.values(tables.people).filter(person => person.active),
+    locale.compareText,
+  );
+  const groups = Object.values(tables.groups).sort((first, second) =>
+    locale.compareText(first.name, second.name),
+  );
   const ungroupedPeople = listGroupMembers(people, undefined);
   const title = locale.t('groups.list.title');
   const groupTables = [
     ...groups.map(group => buildGroupTable(context, group, listGroupMembers(people, group))),
     ...(ungroupedPeople.length > 0 ? [buildGroupTable(context, undefined, ungroupedPeople)] : []),
   ];
-  return buildPdfDocument(context, { name: title, sections: [paginateGroups(context, { title }, groupTables)] });
+  return buildPdfDocument(context, {
+    name: title,
+    sections: [paginateGroups(context, { title }, groupTables)],
+  });
 }

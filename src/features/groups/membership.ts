@@ -24,5 +24,7 @@ export function getOffice(group: Group | undefined, personId: string): 'overseer
 /** Lists the overseer, the assistant, then the others in the order of `people`. No `group` lists the ungrouped. */
 export function listGroupMembers<Item extends Person>(people: Item[], group: Group | undefined): Item[] {
   const members = people.filter(person => person.groupId === (group?.id ?? null));
-  return ['overseer', 'assistant', undefined].flatMap(office => members.filter(member => getOffice(group, member.id) === office));
+  return ['overseer', 'assistant', undefined].flatMap(office =>
+    members.filter(member => getOffice(group, member.id) === office),
+  );
 }

@@ -6,7 +6,11 @@ import { moveToGroup } from './membership';
 
 function applyGroup(tables: Tables, group: Group): void {
   if (group.id in tables.groups) {
-    moveToGroup(tables, [group.overseerId, group.assistantId].filter(id => id !== null), group.id);
+    moveToGroup(
+      tables,
+      [group.overseerId, group.assistantId].filter(id => id !== null),
+      group.id,
+    );
     updateRecord(tables.groups, group.id, group);
   }
 }
@@ -24,7 +28,8 @@ export const createGroup: MutationDefinition<Group> = {
 
 export const updateGroup: MutationDefinition<Group> = {
   type: 'groups/updateGroup',
-  buildRequest: ({ id, ...body }) => buildRequest('put', '/groups/{group_id}', { path: { group_id: id }, body }),
+  buildRequest: ({ id, ...body }) =>
+    buildRequest('put', '/groups/{group_id}', { path: { group_id: id }, body }),
   apply: applyGroup,
   getRecordIds: ({ id }) => [id],
   describe: ({ name }, { t }) => t('groups.edits.update', { name }),
@@ -52,5 +57,8 @@ export const moveGroupMembers: MutationDefinition<Schemas['GroupMove']> = {
   apply: (tables, { personIds, groupId }) => moveToGroup(tables, personIds, groupId),
   getRecordIds: ({ personIds }) => personIds,
   describe: ({ personIds, groupId }, { t }, tables) =>
-    t('groups.edits.move', { count: personIds.length, name: findRecord(tables.groups, groupId)?.name ?? t('people.noGroup') }),
+    t('groups.edits.move', {
+      count: personIds.length,
+      name: findRecord(tables.groups, groupId)?.name ?? t('people.noGroup'),
+    }),
 };

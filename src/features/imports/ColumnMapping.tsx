@@ -36,15 +36,24 @@ function FileQuestions({ draft: { preview, options }, onChange }: ColumnMappingP
       )}
       {!preview.isHeaderRecognized && (
         <RowCard>
-          <SwitchRow title={t('imports.hasHeader')} isChecked={options.hasHeader} onChange={hasHeader => onChange({ hasHeader })} />
+          <SwitchRow
+            title={t('imports.hasHeader')}
+            isChecked={options.hasHeader}
+            onChange={hasHeader => onChange({ hasHeader })}
+          />
         </RowCard>
       )}
       {preview.ambiguousDate ? (
         <SelectField
           label={t('imports.dateOrder.label')}
-          error={options.dateOrder ? undefined : t('imports.dateOrder.question', { value: preview.ambiguousDate })}
+          error={
+            options.dateOrder ? undefined : t('imports.dateOrder.question', { value: preview.ambiguousDate })
+          }
           value={options.dateOrder}
-          options={(['day_first', 'month_first'] as const).map(value => ({ value, label: t(`imports.dateOrder.${value}`) }))}
+          options={(['day_first', 'month_first'] as const).map(value => ({
+            value,
+            label: t(`imports.dateOrder.${value}`),
+          }))}
           onChange={dateOrder => onChange({ dateOrder })}
         />
       ) : null}
@@ -58,17 +67,24 @@ export function ColumnMapping({ draft, onChange }: ColumnMappingProps): ReactEle
   const { preview, options } = draft;
   const [editedColumn, setEditedColumn] = useState<Column>();
   const missingLabels = preview.missingFields.map(field => getFieldLabel(field, locale));
-  const getTitle = ({ header, index }: Column): string => header || t('imports.columnNumber', { number: index + 1 });
-  const getLabel = (field: ColumnField | null): string => (field ? getFieldLabel(field, locale) : t('imports.ignored'));
+  const getTitle = ({ header, index }: Column): string =>
+    header || t('imports.columnNumber', { number: index + 1 });
+  const getLabel = (field: ColumnField | null): string =>
+    field ? getFieldLabel(field, locale) : t('imports.ignored');
 
   function setField({ index }: Column, field: ColumnField | null): void {
-    onChange({ overrides: [...options.overrides.filter(override => override.index !== index), { index, field }] });
+    onChange({
+      overrides: [...options.overrides.filter(override => override.index !== index), { index, field }],
+    });
   }
 
   return (
     <>
       {missingLabels.length > 0 ? (
-        <Banner icon="alert-circle" message={t('imports.missingFields', { fields: missingLabels.join(', ') })} />
+        <Banner
+          icon="alert-circle"
+          message={t('imports.missingFields', { fields: missingLabels.join(', ') })}
+        />
       ) : (
         <Text color="textMuted">{t('imports.mappingHint')}</Text>
       )}
@@ -88,7 +104,10 @@ export function ColumnMapping({ draft, onChange }: ColumnMappingProps): ReactEle
         <OptionSheet
           title={getTitle(editedColumn)}
           value={editedColumn.field}
-          options={[null, ...preview.availableFields].map(field => ({ value: field, label: getLabel(field) }))}
+          options={[null, ...preview.availableFields].map(field => ({
+            value: field,
+            label: getLabel(field),
+          }))}
           onSelect={field => setField(editedColumn, field)}
           onClose={() => setEditedColumn(undefined)}
         />

@@ -22,11 +22,15 @@ export function ImportFileScreen({ route }: StaticScreenProps<{ kind: ImportKind
   const { kind } = route.params;
   const { t } = useLocale();
   const describeError = useDescribeError();
-  const isAllowed = useAppSelector(state => (kind === 'people' ? selectHasRight(state, 'people') : selectIsAdmin(state)));
+  const isAllowed = useAppSelector(state =>
+    kind === 'people' ? selectHasRight(state, 'people') : selectIsAdmin(state),
+  );
   const { draft, error, isBusy, isImported, chooseFile, changeOptions, confirmImport } = useFileImport(kind);
   const [isReviewing, setIsReviewing] = useState(false);
   useDiscardPrompt(!isImported && Boolean(draft?.options.overrides.length));
-  const errorBanner = error && <Banner icon="alert-circle" color="primaryText" message={describeError(error)} />;
+  const errorBanner = error && (
+    <Banner icon="alert-circle" color="primaryText" message={describeError(error)} />
+  );
 
   if (!isAllowed) {
     return <UnavailableScreen reason="forbidden" />;
@@ -61,7 +65,12 @@ export function ImportFileScreen({ route }: StaticScreenProps<{ kind: ImportKind
         footer={
           <>
             {errorBanner}
-            <Button label={t(`imports.${kind}.confirm`, { count })} isDisabled={count === 0} isLoading={isBusy} onPress={confirmImport} />
+            <Button
+              label={t(`imports.${kind}.confirm`, { count })}
+              isDisabled={count === 0}
+              isLoading={isBusy}
+              onPress={confirmImport}
+            />
           </>
         }
       >
@@ -69,17 +78,25 @@ export function ImportFileScreen({ route }: StaticScreenProps<{ kind: ImportKind
       </Screen>
     );
   }
-  const isIncomplete = preview.missingFields.length > 0 || Boolean(preview.ambiguousDate && !options.dateOrder);
+  const isIncomplete =
+    preview.missingFields.length > 0 || Boolean(preview.ambiguousDate && !options.dateOrder);
   return (
     <Screen
       title={t('imports.columns')}
       subtitle={file.name}
       canRefresh={false}
-      actions={<IconButton icon="folder-open-outline" label={t('imports.chooseOtherFile')} onPress={chooseFile} />}
+      actions={
+        <IconButton icon="folder-open-outline" label={t('imports.chooseOtherFile')} onPress={chooseFile} />
+      }
       footer={
         <>
           {errorBanner}
-          <Button label={t('common.continue')} isDisabled={isIncomplete} isLoading={isBusy} onPress={() => setIsReviewing(true)} />
+          <Button
+            label={t('common.continue')}
+            isDisabled={isIncomplete}
+            isLoading={isBusy}
+            onPress={() => setIsReviewing(true)}
+          />
         </>
       }
     >

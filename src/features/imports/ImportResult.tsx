@@ -14,7 +14,10 @@ export function ImportResult({ kind, preview }: { kind: ImportKind; preview: Imp
   const { t } = useLocale();
   const navigation = useNavigation();
   return (
-    <Screen title={t('imports.finished')} footer={<Button label={t('common.done')} onPress={navigation.goBack} />}>
+    <Screen
+      title={t('imports.finished')}
+      footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
+    >
       <RowCounts preview={preview} />
       {kind === 'people' && (
         <>

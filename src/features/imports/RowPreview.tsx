@@ -23,7 +23,13 @@ export function RowCounts({ preview }: { preview: ImportPreview }): ReactElement
     <Card>
       <Row wrap justify="space-around">
         {(['new', 'matched', 'skipped'] as const).map(status => (
-          <Stack key={status} gap="none" align="center" accessible aria-label={`${t(`imports.status.${status}`)}: ${countRows(preview, status)}`}>
+          <Stack
+            key={status}
+            gap="none"
+            align="center"
+            accessible
+            aria-label={`${t(`imports.status.${status}`)}: ${countRows(preview, status)}`}
+          >
             <Text variant="figure" color={STATUS_STYLES[status].color}>
               {countRows(preview, status)}
             </Text>

@@ -39,5 +39,7 @@ export function getRowDetails({ number, groupName, month, category }: ImportRow,
 }
 
 export function getSkipReason({ reason, field, value }: ImportRow, locale: Locale): string | undefined {
-  return reason ? locale.t(`imports.reasons.${reason}`, { value, field: field && getFieldLabel(field, locale) }) : undefined;
+  return reason
+    ? locale.t(`imports.reasons.${reason}`, { value, field: field && getFieldLabel(field, locale) })
+    : undefined;
 }

@@ -47,7 +47,9 @@ export function useFileImport(kind: ImportKind): FileImport {
   }
 
   async function loadPreview(file: PickedFile, options: ImportOptions): Promise<void> {
-    const preview = await engine.send(buildRequest('post', `/imports/${kind}/preview`, { body: { file, options } }));
+    const preview = await engine.send(
+      buildRequest('post', `/imports/${kind}/preview`, { body: { file, options } }),
+    );
     setDraft({ file, options, preview });
   }
 
@@ -63,11 +65,14 @@ export function useFileImport(kind: ImportKind): FileImport {
           await loadPreview(file, DEFAULT_OPTIONS);
         }
       }),
-    changeOptions: async changes => draft && runStep(() => loadPreview(draft.file, { ...draft.options, ...changes })),
+    changeOptions: async changes =>
+      draft && runStep(() => loadPreview(draft.file, { ...draft.options, ...changes })),
     confirmImport: async () =>
       draft &&
       runStep(async () => {
-        await engine.send(buildRequest('post', `/imports/${kind}`, { body: { file: draft.file, options: draft.options } }));
+        await engine.send(
+          buildRequest('post', `/imports/${kind}`, { body: { file: draft.file, options: draft.options } }),
+        );
         setIsImported(true);
       }),
   };

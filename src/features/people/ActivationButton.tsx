@@ -22,7 +22,9 @@ export function ActivationButton({ member }: { member: Member }): ReactElement |
   const name = getFullName(member);
 
   async function sendChange(method: 'post' | 'delete', message: string): Promise<void> {
-    const request = buildRequest(method, '/people/{person_id}/deactivation', { path: { person_id: member.id } });
+    const request = buildRequest(method, '/people/{person_id}/deactivation', {
+      path: { person_id: member.id },
+    });
     if (await runAction(() => engine.send(request))) {
       showToast(message);
     }
@@ -43,7 +45,13 @@ export function ActivationButton({ member }: { member: Member }): ReactElement |
     return null;
   }
   return member.active ? (
-    <Button variant="danger" icon="person-remove-outline" label={t('people.deactivate.action')} isLoading={isRunning} onPress={deactivateMember} />
+    <Button
+      variant="danger"
+      icon="person-remove-outline"
+      label={t('people.deactivate.action')}
+      isLoading={isRunning}
+      onPress={deactivateMember}
+    />
   ) : (
     <Button
       variant="outline"

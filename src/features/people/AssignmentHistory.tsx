@@ -38,7 +38,10 @@ export function AssignmentHistory({ personId }: { personId: string }): ReactElem
       <SegmentedControl
         value={period}
         onChange={setPeriod}
-        options={PERIODS.map(value => ({ value, label: `${t(`people.history.${value}`)} ${assignmentsByPeriod[value].length}` }))}
+        options={PERIODS.map(value => ({
+          value,
+          label: `${t(`people.history.${value}`)} ${assignmentsByPeriod[value].length}`,
+        }))}
       />
       {assignments.length === 0 ? (
         <Card>
@@ -55,7 +58,11 @@ export function AssignmentHistory({ personId }: { personId: string }): ReactElem
             />
           ))}
           {assignments.length > rowCount && (
-            <Button variant="text" label={t('people.history.more')} onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)} />
+            <Button
+              variant="text"
+              label={t('people.history.more')}
+              onPress={() => setRowCount(rowCount + ROW_COUNT_STEP)}
+            />
           )}
         </RowCard>
       )}

@@ -37,7 +37,11 @@ export function BulkEligibilityScreen(): ReactElement {
 
   async function submitChanges(changes: Change[]): Promise<void> {
     if ((await submitMutation(changeEligibility, { changes })) && changes.length > 1) {
-      const inverse = changes.map(({ personId, added, removed }) => ({ personId, added: removed, removed: added }));
+      const inverse = changes.map(({ personId, added, removed }) => ({
+        personId,
+        added: removed,
+        removed: added,
+      }));
       showToast(t('people.bulk.changed', { count: changes.length }), {
         label: t('common.undo'),
         onPress: () => submitMutation(changeEligibility, { changes: inverse }),

@@ -19,7 +19,9 @@ import { useIssueCodes } from './useIssueCodes';
 function CodeBadge({ member }: { member: Member }): ReactElement | null {
   const { t } = useLocale();
   const status = getSignInStatus(member);
-  return member.hasCode ? <Badge color={SIGN_IN_STYLES[status].color} label={t(`people.signIn.${status}`)} /> : null;
+  return member.hasCode ? (
+    <Badge color={SIGN_IN_STYLES[status].color} label={t(`people.signIn.${status}`)} />
+  ) : null;
 }
 
 /** Issues codes to many people at once: those of `groupId`, or of the whole congregation. */
@@ -32,9 +34,12 @@ export function CodeCardsScreen({ route }: StaticScreenProps<{ groupId?: string 
   const group = findRecord(useTable('groups'), groupId);
   // The viewer is left out, so that "Select all" cannot replace their own code by accident.
   const members = useAppSelector(state => selectActiveMembers(state, locale)).filter(
-    member => member.id !== viewerId && canManageAccess(isAdmin, member) && (!groupId || member.groupId === groupId),
+    member =>
+      member.id !== viewerId && canManageAccess(isAdmin, member) && (!groupId || member.groupId === groupId),
   );
-  const [checkedIds, setCheckedIds] = useState(() => members.filter(member => !member.hasCode).map(member => member.id));
+  const [checkedIds, setCheckedIds] = useState(() =>
+    members.filter(member => !member.hasCode).map(member => member.id),
+  );
   const checkedMembers = members.filter(member => checkedIds.includes(member.id));
   const { codes, isIssuing, issueCodes } = useIssueCodes();
 

@@ -51,7 +51,9 @@ export function IssuedCodes({ codes }: { codes: Record<string, string> }): React
       title={t('people.cards.title')}
       subtitle={`${t('people.code.congregation')}: ${congregationCode}`}
       hasList
-      footer={<Button icon="print-outline" label={t('people.cards.print')} onPress={() => setIsExportOpen(true)} />}
+      footer={
+        <Button icon="print-outline" label={t('people.cards.print')} onPress={() => setIsExportOpen(true)} />
+      }
     >
       <VirtualList
         header={<Banner icon="eye-off-outline" message={t('people.cards.shownOnce')} />}

@@ -20,7 +20,13 @@ interface MemberChecklistProps {
 }
 
 /** Picks any number of people. "Select all" applies to those that the search and filter show. */
-export function MemberChecklist({ members, checkedIds, onChange, header, renderBadge }: MemberChecklistProps): ReactElement {
+export function MemberChecklist({
+  members,
+  checkedIds,
+  onChange,
+  header,
+  renderBadge,
+}: MemberChecklistProps): ReactElement {
   const { t } = useLocale();
   const { controls, matches, emptyState, describeMember } = useMemberFilter(members);
   const checkedIdSet = new Set(checkedIds);

@@ -39,9 +39,24 @@ function PeopleMenu({ onClose }: { onClose: () => void }): ReactElement {
           description: t('groups.description'),
           onPress: () => navigation.navigate('Groups'),
         },
-        { icon: 'qr-code-outline', label: t('people.cards.title'), description: t('people.cards.description'), onPress: () => navigation.navigate('CodeCards', {}) },
-{ icon: 'document-attach-outline', label: t('imports.people.title'), description: t('imports.description'), onPress: () => navigation.navigate('ImportFile', { kind: 'people' }) },
-isAdmin && { icon: 'stats-chart-outline', label: t('imports.reports.title'), description: t('imports.description'), onPress: () => navigation.navigate('ImportFile', { kind: 'reports' }) },
+        {
+          icon: 'qr-code-outline',
+          label: t('people.cards.title'),
+          description: t('people.cards.description'),
+          onPress: () => navigation.navigate('CodeCards', {}),
+        },
+        {
+          icon: 'document-attach-outline',
+          label: t('imports.people.title'),
+          description: t('imports.description'),
+          onPress: () => navigation.navigate('ImportFile', { kind: 'people' }),
+        },
+        isAdmin && {
+          icon: 'stats-chart-outline',
+          label: t('imports.reports.title'),
+          description: t('imports.description'),
+          onPress: () => navigation.navigate('ImportFile', { kind: 'reports' }),
+        },
       ]}
     />
   );
@@ -63,7 +78,13 @@ export function PeopleScreen(): ReactElement {
     <Screen
       title={t('people.title')}
       hasList
-      actions={<IconButton icon="ellipsis-horizontal" label={t('common.moreActions')} onPress={() => setIsMenuOpen(true)} />}
+      actions={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label={t('common.moreActions')}
+          onPress={() => setIsMenuOpen(true)}
+        />
+      }
       addButton={{ label: t('people.add'), onPress: () => navigation.navigate('PersonForm', {}) }}
     >
       <VirtualList
@@ -83,7 +104,10 @@ export function PeopleScreen(): ReactElement {
         footer={
           isOnlyViewer && (
             <EmptyState icon="people" title={t('people.empty.title')} message={t('people.empty.message')}>
-              <Button label={t('imports.people.title')} onPress={() => navigation.navigate('ImportFile', { kind: 'people' })} />
+              <Button
+                label={t('imports.people.title')}
+                onPress={() => navigation.navigate('ImportFile', { kind: 'people' })}
+              />
             </EmptyState>
           )
         }

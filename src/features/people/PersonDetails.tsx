@@ -58,7 +58,10 @@ export function ContactCard({ member }: { member: Member }): ReactElement {
 export function HouseholdSection({ member }: { member: Member }): ReactElement | null {
   const locale = useLocale();
   const navigation = useNavigation();
-  const relatives = listRelatives(useAppSelector(state => selectMembers(state, locale)), member);
+  const relatives = listRelatives(
+    useAppSelector(state => selectMembers(state, locale)),
+    member,
+  );
   if (relatives.length === 0) {
     return null;
   }

@@ -21,25 +21,48 @@ const EMAIL_PATTERN = /^([^\s@]+@[^\s@]+)?$/;
 
 /** Next month and the recent past, newest first, plus `selectedMonth` if it is older. */
 function listMonths(currentMonth: string, selectedMonth: string): string[] {
-  const months = Array.from({ length: SELECTABLE_MONTH_COUNT }, (_, index) => addMonths(currentMonth, 1 - index));
+  const months = Array.from({ length: SELECTABLE_MONTH_COUNT }, (_, index) =>
+    addMonths(currentMonth, 1 - index),
+  );
   return [...new Set([...months, selectedMonth])];
 }
 
-export function PersonFields({ form, personId }: { form: UseFormReturn<PersonFormValues>; personId?: string }): ReactElement {
+export function PersonFields({
+  form,
+  personId,
+}: {
+  form: UseFormReturn<PersonFormValues>;
+  personId?: string;
+}): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const currentMonth = getMonth(useAppSelector(selectToday));
   const groups = useAppSelector(state => selectSortedGroups(state, locale));
   const members = useAppSelector(state => selectMembers(state, locale));
-  const [standing, publisherSince] = useWatch({ control: form.control, name: ['standing', 'publisherSince'] });
+  const [standing, publisherSince] = useWatch({
+    control: form.control,
+    name: ['standing', 'publisherSince'],
+  });
   const nameInput = { autoCapitalize: 'words', autoCorrect: false } as const;
   return (
     <>
       <FormFields
         form={form}
         fields={[
-          { kind: 'text', name: 'firstName', label: t('people.firstName'), rules: RULES.firstName, input: nameInput },
-          { kind: 'text', name: 'lastName', label: t('people.lastName'), rules: RULES.lastName, input: nameInput },
+          {
+            kind: 'text',
+            name: 'firstName',
+            label: t('people.firstName'),
+            rules: RULES.firstName,
+            input: nameInput,
+          },
+          {
+            kind: 'text',
+            name: 'lastName',
+            label: t('people.lastName'),
+            rules: RULES.lastName,
+            input: nameInput,
+          },
           {
             kind: 'select',
             name: 'gender',
@@ -88,14 +111,21 @@ export function PersonFields({ form, personId }: { form: UseFormReturn<PersonFor
       <FormFields
         form={form}
         fields={[
-          { kind: 'text', name: 'phone', label: t('people.phone'), rules: RULES.phone, input: { keyboardType: 'phone-pad' } },
+          {
+            kind: 'text',
+            name: 'phone',
+            label: t('people.phone'),
+            rules: RULES.phone,
+            input: { keyboardType: 'phone-pad' },
+          },
           {
             kind: 'text',
             name: 'email',
             label: t('people.email'),
             hint: t('people.contactHint'),
             rules: RULES.email,
-            validate: ({ email }) => (EMAIL_PATTERN.test(email.trim()) ? undefined : t('people.invalidEmail')),
+            validate: ({ email }) =>
+              EMAIL_PATTERN.test(email.trim()) ? undefined : t('people.invalidEmail'),
             input: { keyboardType: 'email-address', autoCapitalize: 'none', autoCorrect: false },
           },
         ]}

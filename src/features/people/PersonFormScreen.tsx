@@ -52,7 +52,10 @@ export function PersonFormScreen({ route }: StaticScreenProps<{ personId?: strin
     if (relativeEdit && !(await submitMutation(updatePerson, relativeEdit))) {
       return false;
     }
-    const isSaved = await submitFormMutation(personId ? updatePerson : createPerson, { id: personId ?? generateId(), values });
+    const isSaved = await submitFormMutation(personId ? updatePerson : createPerson, {
+      id: personId ?? generateId(),
+      values,
+    });
     if (isSaved && !personId) {
       showToast(t('people.added'));
     }

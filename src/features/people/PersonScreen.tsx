@@ -38,13 +38,21 @@ export function PersonScreen({ route }: StaticScreenProps<{ personId: string }>)
   return (
     <Screen
       title={getFullName(member)}
-      actions={<IconButton icon="create-outline" label={t('people.edit')} onPress={() => navigation.navigate('PersonForm', { personId })} />}
+      actions={
+        <IconButton
+          icon="create-outline"
+          label={t('people.edit')}
+          onPress={() => navigation.navigate('PersonForm', { personId })}
+        />
+      }
     >
       <Row wrap gap="sm">
         <Badge label={t(`people.standings.${getStanding(member)}`)} />
         {pioneerCategory && <Badge color="success" label={t(`reports.category.${pioneerCategory}`)} />}
         {member.gender && <Badge color="textMuted" label={t(`people.genders.${member.gender}`)} />}
-        {member.role !== 'publisher' && <Badge icon="shield-checkmark-outline" color="warning" label={t(`people.roles.${member.role}`)} />}
+        {member.role !== 'publisher' && (
+          <Badge icon="shield-checkmark-outline" color="warning" label={t(`people.roles.${member.role}`)} />
+        )}
         <WaitingBadge recordId={personId} />
       </Row>
       {member.active ? (

@@ -1,18 +1,16 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { StyleSheet } from 'react-native';
 
 import { Card, RowCard } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
+import { QrCode } from '../../components/QrCode';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
 import { useLocale } from '../../i18n';
 import { usePlatform } from '../../platform/context';
-import { LIGHT_COLORS, RADIUS, SPACING } from '../../theme';
+import { SPACING } from '../../theme';
 import { buildSignInLink, formatPersonalCode } from './signInLink';
-
-const QR_SIZE = 156;
 
 function CodeRow({ label, code, text }: { label: string; code: string; text: string }): ReactElement {
   const { t } = useLocale();
@@ -45,10 +43,7 @@ export function PersonalCodeCard(props: { congregationCode: string; personalCode
   return (
     <Stack>
       <Card>
-        {/* Cameras need a dark code on a light ground, in either theme. */}
-        <View accessible role="img" aria-label={t('people.code.qr')} style={styles.qr}>
-          <QRCode value={buildSignInLink(congregationCode, personalCode)} size={QR_SIZE} />
-        </View>
+        <QrCode value={buildSignInLink(congregationCode, personalCode)} label={t('people.code.qr')} />
         <Text variant="secondary" color="textMuted" align="center">
           {t('people.code.scanHint')}
         </Text>
@@ -66,12 +61,6 @@ export function PersonalCodeCard(props: { congregationCode: string; personalCode
 }
 
 const styles = StyleSheet.create({
-  qr: {
-    alignSelf: 'center',
-    padding: SPACING.lg,
-    borderRadius: RADIUS.card,
-    backgroundColor: LIGHT_COLORS.surface,
-  },
   codeRow: { paddingVertical: SPACING.sm, paddingLeft: SPACING.lg, paddingRight: SPACING.xs },
   code: { fontSize: 24, lineHeight: 32, letterSpacing: 3 },
 });

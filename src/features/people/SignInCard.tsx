@@ -45,7 +45,11 @@ export function SignInCard({ member }: { member: Member }): ReactElement {
         />
       )}
       {codes && (
-        <Sheet title={getFullName(member)} onClose={clearCodes} footer={<Button label={t('common.done')} onPress={clearCodes} />}>
+        <Sheet
+          title={getFullName(member)}
+          onClose={clearCodes}
+          footer={<Button label={t('common.done')} onPress={clearCodes} />}
+        >
           <Banner icon="eye-off-outline" message={t('people.code.shownOnce')} />
           <PersonalCodeCard congregationCode={congregationCode ?? ''} personalCode={codes[member.id]} />
         </Sheet>

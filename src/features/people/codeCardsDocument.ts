@@ -34,17 +34,27 @@ export interface CodeCard {
 function renderQrCode(text: string): Html {
   const { size, data } = createQrCode(text).modules;
   const strokes = Array.from({ length: size }, (_, y) =>
-    [...data.subarray(y * size, (y + 1) * size).join('').matchAll(/1+/g)].map(run => `M${run.index} ${y + 0.5}h${run[0].length}`),
+    [
+      ...data
+        .subarray(y * size, (y + 1) * size)
+        .join('')
+        .matchAll(/1+/g),
+    ].map(run => `M${run.index} ${y + 0.5}h${run[0].length}`),
   );
   return html`<svg viewBox="0 0 ${size} ${size}" shape-rendering="crispEdges">
     <path stroke="black" d="${strokes.flat().join('')}" />
   </svg>`;
 }
 
-function renderCard({ congregation, tables, locale: { t } }: DocumentContext, { person, personalCode }: CodeCard): Html {
+function renderCard(
+  { congregation, tables, locale: { t } }: DocumentContext,
+  { person, personalCode }: CodeCard,
+): Html {
   const name = getFullName(person);
   const congregationCode = congregation.code ?? '';
-  const origin = [congregation.name, findRecord(tables.groups, person.groupId)?.name].filter(Boolean).join(' · ');
+  const origin = [congregation.name, findRecord(tables.groups, person.groupId)?.name]
+    .filter(Boolean)
+    .join(' · ');
   return html`<div class="card">
     <div class="name ${name.length > LONG_NAME_LENGTH && 'long'}">${name}</div>
     <div class="origin muted">${origin}</div>

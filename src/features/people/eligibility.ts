@@ -49,7 +49,10 @@ export type PresetName = keyof typeof ELIGIBILITY_PRESETS;
 export const PRESET_NAMES = Object.keys(ELIGIBILITY_PRESETS) as PresetName[];
 
 /** Returns undefined if `profile` has neither an appointment nor a gender. */
-export function findPresetName({ privileges, gender }: Pick<Profile, 'privileges' | 'gender'>): PresetName | undefined {
+export function findPresetName({
+  privileges,
+  gender,
+}: Pick<Profile, 'privileges' | 'gender'>): PresetName | undefined {
   if (privileges.includes('elder')) {
     return 'elder';
   }

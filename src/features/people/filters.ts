@@ -20,13 +20,23 @@ export type PeopleFilter = keyof typeof PREDICATES;
 export const PEOPLE_FILTERS = Object.keys(PREDICATES) as PeopleFilter[];
 
 /** Deactivated people appear under the filter of that name, and under no other. */
-export function filterMembers(members: Member[], filter: PeopleFilter, pioneerIds: ReadonlySet<string>): Member[] {
-  return members.filter(member => member.active !== (filter === 'deactivated') && PREDICATES[filter](member, pioneerIds));
+export function filterMembers(
+  members: Member[],
+  filter: PeopleFilter,
+  pioneerIds: ReadonlySet<string>,
+): Member[] {
+  return members.filter(
+    member => member.active !== (filter === 'deactivated') && PREDICATES[filter](member, pioneerIds),
+  );
 }
 
 /** Those who are enrolled as pioneers this month. */
 export const selectPioneerIds = createAppSelector(
   [state => state.sync.tables.pioneerEnrolments, selectToday],
   (enrolments, today) =>
-    new Set(Object.values(enrolments).filter(enrolment => includesMonth(enrolment, getMonth(today))).map(enrolment => enrolment.personId)),
+    new Set(
+      Object.values(enrolments)
+        .filter(enrolment => includesMonth(enrolment, getMonth(today)))
+        .map(enrolment => enrolment.personId),
+    ),
 );

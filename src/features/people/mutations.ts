@@ -53,7 +53,9 @@ export const changeEligibility: MutationDefinition<Schemas['EligibilityChanges']
     for (const { personId, added, removed } of changes) {
       const values = [...(findRecord(tables.profiles, personId)?.eligibility ?? []), ...added];
       updateRecord(tables.profiles, personId, {
-        eligibility: ENUM_VALUES.Eligibility.filter(value => values.includes(value) && !removed.includes(value)),
+        eligibility: ENUM_VALUES.Eligibility.filter(
+          value => values.includes(value) && !removed.includes(value),
+        ),
       });
     }
   },

@@ -18,7 +18,11 @@ export function listRelatives(members: Member[], member: Member): Member[] {
   return householdId ? members.filter(other => other.householdId === householdId && other.id !== id) : [];
 }
 
-export function getFormValues(member: Member | undefined, members: Member[], currentMonth: string): PersonFormValues {
+export function getFormValues(
+  member: Member | undefined,
+  members: Member[],
+  currentMonth: string,
+): PersonFormValues {
   return {
     firstName: member?.firstName ?? '',
     lastName: member?.lastName ?? '',
@@ -61,5 +65,16 @@ export function buildPersonEdits(formValues: PersonFormValues, tables: Tables): 
 function getPersonInput(member: Member): PersonInput {
   const { firstName, lastName, gender, groupId, householdId, phone, email } = member;
   const { privileges, eligibility, publisherSince } = member;
-  return { firstName, lastName, gender, groupId, householdId, phone, email, privileges, eligibility, publisherSince };
+  return {
+    firstName,
+    lastName,
+    gender,
+    groupId,
+    householdId,
+    phone,
+    email,
+    privileges,
+    eligibility,
+    publisherSince,
+  };
 }

@@ -41,7 +41,10 @@ export const selectSortedGroups = createAppSelector(
 /** A person with the details that only elders sync. */
 export type Member = Person & Profile;
 
-export function findMember(tables: Pick<Tables, 'people' | 'profiles'>, personId: string | null | undefined): Member | undefined {
+export function findMember(
+  tables: Pick<Tables, 'people' | 'profiles'>,
+  personId: string | null | undefined,
+): Member | undefined {
   const person = findRecord(tables.people, personId);
   const profile = findRecord(tables.profiles, personId);
   return person && profile && !person.isErased ? { ...person, ...profile } : undefined;

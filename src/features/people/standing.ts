@@ -1,7 +1,13 @@
 import type { Profile } from '../../api/types';
 
 /** A person's privilege, or else whether they report ministry: the one choice that the form offers. */
-export const STANDINGS = ['publisher', 'unbaptized_publisher', 'ministerial_servant', 'elder', 'student'] as const;
+export const STANDINGS = [
+  'publisher',
+  'unbaptized_publisher',
+  'ministerial_servant',
+  'elder',
+  'student',
+] as const;
 
 export type Standing = (typeof STANDINGS)[number];
 

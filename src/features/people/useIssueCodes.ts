@@ -31,7 +31,9 @@ export function useIssueCodes(): CodeIssuer {
       confirmLabel: t('people.code.replaceConfirm', { count }),
     };
     if (count === 0 || (await confirm(question))) {
-      const request = buildRequest('post', '/personal-codes', { body: { personIds: members.map(member => member.id) } });
+      const request = buildRequest('post', '/personal-codes', {
+        body: { personIds: members.map(member => member.id) },
+      });
       await runAction(async () => setCodes((await engine.send(request)).codesByPersonId));
     }
   }

@@ -30,11 +30,17 @@ export function useMemberFilter(members: Member[]): MemberFilter {
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState<PeopleFilter>('all');
   const filteredMembers = filterMembers(members, filter, pioneerIds);
-  const chips = PEOPLE_FILTERS.map(name => ({ name, count: filterMembers(members, name, pioneerIds).length }));
+  const chips = PEOPLE_FILTERS.map(name => ({
+    name,
+    count: filterMembers(members, name, pioneerIds).length,
+  }));
 
   function describeMember(member: Member): string {
     const standing = getStanding(member);
-    return [findRecord(groups, member.groupId)?.name, standing !== 'publisher' && t(`people.standings.${standing}`)]
+    return [
+      findRecord(groups, member.groupId)?.name,
+      standing !== 'publisher' && t(`people.standings.${standing}`),
+    ]
       .filter(Boolean)
       .join(' · ');
   }
@@ -42,7 +48,11 @@ export function useMemberFilter(members: Member[]): MemberFilter {
   return {
     controls: (
       <>
-        <SearchBox label={t('people.search', { count: filteredMembers.length })} value={query} onChange={setQuery} />
+        <SearchBox
+          label={t('people.search', { count: filteredMembers.length })}
+          value={query}
+          onChange={setQuery}
+        />
         <ChipBar>
           {chips
             .filter(({ name, count }) => count > 0 || name === filter)
@@ -57,8 +67,14 @@ export function useMemberFilter(members: Member[]): MemberFilter {
         </ChipBar>
       </>
     ),
-    matches: filterByQuery(filteredMembers, query, member => `${getFullName(member)} ${describeMember(member)}`),
-    emptyState: <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />,
+    matches: filterByQuery(
+      filteredMembers,
+      query,
+      member => `${getFullName(member)} ${describeMember(member)}`,
+    ),
+    emptyState: (
+      <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />
+    ),
     describeMember,
   };
 }
