@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, renderScreen, typeInto } from '../../testing/renderScreen';
+import { pressButton, pressControl, renderScreen, typeInto } from '../../testing/renderScreen';
+import { ELIGIBILITY_PRESETS } from './eligibility';
+import { getPersonId } from './testSupport';
 
 it('adds a person', async () => {
   const { server } = await renderScreen('PersonForm', {});
@@ -28,4 +30,52 @@ it('asks before discarding typed input', async () => {
   await pressButton('Back');
 
   expect(screen.getByRole('heading', { name: 'Discard your changes?' })).toBeOnTheScreen();
+});
+
+it('fills in the eligibility from a preset', async () => {
+  const personId = getPersonId('Ana Ribeiro');
+  const { server } = await renderScreen('PersonForm', { personId });
+
+  await pressButton(/^Preset/);
+  await pressControl('radio', 'Brother');
+  await pressButton('Save');
+
+  expect(server.tables.profiles[personId].eligibility).toEqual(ELIGIBILITY_PRESETS.brother);
+});
+
+it('starts a household with someone who had none', async () => {
+  const personId = getPersonId('Ana Ribeiro');
+  const relativeId = getPersonId('Joy Adeyemi');
+  const { server } = await renderScreen('PersonForm', { personId }, {
+    arrange: tables => (tables.profiles[relativeId].householdId = null),
+  });
+
+  await pressButton(/^Same household as/);
+  await pressControl('radio', 'Joy Adeyemi');
+  await pressButton('Save');
+
+  const { profiles } = server.tables;
+  expect(profiles[personId].householdId).toEqual(expect.any(String));
+  expect(profiles[relativeId].householdId).toBe(profiles[personId].householdId);
+});
+
+it('expects no reports from a student', async () => {
+  const personId = getPersonId('Ana Ribeiro');
+  const { server } = await renderScreen('PersonForm', { personId });
+
+  await pressButton(/^Serves as/);
+  await pressControl('radio', 'Student, not a publisher');
+  await pressButton('Save');
+
+  expect(server.tables.profiles[personId].publisherSince).toBeNull();
+});
+
+it('asks before adding a name that is already listed', async () => {
+  await renderScreen('PersonForm', {});
+
+  await typeInto('First name', 'Ana');
+  await typeInto('Last name', 'Ribeiro');
+  await pressButton('Save');
+
+  expect(screen.getByRole('heading', { name: 'Ana Ribeiro is already listed' })).toBeOnTheScreen();
 });
