@@ -6,7 +6,7 @@ from dataclasses import dataclass
 from typing import TypeVar
 
 from lampstand.imports.schemas import ColumnField, ImportField, ImportRow, RowStatus, SkipReason
-from lampstand.imports.text import build_key
+from lampstand.imports.text import build_key, fold_text
 from lampstand.imports.vocabulary import BOOLEANS, PLACEHOLDERS
 
 ValueT = TypeVar("ValueT")
@@ -73,7 +73,7 @@ class Record:
     def parse_count(self, field: ColumnField, maximum: int) -> int | None:
         if not (text := self.parse_text(field)):
             return None
-        match = WHOLE_NUMBER.fullmatch(text)
+        match = WHOLE_NUMBER.fullmatch(fold_text(text))
         if match is None or int(match[1]) > maximum:
             raise SkippedRowError(SkipReason.INVALID_VALUE, field, text)
         return int(match[1])

@@ -3,6 +3,7 @@
 import base64
 import csv
 import io
+import math
 import re
 import unicodedata
 import zipfile
@@ -23,10 +24,10 @@ MAX_CELL_COUNT = 2_000_000
 MAX_UNPACKED_BYTES = 20_000_000
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_ROW_COUNT = 50
-# cp1252 is the Windows code page of all four supported languages.
+# In order of preference. cp1252 is the Windows code page of all four supported languages.
 ENCODINGS = ["utf_8", "utf_16", "cp1252"]
 ZIP_SIGNATURE = b"PK\x03\x04"
-INVISIBLE_CHARACTERS = re.compile("[\x00\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
+INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0e-\x1f\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060\ufeff]")
 
 
 @dataclass(frozen=True)
@@ -92,7 +93,9 @@ def count_separators(text: str, delimiter: str) -> int:
 
 
 def read_csv(content: bytes) -> Sheet:
-    match = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=1).best()
+    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=math.inf)
+    # The library ranks by how much a text resembles prose, and so misreads short UTF-8 lists as cp1252.
+    match = min(matches, key=lambda candidate: ENCODINGS.index(candidate.encoding), default=None)
     text = str(match)
     if match is None or "\x00" in text:
         raise UnsupportedFileError

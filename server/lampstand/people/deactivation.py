@@ -9,8 +9,9 @@ from lampstand.notifications.sending import list_elder_ids, notify_people
 from lampstand.people.models import Person
 from lampstand.schedules import release as schedules
 from lampstand.sync.write import RequestWrite, Write
+from lampstand.territories import release as territories
 
-RELEASING_AREAS = (schedules, duties)
+RELEASING_AREAS = (schedules, duties, territories)
 
 
 def deactivate_person(write: RequestWrite, person: Person) -> None:

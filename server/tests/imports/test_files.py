@@ -47,6 +47,12 @@ def test_file_gives_the_same_people_as_a_clean_one(elder, content):
     assert list_names(get_preview(elder, content)) == EXPECTED_NAMES
 
 
+def test_short_utf8_file_with_two_alphabets_is_not_read_as_cp1252(elder):
+    preview = get_preview(elder, "Name;Vorname\nИван;Inés;\n")
+
+    assert list_names(preview) == [("Inés", "Иван")]
+
+
 REJECTED_FILES = {
     "empty": (b"\n,,\n", "import_empty_file"),
     "binary": (b"\xd0\xcf\x11\xe0\xa1\xb1\x1a\xe1\x00\x00\x00\x81", "import_unsupported_file"),

@@ -17,6 +17,7 @@ import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { ActivationButton } from './ActivationButton';
 import { AssignmentHistory } from './AssignmentHistory';
 import { ContactCard, EligibilitySection, HouseholdSection } from './PersonDetails';
+import { PersonLinks } from './PersonLinks';
 import { findMember } from './selectors';
 import { SignInCard } from './SignInCard';
 import { getStanding } from './standing';
@@ -64,6 +65,7 @@ export function PersonScreen({ route }: StaticScreenProps<{ personId: string }>)
         </>
       )}
       <ContactCard member={member} />
+      <PersonLinks member={member} />
       <HouseholdSection member={member} />
       <EligibilitySection member={member} />
       <AssignmentHistory personId={personId} />
