@@ -1,4 +1,4 @@
-import { chooseCsvFile, keepOnlyAdmin, openPeople, openPerson } from '../support/people';
+import { chooseCsvFile, keepOnlyAdmin, openGroups, openPeople, openPerson } from '../support/people';
 import { test } from '../support/screenshots';
 
 const LONG_NAME = { firstName: 'Maria Magdalena', lastName: 'Abendroth-Wolfeschlegelsteine' };
@@ -9,7 +9,9 @@ Okafor;Daniel;M;East;;
 Roux;Chloé;blue;East;;`;
 
 test('people', async ({ seed, openPhone, t, capture }) => {
-  const { logins } = await seed(({ tables }) => void Object.assign(Object.values(tables.people)[2], LONG_NAME));
+  const { logins } = await seed(
+    ({ tables }) => void Object.assign(Object.values(tables.people)[2], LONG_NAME),
+  );
   const phone = await openPhone(logins.admin);
   await openPeople(phone, t);
   await capture(phone, 'people-list');
@@ -42,12 +44,7 @@ test('people', async ({ seed, openPhone, t, capture }) => {
 
 test('groups', async ({ seed, openPhone, t, capture }) => {
   const phone = await openPhone((await seed()).logins.admin);
-  await phone.openTab(t('common.tabs.More'));
-  await phone.press(t('groups.mine'));
-  await capture(phone, 'groups-mine');
-  await phone.press(t('common.back'));
-
-  await phone.press(t('groups.title'));
+  await openGroups(phone, t);
   await capture(phone, 'groups-list');
   await phone.press('North');
   await capture(phone, 'groups-detail');
@@ -78,4 +75,11 @@ test('import', async ({ seed, openPhone, t, capture }) => {
   await capture(phone, 'people-cards-select');
   await phone.press(t('people.cards.generate', { count: 2 }));
   await capture(phone, 'people-cards-issued');
+});
+
+test('my group', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed()).logins.publisher);
+  await phone.openTab(t('common.tabs.More'));
+  await phone.press(t('groups.mine'));
+  await capture(phone, 'groups-mine');
 });

@@ -19,14 +19,26 @@ export async function openPeople(phone: Phone, t: Translate = ENGLISH): Promise<
   await phone.press(t('people.title'));
 }
 
+export async function openGroups(phone: Phone, t: Translate = ENGLISH): Promise<void> {
+  await openPeople(phone, t);
+  await phone.press(t('common.moreActions'));
+  await phone.press(t('groups.title'));
+}
+
 export async function openPerson(phone: Phone, name: string, t: Translate = ENGLISH): Promise<void> {
   await phone.page.getByRole('searchbox').last().fill(name);
   await phone.press(name);
   await phone.getControl('button', t('people.edit')).waitFor();
 }
 
-export async function chooseCsvFile(phone: Phone, content: string | Buffer, t: Translate = ENGLISH): Promise<void> {
+export async function chooseCsvFile(
+  phone: Phone,
+  content: string | Buffer,
+  t: Translate = ENGLISH,
+): Promise<void> {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.press(t('imports.chooseFile'));
-  await (await fileChooser).setFiles({ name: 'publishers.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await (
+    await fileChooser
+  ).setFiles({ name: 'publishers.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
 }

@@ -11,7 +11,8 @@ SHARED_HEADERS: dict[ColumnField, str] = {
     ImportField.FULL_NAME: "full-name name display-name publisher-name vollständiger-Name nombre "
     "nombre-completo nombre-y-apellidos nom nom-complet nom-et-prénom",
     ImportField.PIONEER: "pioneer pioneer-status regular-pioneer Pionier Pionierstatus allgemeiner-Pionier "
-    "precursor precursorado precursor-regular pionnier pionnier-permanent",
+    "precursor precursorado precursor-regular pionnier pionnier-permanent category Dienstart "
+    "categoría catégorie",
     ImportField.IS_AUXILIARY: "AP auxiliary auxiliary-pioneer aux-pioneer Hilfspionier HiPi "
     "precursor-auxiliar pionnier-auxiliaire",
 }
@@ -69,9 +70,10 @@ REPORT_HEADERS: dict[ColumnField, str] = {
     ImportField.STUDIES: "studies Bible-studies Studien Bibelstudien Bibelkurse cursos cursos-bíblicos "
     "estudios cours cours-bibliques",
     ImportField.HOURS: "hours Stunden horas heures",
-    ImportField.CREDIT_HOURS: "credit credit-hours Gutschrift Stundengutschrift crédito crédit-d’heures",
+    ImportField.CREDIT_HOURS: "credit credit-hours Gutschrift Stundengutschrift crédito "
+    "crédito-de-horas crédit-d’heures",
     ImportField.COMMENT: "remarks comment comments notes Bemerkung Bemerkungen comentarios notas remarques "
-    "observations",
+    "observations comentario remarque",
 }
 
 HEADERS_BY_KIND = {

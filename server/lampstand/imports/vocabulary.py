@@ -28,10 +28,15 @@ PIONEER_SPELLINGS = {
     "precursor precursora precursor-regular precursora-regular permanent pionnier pionnière "
     "pionnier-permanent pionnière-permanente",
     ReportCategory.SPECIAL: "SP special special-pioneer missionary field-missionary Sonderpionier Missionar "
-    "especial precursor-especial precursora-especial misionero misionera pionnier-spécial missionnaire",
+    "especial precursor-especial precursora-especial misionero misionera pionnier-spécial missionnaire "
+    "special-pioneer-or-missionary Sonderpionier-oder-Missionar precursor-especial-o-misionero "
+    "pionnier-spécial-ou-missionnaire",
 }
 PIONEER_CATEGORIES = index_spellings(PIONEER_SPELLINGS) | index_spellings(
-    {ReportCategory.REGULAR: YES, ReportCategory.PUBLISHER: f"{NO} publisher"}
+    {
+        ReportCategory.REGULAR: YES,
+        ReportCategory.PUBLISHER: f"{NO} publisher Verkündiger publicador proclamateur",
+    }
 )
 
 NOT_A_PUBLISHER = "not_a_publisher"

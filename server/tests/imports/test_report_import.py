@@ -32,6 +32,22 @@ def test_report_is_stored_in_its_own_month(congregation, admin):
     assert (report.studies, report.hours, report.credit_hours, report.comment) == (3, 40, 20, "Hall repairs")
 
 
+@pytest.mark.parametrize(
+    "content",
+    [
+        "Last name,First name,Month,Category,Participated,Hours,Credit hours\n"
+        "Vogel,Eva,2026-09,Special pioneer or missionary,Yes,90,5",
+        "Apellidos;Nombre;Mes;Categoría;Participó;Horas;Crédito de horas\n"
+        "Vogel;Eva;2026-09;Precursor especial o misionero;Sí;90;5",
+    ],
+)
+def test_own_csv_export_is_read(congregation, admin, content):
+    import_file(admin, content, "reports")
+
+    (report,) = congregation.list_rows(ServiceReport)
+    assert (report.category, report.hours, report.credit_hours) == ("special", 90, 5)
+
+
 def test_report_without_participation_is_stored(congregation, admin):
     import_file(admin, build_file("2026-10,False,0,False,,,"), "reports")
 

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { deleteRecords } from '../../sync/tables';
-import { getTestCongregation, pressButton, pressControl, renderScreen, typeInto } from '../../testing/renderScreen';
+import {
+  getTestCongregation,
+  pressButton,
+  pressControl,
+  renderScreen,
+  typeInto,
+} from '../../testing/renderScreen';
 import { getPersonId } from '../people/testSupport';
 
 const [north, oldTown] = Object.values(getTestCongregation().tables.groups);
@@ -13,7 +19,9 @@ describe('Groups', () => {
     await pressButton('Print the group list');
     await pressButton('Print');
 
-    expect(platform.createPdf).toHaveBeenCalledWith(expect.objectContaining({ html: expect.stringContaining('Ana Ribeiro') }));
+    expect(platform.createPdf).toHaveBeenCalledWith(
+      expect.objectContaining({ html: expect.stringContaining('Ana Ribeiro') }),
+    );
   });
 
   it('offers to add the first group', async () => {
@@ -56,7 +64,9 @@ describe('Group', () => {
     await pressButton('Move 2 people…');
     await pressControl('radio', 'Old Town');
 
-    const groupIds = ['Karim Haddad', 'Nadia Haddad'].map(name => server.tables.people[getPersonId(name)].groupId);
+    const groupIds = ['Karim Haddad', 'Nadia Haddad'].map(
+      name => server.tables.people[getPersonId(name)].groupId,
+    );
     expect(groupIds).toEqual([oldTown.id, oldTown.id]);
   });
 

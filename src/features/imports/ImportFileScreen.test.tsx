@@ -23,10 +23,14 @@ const PREVIEW: ImportPreview = {
 };
 
 async function chooseFile(respond: (request: ApiRequest) => unknown): Promise<void> {
-  await renderScreen('ImportFile', { kind: 'people' }, {
-    platform: { pickFile: async () => ({ name: 'list.csv', base64: '' }) },
-    wrapApi: answerRequests(respond),
-  });
+  await renderScreen(
+    'ImportFile',
+    { kind: 'people' },
+    {
+      platform: { pickFile: async () => ({ name: 'list.csv', base64: '' }) },
+      wrapApi: answerRequests(respond),
+    },
+  );
   await pressButton('Choose file');
 }
 
@@ -71,9 +75,13 @@ it('names the cause when the file is refused', async () => {
 });
 
 it('keeps the report import from an elder who is no admin', async () => {
-  await renderScreen('ImportFile', { kind: 'reports' }, {
-    arrange: (tables, viewerId) => (tables.profiles[viewerId].role = 'elder'),
-  });
+  await renderScreen(
+    'ImportFile',
+    { kind: 'reports' },
+    {
+      arrange: (tables, viewerId) => (tables.profiles[viewerId].role = 'elder'),
+    },
+  );
 
   expect(screen.getByText('You don’t have access')).toBeOnTheScreen();
 });

@@ -16,7 +16,9 @@ it('selects only the people whom the filter shows', async () => {
   await pressControl('radio', /^Brothers/);
   await pressButton('Select all');
 
-  const readers = Object.values(server.tables.profiles).filter(({ eligibility }) => eligibility.includes('bible_reading'));
+  const readers = Object.values(server.tables.profiles).filter(({ eligibility }) =>
+    eligibility.includes('bible_reading'),
+  );
   expect(readers).toEqual(Object.values(server.tables.profiles).filter(({ gender }) => gender === 'male'));
 });
 

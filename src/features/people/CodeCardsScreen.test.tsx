@@ -12,18 +12,28 @@ it('issues codes to the members of the group who have none', async () => {
 
   await pressButton(/^Generate/);
 
-  const expectedIds = Object.keys(tables.people).filter(id => tables.people[id].groupId === groupId && !tables.profiles[id].hasCode);
-  expect(new Set((respond.mock.calls[0][0].body as { personIds: string[] }).personIds)).toEqual(new Set(expectedIds));
+  const expectedIds = Object.keys(tables.people).filter(
+    id => tables.people[id].groupId === groupId && !tables.profiles[id].hasCode,
+  );
+  expect(new Set((respond.mock.calls[0][0].body as { personIds: string[] }).personIds)).toEqual(
+    new Set(expectedIds),
+  );
 });
 
 it('prints the issued codes', async () => {
-  const { platform } = await renderScreen('CodeCards', { groupId }, { wrapApi: answerRequests(respondWithCodes) });
+  const { platform } = await renderScreen(
+    'CodeCards',
+    { groupId },
+    { wrapApi: answerRequests(respondWithCodes) },
+  );
 
   await pressButton(/^Generate/);
   await pressButton('Print cards');
   await pressButton('Print');
 
-  expect(platform.createPdf).toHaveBeenCalledWith(expect.objectContaining({ html: expect.stringContaining('K7QM 4XPD') }));
+  expect(platform.createPdf).toHaveBeenCalledWith(
+    expect.objectContaining({ html: expect.stringContaining('K7QM 4XPD') }),
+  );
 });
 
 it('asks before the issued codes are lost', async () => {

@@ -46,9 +46,13 @@ it('fills in the eligibility from a preset', async () => {
 it('starts a household with someone who had none', async () => {
   const personId = getPersonId('Ana Ribeiro');
   const relativeId = getPersonId('Joy Adeyemi');
-  const { server } = await renderScreen('PersonForm', { personId }, {
-    arrange: tables => (tables.profiles[relativeId].householdId = null),
-  });
+  const { server } = await renderScreen(
+    'PersonForm',
+    { personId },
+    {
+      arrange: tables => (tables.profiles[relativeId].householdId = null),
+    },
+  );
 
   await pressButton(/^Same household as/);
   await pressControl('radio', 'Joy Adeyemi');

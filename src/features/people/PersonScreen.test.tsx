@@ -13,7 +13,9 @@ it('lists the others in the household', async () => {
 });
 
 it('copies a generated code', async () => {
-  const { platform } = await renderScreen('Person', withoutCode, { wrapApi: answerRequests(respondWithCodes) });
+  const { platform } = await renderScreen('Person', withoutCode, {
+    wrapApi: answerRequests(respondWithCodes),
+  });
 
   await pressButton('Generate code');
   await pressButton('Copy: Personal code');
@@ -54,15 +56,21 @@ it('deactivates a person after a confirmation', async () => {
 });
 
 it('lets an elder neither reset nor deactivate another elder', async () => {
-  await renderScreen('Person', { personId: getPersonId('Paul Meier') }, {
-    arrange: (tables, viewerId) => (tables.profiles[viewerId].role = 'elder'),
-  });
+  await renderScreen(
+    'Person',
+    { personId: getPersonId('Paul Meier') },
+    {
+      arrange: (tables, viewerId) => (tables.profiles[viewerId].role = 'elder'),
+    },
+  );
 
   expect(screen.queryByRole('button', { name: /Reset code|Deactivate/ })).not.toBeOnTheScreen();
 });
 
 it('says so when the person was erased', async () => {
-  await renderScreen('Person', withCode, { arrange: tables => (tables.people[withCode.personId].isErased = true) });
+  await renderScreen('Person', withCode, {
+    arrange: tables => (tables.people[withCode.personId].isErased = true),
+  });
 
   expect(screen.getByText('No longer here')).toBeOnTheScreen();
 });

@@ -4,11 +4,15 @@ import { getFullName } from '../../lib/names';
 import { getTestCongregation } from '../../testing/renderScreen';
 
 export function getPersonId(fullName: string): string {
-  return Object.values(getTestCongregation().tables.people).filter(person => getFullName(person) === fullName)[0].id;
+  return Object.values(getTestCongregation().tables.people).filter(
+    person => getFullName(person) === fullName,
+  )[0].id;
 }
 
 /** Returns a `wrapApi` option that passes each online-only request to `respond`. */
-export function answerRequests(respond: (request: ApiRequest) => unknown): (api: ApiClient) => Partial<ApiClient> {
+export function answerRequests(
+  respond: (request: ApiRequest) => unknown,
+): (api: ApiClient) => Partial<ApiClient> {
   return api => ({
     send: async <Response>(request: ApiRequest<Response>) =>
       request.url === '/sync' ? api.send(request) : (respond(request) as Response),
