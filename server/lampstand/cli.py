@@ -6,6 +6,7 @@ from datetime import UTC, datetime
 import typer
 from pydantic import SecretStr
 
+from lampstand.admin import commands as admin_commands
 from lampstand.config import Settings
 from lampstand.database import create_database_engine
 from lampstand.jobs import run_periodic_job
@@ -13,6 +14,7 @@ from lampstand.main import create_app
 from lampstand.migration import migrate_database
 
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_show_locals=False)
+cli.add_typer(admin_commands.cli)
 
 
 @cli.command("migrate")

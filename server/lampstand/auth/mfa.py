@@ -2,8 +2,7 @@
 
 from datetime import timedelta
 
-from sqlmodel import col
-
+from lampstand.admin.guards import list_active_admins
 from lampstand.auth.models import SecondFactor
 from lampstand.auth.passkeys import consume_passkey_assertion
 from lampstand.auth.rate_limits import RetryLaterError
@@ -14,7 +13,6 @@ from lampstand.auth.totp import find_totp_step
 from lampstand.errors import ApiError
 from lampstand.notifications.models import NotificationType
 from lampstand.notifications.sending import notify_people
-from lampstand.people.models import Person, Role
 from lampstand.sync.transaction import commit_write
 from lampstand.sync.write import RequestWrite
 
@@ -57,9 +55,8 @@ def record_failure(write: RequestWrite, factor: SecondFactor) -> ApiError:
     factor.locked_until = write.now + LOCK_DURATION
     # The caller may not be the admin, so the admin is notified too, and not left out as the author.
     write.author_id = None
-    admins = write.list_rows(Person, Person.role == Role.ADMIN, col(Person.active).is_(True))
-    parameters = {"personId": write.person.id}
-    notify_people(write, [admin.id for admin in admins], NotificationType.MFA_LOCKED, parameters)
+    admin_ids = [admin.id for admin in list_active_admins(write)]
+    notify_people(write, admin_ids, NotificationType.MFA_LOCKED, {"personId": write.person.id})
     return RetryLaterError(423, "mfa_locked", retry_at=factor.locked_until, now=write.now)
 
 

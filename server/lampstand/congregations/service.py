@@ -14,6 +14,8 @@ from lampstand.config import Settings
 from lampstand.congregations.models import Congregation
 from lampstand.congregations.schemas import CongregationInput, CreatedCongregation, NewCongregation
 from lampstand.people.models import Gender, Person, Privilege, Role
+from lampstand.schedules.defaults import apply_default_start
+from lampstand.schedules.models import MeetingKind
 from lampstand.sync.transaction import commit_write
 from lampstand.sync.write import RequestWrite, Write
 
@@ -69,4 +71,11 @@ def create_congregation(context: AnonymousContext, values: NewCongregation) -> C
 
 
 def update_congregation(write: RequestWrite, values: CongregationInput) -> None:
-    write.update_row(write.congregation, values.model_dump())
+    congregation = write.congregation
+    previous_starts = {
+        MeetingKind.MIDWEEK: (congregation.midweek_day, congregation.midweek_time),
+        MeetingKind.WEEKEND: (congregation.weekend_day, congregation.weekend_time),
+    }
+    write.update_row(congregation, values.model_dump())
+    for kind, (day, time) in previous_starts.items():
+        apply_default_start(write, kind, previous_day=day, previous_time=time)
