@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 
 import { getErrorInfo } from '../../api/errors';
 import { useLocale } from '../../i18n';
@@ -28,12 +28,11 @@ export function useResponse<Response>(load: () => Promise<Response>): ResponseSt
     };
   }, [load, reloadCount]);
 
-  return {
-    response: state.response,
-    error: state.failure ? translateError(getErrorInfo(state.failure), locale) : undefined,
-    reload() {
-      setState(({ response }) => ({ response }));
-      setReloadCount(count => count + 1);
-    },
-  };
+  const reload = useCallback(() => {
+    setState(({ response }) => ({ response }));
+    setReloadCount(count => count + 1);
+  }, []);
+
+  const error = state.failure ? translateError(getErrorInfo(state.failure), locale) : undefined;
+  return { response: state.response, error, reload };
 }

@@ -1,2 +1,5 @@
-export const screens = {};
+import { AboutScreen } from './AboutScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+export const screens = { Settings: SettingsScreen, About: AboutScreen };
 export const forms = {};
