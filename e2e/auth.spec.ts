@@ -20,7 +20,8 @@ test('acceptance check 1: a new congregation enrols its admin and opens on an em
   await enterTotp(phone, await readSetupKey(phone));
   await confirmCodesSaved(phone);
 
-  await expect(phone.getControl('tab', 'Home')).toBeVisible();
+  await expect(phone.getControl('button', 'Add people')).toBeVisible();
+  await expect(phone.getText('19:00 · Nothing scheduled yet')).toBeVisible();
 });
 
 test('acceptance check 3: five wrong 6-digit codes lock the admin for 15 minutes', async ({

@@ -1,5 +1,4 @@
-from lampstand.absences.models import Absence
-from lampstand.admin.guards import check_not_last_admin
+from lampstand.absences.service import erase_person_absences
 from lampstand.audit.models import AuditAction
 from lampstand.audit.service import record_audit_entry
 from lampstand.auth.second_factors import delete_second_factors
@@ -13,16 +12,13 @@ from lampstand.sync.write import RequestWrite
 
 def erase_person(write: RequestWrite, person: Person) -> None:
     """Delete the person's data. Their row stays as an anonymous placeholder, to which the history refers."""
-    check_not_last_admin(write, person)
     deactivate_person(write, person)
     delete_second_factors(write, person.id)
     erase_person_reports(write, person.id)
     erase_person_notifications(write, person.id)
-    for row in [
-        *write.list_rows(ShiftSignup, ShiftSignup.person_id == person.id),
-        *write.list_rows(Absence, Absence.person_id == person.id),
-    ]:
-        write.delete_row(row)
+    erase_person_absences(write, person.id)
+    for signup in write.list_rows(ShiftSignup, ShiftSignup.person_id == person.id):
+        write.delete_row(signup)
     # Every column takes its default, so that a column added later is erased too.
     placeholder = Person(
         id=person.id,
