@@ -70,7 +70,10 @@ test('a promoted admin signs in with the new code and enrols', async ({ seed, op
   await expect(promoted.getText('Hello, Paul')).toBeVisible();
 });
 
-test('an erased person is signed out and appears in the audit log without a name', async ({ seed, openPhone }) => {
+test('an erased person is signed out and appears in the audit log without a name', async ({
+  seed,
+  openPhone,
+}) => {
   const { logins } = await seed();
   const phone = await openPhone(logins.admin);
   await openAdministration(phone, 'Erase a person');
@@ -78,6 +81,7 @@ test('an erased person is signed out and appears in the audit log without a name
   await phone.press('Erase personal data');
   await phone.press('Erase for good');
   await enterTotp(phone, logins.admin.totpSecret!);
+  await expect(phone.getText('The person’s data has been erased.')).toBeVisible();
 
   await openAdministration(phone, 'Audit log');
 

@@ -26,7 +26,9 @@ def open_write(congregation_code: str) -> Iterator[Write]:
         congregation = find_congregation(database, settings, congregation_code)
         if congregation is None:
             raise typer.BadParameter("No congregation has this code.", param_hint="CONGREGATION_CODE")
-        write = begin_write(database, settings=settings, now=datetime.now(UTC), congregation_id=congregation.id)
+        write = begin_write(
+            database, settings=settings, now=datetime.now(UTC), congregation_id=congregation.id
+        )
         yield write
         commit_write(write)
 

@@ -42,7 +42,9 @@ def list_exported_tables() -> list[Table]:
 def load_rows(context: CongregationContext, table: Table) -> Rows:
     columns = [column for column in table.columns if column.name not in SECRET_COLUMNS | INTERNAL_COLUMNS]
     owner_column = table.columns["id" if table.name == "congregations" else "congregation_id"]
-    result = context.database.connection().execute(select(*columns).where(owner_column == context.congregation.id))
+    result = context.database.connection().execute(
+        select(*columns).where(owner_column == context.congregation.id)
+    )
     rows: Rows = to_jsonable_python([dict(row) for row in result.mappings()])
     return rows
 
@@ -57,7 +59,9 @@ def format_cell(value: Any) -> Any:
 
 def format_csv(table: Table, rows: Rows, names_by_person_id: Mapping[str, str]) -> str:
     """Beside each column that refers to a person, add one with the name, which a reader cannot look up."""
-    person_columns = sorted(key.parent.name for key in table.foreign_keys if key.column.table.name == "people")
+    person_columns = sorted(
+        key.parent.name for key in table.foreign_keys if key.column.table.name == "people"
+    )
     output = io.StringIO()
     writer = csv.writer(output)
     writer.writerow([*rows[0], *(f"{column.removesuffix('_id')}_name" for column in person_columns)])

@@ -34,7 +34,9 @@ def change_rights(write: RequestWrite, person: Person, rights: Collection[Right]
         raise ApiError(422, "invalid_request", f"Rights apply to the role elder, not to {person.role}.")
     ordered_rights = [right for right in Right if right in rights]
     write.update_row(person, {"rights": ordered_rights})
-    record_audit_entry(write, AuditAction.RIGHTS_CHANGED, person_id=person.id, detail=",".join(ordered_rights))
+    record_audit_entry(
+        write, AuditAction.RIGHTS_CHANGED, person_id=person.id, detail=",".join(ordered_rights)
+    )
 
 
 def reset_second_step(write: Write, person: Person) -> str:

@@ -17,7 +17,9 @@ def add_signup(congregation, person, day):
     slot = congregation.add_row(
         ShiftSlot, date=day, kind=ShiftKind.PUBLIC_WITNESSING, location="Station", capacity=2, **times
     )
-    congregation.add_row(ShiftSignup, date=day, slot_id=slot.id, person_id=person.id, created_at=datetime.now(UTC))
+    congregation.add_row(
+        ShiftSignup, date=day, slot_id=slot.id, person_id=person.id, created_at=datetime.now(UTC)
+    )
 
 
 def add_report(congregation, person):

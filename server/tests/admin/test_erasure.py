@@ -41,7 +41,12 @@ def test_only_the_placeholder_and_the_logs_refer_to_an_erased_person(congregatio
 
 def test_locked_totals_stand_after_an_erasure(congregation, admin, member):
     totals = {name: 0 for name in MonthLock.model_fields if name.endswith(("_reports", "_hours", "_studies"))}
-    totals |= {"active_publishers": 1, "average_weekend_attendance": 80, "regular_reports": 1, "regular_hours": 52}
+    totals |= {
+        "active_publishers": 1,
+        "average_weekend_attendance": 80,
+        "regular_reports": 1,
+        "regular_hours": 52,
+    }
     congregation.add_row(MonthLock, month="2026-12", locked_at=datetime.now(UTC), **totals)
 
     erase_person(admin, member)

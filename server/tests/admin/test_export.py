@@ -62,7 +62,9 @@ def test_csv_keeps_quotes_commas_and_line_breaks(congregation, admin):
 
 
 def test_csv_names_the_person_to_whom_a_row_refers(congregation, admin):
-    congregation.add_row(Absence, person_id=admin.person.id, start_date=date(2027, 2, 1), end_date=date(2027, 2, 3))
+    congregation.add_row(
+        Absence, person_id=admin.person.id, start_date=date(2027, 2, 1), end_date=date(2027, 2, 3)
+    )
 
     assert export_csv_rows(admin, "absences")[0]["person_name"] == "Ana Ribeiro"
 

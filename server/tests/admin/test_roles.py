@@ -95,7 +95,9 @@ def test_admin_cannot_reset_their_own_second_step(admin):
         ("DELETE", "/congregation", None),
     ],
 )
-def test_sensitive_action_requires_the_second_step_again(admin, other_admin, elder, clock, method, path, body):
+def test_sensitive_action_requires_the_second_step_again(
+    admin, other_admin, elder, clock, method, path, body
+):
     enrol_totp(admin)
     path = path.format(id=other_admin.person.id, elder_id=elder.person.id)
     clock.shift(timedelta(minutes=6))

@@ -16,7 +16,9 @@ ORIGIN = f"https://{RP_ID}"
 
 
 def build_client_data(ceremony_type, challenge, changes):
-    return json.dumps({"type": ceremony_type, "challenge": challenge, "origin": ORIGIN} | (changes or {})).encode()
+    return json.dumps(
+        {"type": ceremony_type, "challenge": challenge, "origin": ORIGIN} | (changes or {})
+    ).encode()
 
 
 def build_header(rp_id, flags, sign_count):
@@ -38,10 +40,14 @@ class Authenticator:
         self.private_key = ec.generate_private_key(ec.SECP256R1())
         self.credential_id = secrets.token_bytes(16)
 
-    def create_credential(self, challenge, *, client_data=None, rp_id=RP_ID, flags=0x45, key=None, fmt="none"):
+    def create_credential(
+        self, challenge, *, client_data=None, rp_id=RP_ID, flags=0x45, key=None, fmt="none"
+    ):
         point = self.private_key.public_key().public_numbers()
         cose_key = {1: 2, 3: -7, -1: 1, -2: point.x.to_bytes(32), -3: point.y.to_bytes(32)} | (key or {})
-        credential = bytes(16) + len(self.credential_id).to_bytes(2) + self.credential_id + cbor2.dumps(cose_key)
+        credential = (
+            bytes(16) + len(self.credential_id).to_bytes(2) + self.credential_id + cbor2.dumps(cose_key)
+        )
         attestation = {"fmt": fmt, "attStmt": {}, "authData": build_header(rp_id, flags, 0) + credential}
         return {
             "client_data_json": build_client_data("webauthn.create", challenge, client_data),

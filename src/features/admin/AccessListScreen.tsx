@@ -67,11 +67,19 @@ export function AccessListScreen(): ReactElement {
         {elders.length > 0 ? (
           elders.map(renderPerson)
         ) : (
-          <ListRow icon="people-outline" title={t('admin.access.noElders')} subtitle={t('admin.access.noEldersHint')} />
+          <ListRow
+            icon="people-outline"
+            title={t('admin.access.noElders')}
+            subtitle={t('admin.access.noEldersHint')}
+          />
         )}
       </RowCard>
       {isPickingPerson && (
-        <PersonSheet title={t('admin.access.add')} people={publishers} onClose={() => setIsPickingPerson(false)} />
+        <PersonSheet
+          title={t('admin.access.add')}
+          people={publishers}
+          onClose={() => setIsPickingPerson(false)}
+        />
       )}
     </Screen>
   );

@@ -39,7 +39,9 @@ export function AuditLogScreen(): ReactElement {
   const [olderPages, setOlderPages] = useState<Schemas['AuditPage'][]>([]);
   const pages = firstPage.response ? [firstPage.response, ...olderPages] : [];
   const entries = pages.flatMap(page => page.entries);
-  const entriesByMonth = groupBy(entries, entry => getMonth(getLocalDate(Date.parse(entry.createdAt), timeZone)));
+  const entriesByMonth = groupBy(entries, entry =>
+    getMonth(getLocalDate(Date.parse(entry.createdAt), timeZone)),
+  );
 
   async function loadOlderPage(): Promise<void> {
     setOlderPages([...olderPages, await loadPage(entries[entries.length - 1].id)]);

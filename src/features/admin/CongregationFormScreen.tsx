@@ -25,7 +25,9 @@ export function CongregationFormScreen(): ReactElement {
     <FormScreen
       form={form}
       title={t('admin.details.title')}
-      onSubmit={values => submitMutation(updateCongregation, { id, values: { ...values, name: values.name.trim() } })}
+      onSubmit={values =>
+        submitMutation(updateCongregation, { id, values: { ...values, name: values.name.trim() } })
+      }
     >
       <FormFields form={form} fields={buildDetailFields(locale, timeZone)} />
       <SectionTitle title={t('auth.create.meetings.title')} />

@@ -60,7 +60,11 @@ export function ExportDataScreen(): ReactElement {
       canRefresh={false}
       footer={
         !files && (
-          <Button label={t('admin.export.start')} isLoading={isRunning} onPress={() => runVerifiedAction(exportData)} />
+          <Button
+            label={t('admin.export.start')}
+            isLoading={isRunning}
+            onPress={() => runVerifiedAction(exportData)}
+          />
         )
       }
     >

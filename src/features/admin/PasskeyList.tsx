@@ -19,7 +19,13 @@ import { useWorkspace } from '../../store/hooks';
 import { registerPasskey } from '../auth/passkeys';
 import { useVerifiedAction } from './useVerifiedAction';
 
-function NameSheet({ onSubmit, onClose }: { onSubmit: (name: string) => void; onClose: () => void }): ReactElement {
+function NameSheet({
+  onSubmit,
+  onClose,
+}: {
+  onSubmit: (name: string) => void;
+  onClose: () => void;
+}): ReactElement {
   const { t } = useLocale();
   const [name, setName] = useState(t('admin.passkeys.defaultName'));
   const error = checkRules(name, FIELD_RULES.NewPasskey.name, t);
@@ -27,7 +33,9 @@ function NameSheet({ onSubmit, onClose }: { onSubmit: (name: string) => void; on
     <Sheet
       title={t('admin.passkeys.add')}
       onClose={onClose}
-      footer={<Button label={t('common.continue')} isDisabled={Boolean(error)} onPress={() => onSubmit(name)} />}
+      footer={
+        <Button label={t('common.continue')} isDisabled={Boolean(error)} onPress={() => onSubmit(name)} />
+      }
     >
       <TextField label={t('admin.passkeys.name')} value={name} onChange={setName} error={error} />
     </Sheet>

@@ -97,7 +97,9 @@ export function PersonAccessScreen({ route }: StaticScreenProps<{ personId: stri
         </RowCard>
       )}
       {actions.secondStepSheet}
-      {actions.newCode && <NewCodeSheet name={name} personalCode={actions.newCode} onClose={actions.clearNewCode} />}
+      {actions.newCode && (
+        <NewCodeSheet name={name} personalCode={actions.newCode} onClose={actions.clearNewCode} />
+      )}
     </Screen>
   );
 }

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 
 import { AppError } from '../../api/errors';
 import { getCongregation } from '../../store/selectors';
-import { getTestCongregation, pressButton, pressControl, renderScreen, typeInto } from '../../testing/renderScreen';
+import {
+  getTestCongregation,
+  pressButton,
+  pressControl,
+  renderScreen,
+  typeInto,
+} from '../../testing/renderScreen';
 import { type ResponseStubs, stubResponses } from '../../testing/stubResponses';
 
 const { publisherId, elderId: adminId, tables } = getTestCongregation();
@@ -11,7 +17,13 @@ const PASSKEY = { id: 'key', name: 'Tablet', createdAt: '2027-01-04T09:00:00Z', 
 
 function buildOptions(stubs: ResponseStubs) {
   const status = { recoveryCodeCount: 7, arePasskeysEnabled: true, passkeys: [PASSKEY] };
-  return { wrapApi: stubResponses({ 'get /auth/second-factor': () => status, 'post /auth/mfa': jest.fn(), ...stubs }) };
+  return {
+    wrapApi: stubResponses({
+      'get /auth/second-factor': () => status,
+      'post /auth/mfa': jest.fn(),
+      ...stubs,
+    }),
+  };
 }
 
 function passSecondStep(): Promise<void> {
@@ -57,7 +69,9 @@ describe('roles and rights', () => {
   });
 
   it('shows the new code after a promotion', async () => {
-    const options = buildOptions({ [`put /people/${publisherId}/role`]: () => ({ personalCode: '4TQ9HD2A' }) });
+    const options = buildOptions({
+      [`put /people/${publisherId}/role`]: () => ({ personalCode: '4TQ9HD2A' }),
+    });
     await renderScreen('PersonAccess', { personId: publisherId }, options);
 
     await pressControl('radio', /^Elder/);
@@ -76,7 +90,8 @@ describe('roles and rights', () => {
   it('erases nobody after a wrong code', async () => {
     const erasePerson = jest.fn();
     const options = buildOptions({
-      'post /auth/mfa': () => Promise.reject(new AppError('mfa_invalid', '', { status: 403, details: { count: 4 } })),
+      'post /auth/mfa': () =>
+        Promise.reject(new AppError('mfa_invalid', '', { status: 403, details: { count: 4 } })),
       [`post /people/${publisherId}/erasure`]: erasePerson,
     });
     await renderScreen('PersonAccess', { personId: publisherId }, options);
@@ -103,7 +118,9 @@ describe('two-step verification', () => {
   });
 
   it('shows a new setup key for another authenticator', async () => {
-    const options = buildOptions({ 'post /auth/totp/enrolment': () => ({ secret: 'JBSWY3DP', uri: 'otpauth:' }) });
+    const options = buildOptions({
+      'post /auth/totp/enrolment': () => ({ secret: 'JBSWY3DP', uri: 'otpauth:' }),
+    });
     await renderScreen('SecondFactor', undefined, options);
     await pressButton(/^Authenticator app/);
 
@@ -114,7 +131,11 @@ describe('two-step verification', () => {
 
   it('removes a passkey after confirmation', async () => {
     const removePasskey = jest.fn();
-    await renderScreen('SecondFactor', undefined, buildOptions({ 'delete /auth/passkeys/key': removePasskey }));
+    await renderScreen(
+      'SecondFactor',
+      undefined,
+      buildOptions({ 'delete /auth/passkeys/key': removePasskey }),
+    );
 
     await pressButton('Remove: Tablet');
     await pressButton('Remove');
@@ -123,7 +144,10 @@ describe('two-step verification', () => {
   });
 
   it('explains that the phone supports no passkeys', async () => {
-    await renderScreen('SecondFactor', undefined, { ...buildOptions({}), platform: { isPasskeySupported: () => false } });
+    await renderScreen('SecondFactor', undefined, {
+      ...buildOptions({}),
+      platform: { isPasskeySupported: () => false },
+    });
 
     expect(screen.getByText('This phone does not support passkeys.')).toBeOnTheScreen();
   });
@@ -133,7 +157,10 @@ describe('audit log', () => {
   it('appends the page after the last entry', async () => {
     const listEntries = ({ before }: { before?: string }) =>
       before === 'first'
-        ? { hasMore: false, entries: [buildAuditEntry('second', { action: 'month_locked', detail: '2026-11' })] }
+        ? {
+            hasMore: false,
+            entries: [buildAuditEntry('second', { action: 'month_locked', detail: '2026-11' })],
+          }
         : { hasMore: true, entries: [buildAuditEntry('first')] };
     await renderScreen('AuditLog', undefined, buildOptions({ 'get /audit-entries': listEntries }));
 
@@ -157,7 +184,9 @@ describe('audit log', () => {
 });
 
 it('shares an exported CSV file', async () => {
-  const options = buildOptions({ 'post /exports': () => ({ files: [{ name: 'groups', rowCount: 1, content: 'id' }] }) });
+  const options = buildOptions({
+    'post /exports': () => ({ files: [{ name: 'groups', rowCount: 1, content: 'id' }] }),
+  });
   const { platform } = await renderScreen('ExportData', undefined, options);
   await pressControl('radio', /^CSV/);
   await pressButton('Create export');

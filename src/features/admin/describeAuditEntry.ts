@@ -29,7 +29,9 @@ export function describeAuditEntry(
   const author = getPersonName(people, entry.authorId, locale) || t('admin.audit.operator');
   return {
     action: t(`admin.audit.actions.${entry.action}`),
-    subject: [getPersonName(people, entry.personId, locale), describeDetail(entry, locale)].filter(Boolean).join(' · '),
+    subject: [getPersonName(people, entry.personId, locale), describeDetail(entry, locale)]
+      .filter(Boolean)
+      .join(' · '),
     origin: t('admin.audit.origin', { time: formatTimestamp(entry.createdAt), author }),
   };
 }

@@ -7,8 +7,14 @@ import { selectIsAdmin } from '../../store/selectors';
 type ScreenComponent<Props> = (props: Props) => ReactElement;
 
 /** Replaces `Component` with the no-permission state for everyone but admins. */
-export function requireAdmin<Props extends object>(Component: ScreenComponent<Props>): ScreenComponent<Props> {
+export function requireAdmin<Props extends object>(
+  Component: ScreenComponent<Props>,
+): ScreenComponent<Props> {
   return function AdminScreen(props) {
-    return useAppSelector(selectIsAdmin) ? <Component {...props} /> : <UnavailableScreen reason="forbidden" />;
+    return useAppSelector(selectIsAdmin) ? (
+      <Component {...props} />
+    ) : (
+      <UnavailableScreen reason="forbidden" />
+    );
   };
 }

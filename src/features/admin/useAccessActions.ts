@@ -49,7 +49,9 @@ export function useAccessActions(personId: string, name: string): AccessActions 
     };
     if (await confirm(question)) {
       const run = role === 'admin' ? runVerifiedAction : runAction;
-      await run(() => sendAccessChange(buildRequest('put', '/people/{person_id}/role', { path, body: { role } })));
+      await run(() =>
+        sendAccessChange(buildRequest('put', '/people/{person_id}/role', { path, body: { role } })),
+      );
     }
   }
 

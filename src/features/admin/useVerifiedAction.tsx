@@ -53,7 +53,10 @@ export function useVerifiedAction(): VerifiedAction {
   return {
     ...asyncAction,
     secondStepSheet: pending ? (
-      <SecondStepSheet onPassed={() => runPendingAction(pending.action)} onClose={() => setPending(undefined)} />
+      <SecondStepSheet
+        onPassed={() => runPendingAction(pending.action)}
+        onClose={() => setPending(undefined)}
+      />
     ) : null,
     runVerifiedAction: action =>
       isDemo ? showErrorToast(t('demo.errors.demo_unavailable')) : setPending({ action }),

@@ -78,9 +78,12 @@ describe('Sign in', () => {
     expect(screen.getByLabelText('Personal code')).toHaveDisplayValue('4TQ9HD2A');
   });
 
-  it.each([null, 'lampstand://sign-in/R7VK2M', 'lampstand://sign-in/R7VK2M/4TQ9HD2A9'])('ignores the link %s', url => {
-    expect(parseSignInLink(url)).toBeUndefined();
-  });
+  it.each([null, 'lampstand://sign-in/R7VK2M', 'lampstand://sign-in/R7VK2M/4TQ9HD2A9'])(
+    'ignores the link %s',
+    url => {
+      expect(parseSignInLink(url)).toBeUndefined();
+    },
+  );
 });
 
 describe('second step', () => {
@@ -160,7 +163,10 @@ describe('enrolment', () => {
 
 it('ends the server session at sign-out', async () => {
   const deleteSession = jest.fn();
-  const { platform } = await signIn({ 'post /auth/sign-in': () => SESSION, 'post /auth/sign-out': deleteSession });
+  const { platform } = await signIn({
+    'post /auth/sign-in': () => SESSION,
+    'post /auth/sign-out': deleteSession,
+  });
   await pressButton('More');
   await pressButton(/^Settings/);
 

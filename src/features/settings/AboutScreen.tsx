@@ -22,7 +22,11 @@ export function AboutScreen(): ReactElement {
   const { t } = useLocale();
   return (
     <Screen canRefresh={false}>
-      <CenteredHeading picture={<Logo size={64} />} title="Lampstand" message={t('settings.about.version', { version })} />
+      <CenteredHeading
+        picture={<Logo size={64} />}
+        title="Lampstand"
+        message={t('settings.about.version', { version })}
+      />
       <Card>
         <Text>{t('settings.about.independence')}</Text>
       </Card>

@@ -29,7 +29,9 @@ it.each([
 
 it('warns about unsent edits before signing out', async () => {
   const sendMutation = () => Promise.reject(new AppError('network_error', 'No response.'));
-  const { workspace, server, session } = await renderScreen('Settings', undefined, { wrapApi: () => ({ sendMutation }) });
+  const { workspace, server, session } = await renderScreen('Settings', undefined, {
+    wrapApi: () => ({ sendMutation }),
+  });
   const congregation = getCongregation(server.tables);
   void workspace.engine.submit(updateCongregation, { id: congregation.id, values: congregation });
   await flushUpdates();
