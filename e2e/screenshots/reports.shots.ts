@@ -49,7 +49,7 @@ test('congregation reports', async ({ seed, openPhone, t, capture }) => {
   await phone.page.getByRole('button', { name: DECEMBER }).last().click();
   await capture(phone, 'reports-lock');
   await phone.press(t('reports.lock.confirm'));
-  await scrollTo(phone, '2026');
+  await phone.getText(t('reports.lock.unlock')).waitFor();
   await capture(phone, 'reports-locked');
 });
 

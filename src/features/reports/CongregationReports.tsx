@@ -8,7 +8,7 @@ import { SectionTitle } from '../../components/Headings';
 import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
-import { selectViewerId } from '../../store/selectors';
+import { selectIsAdmin, selectViewerId } from '../../store/selectors';
 import { selectSortedGroups } from '../people/selectors';
 import { ALL_GROUPS, listGroupProgress } from './groupProgress';
 import { GroupProgressRow } from './GroupProgressRow';
@@ -44,6 +44,7 @@ export function CongregationReports({
   const { t } = locale;
   const navigation = useNavigation();
   const viewerId = useAppSelector(selectViewerId);
+  const isAdmin = useAppSelector(selectIsAdmin);
   const groups = useAppSelector(state => selectSortedGroups(state, locale));
   const reporters = useMemo(() => listReporters(tables, month), [tables, month]);
   const totals = useMemo(() => getTotals(tables, month), [tables, month]);
@@ -92,6 +93,14 @@ export function CongregationReports({
             onPress={() => navigation.navigate(route, { month })}
           />
         ))}
+        {isAdmin && (
+          <ListRow
+            icon="download-outline"
+            title={t('reports.import.title')}
+            subtitle={t('reports.import.summary')}
+            onPress={() => navigation.navigate('ImportFile', { kind: 'reports' })}
+          />
+        )}
       </RowCard>
       <SectionTitle title={t('reports.trend.title')} />
       <TrendCard month={month} />

@@ -10,7 +10,7 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../i18n';
 import { useTable } from '../../store/hooks';
-import { SPACING } from '../../theme';
+import { SPACING, useIsLargeText } from '../../theme';
 import { getPersonName } from '../people/selectors';
 import type { GroupProgress } from './groupProgress';
 import { listMissingPeople } from './reporters';
@@ -27,12 +27,13 @@ export function GroupProgressRow({
   const { t } = locale;
   const navigation = useNavigation();
   const overseerName = getPersonName(useTable('people'), group?.overseerId, locale);
+  const isLargeText = useIsLargeText();
   const missingCount = listMissingPeople(reporters).length;
   return (
     <Touchable onPress={() => navigation.navigate('MonthReports', { month, groupKey })} style={styles.row}>
       <Stack fill gap="sm">
         <Row justify="space-between" wrap gap="xs">
-          <Text variant="bodyStrong" style={styles.name}>
+          <Text variant="bodyStrong" style={isLargeText ? styles.stackedName : styles.name}>
             {group?.name ?? t('reports.noGroup')}
             <Text variant="secondary" color="textMuted">
               {overseerName && ` · ${overseerName}`}
@@ -59,5 +60,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingVertical: SPACING.md,
   },
+  stackedName: { width: '100%' },
   name: { flexGrow: 1, flexShrink: 1, flexBasis: '55%' },
 });

@@ -8,6 +8,8 @@ import { createStyles } from '../../theme';
 
 const MAX_BAR_HEIGHT = 64;
 const MIN_BAR_HEIGHT = 3;
+/** Labels of four digits would touch, so from this value on only every second bar has one. */
+const MIN_WIDE_VALUE = 1000;
 
 interface MonthColumnsProps {
   /** `description` is what a screen reader says after the month. */
@@ -46,13 +48,13 @@ export function MonthBarChart({ bars }: { bars: { month: string; value: number |
   const maxValue = Math.max(1, ...bars.map(({ value }) => value ?? 0));
   return (
     <MonthColumns
-      columns={bars.map(({ month, value }) => ({
+      columns={bars.map(({ month, value }, index) => ({
         month,
         description: String(value ?? t('reports.noData')),
         content: (
           <>
             <Text variant="caption" color="textMuted" maxScale={1} style={styles.value}>
-              {value}
+              {(maxValue < MIN_WIDE_VALUE || (bars.length - index) % 2 === 1) && value}
             </Text>
             <View
               style={[

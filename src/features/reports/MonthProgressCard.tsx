@@ -47,7 +47,7 @@ export function MonthProgressCard({
 
   return (
     <Card style={styles.card}>
-      <Row gap="lg">
+      <Row>
         {!isLargeText && <ProgressRing count={receivedCount} totalCount={reporters.length} />}
         <Stack fill gap="none" align="flex-start">
           {monthPicker}

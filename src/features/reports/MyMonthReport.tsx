@@ -4,6 +4,7 @@ import { useFormState } from 'react-hook-form';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import { showToast } from '../../components/toast';
 import { useLocale } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables, selectViewerId } from '../../store/selectors';
@@ -14,7 +15,7 @@ import { isReportExpected } from './reporters';
 import { ReportFields } from './ReportFields';
 import { findReport } from './reportIndex';
 import { ReportSummaryCard } from './ReportSummaryCard';
-import { useReportForm } from './useReportForm';
+import { type ReportFormValues, useReportForm } from './useReportForm';
 
 /** The viewer's report for one month: its form, or what was sent. */
 export function MyMonthReport({ month }: { month: string }): ReactElement {
@@ -80,6 +81,13 @@ function MyReportForm({ month, isLocked, onEditingChange }: MyReportFormProps): 
     }
   }, [isDirty, onEditingChange]);
 
+  async function sendReport(values: ReportFormValues): Promise<void> {
+    if (await saveReport(values)) {
+      onEditingChange(false);
+      showToast(t('reports.mine.saved'));
+    }
+  }
+
   return (
     <>
       <ReportFields form={form} category={category} question={t('reports.form.ownQuestion')} />
@@ -88,7 +96,7 @@ function MyReportForm({ month, isLocked, onEditingChange }: MyReportFormProps): 
         label={t('reports.mine.send', { month: formatMonth(month, 'month') })}
         isDisabled={isLocked}
         isLoading={isSubmitting}
-        onPress={form.handleSubmit(async values => onEditingChange(!(await saveReport(values))))}
+        onPress={form.handleSubmit(sendReport)}
       />
       {canCancel && (
         <Button variant="text" label={t('common.cancel')} onPress={() => onEditingChange(false)} />

@@ -5,8 +5,8 @@ import Svg, { Circle } from 'react-native-svg';
 import { Text } from '../../components/Text';
 import { useTheme } from '../../theme';
 
-const SIZE = 84;
-const STROKE_WIDTH = 9;
+const SIZE = 74;
+const STROKE_WIDTH = 8;
 const CIRCLE = {
   cx: SIZE / 2,
   cy: SIZE / 2,

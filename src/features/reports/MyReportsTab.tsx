@@ -3,6 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { SectionTitle } from '../../components/Headings';
+import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Stack } from '../../components/Stack';
 import { useLocale } from '../../i18n';
@@ -17,14 +18,13 @@ import { Panel } from './Panel';
 import { selectOwnQueuedReports } from './queuedReports';
 import { getFormMonth } from './reporters';
 import { ServiceYearCard } from './ServiceYearCard';
+import type { ReportsTabProps } from './types';
 
-interface MyReportsProps {
-  /** Ignored unless it is the current or the previous month. */
-  requestedMonth: string | undefined;
-  onMonthChange: (month: string) => void;
-}
-
-export function MyReports({ requestedMonth, onMonthChange }: MyReportsProps): ReactElement {
+export function MyReportsTab({
+  requestedMonth,
+  onMonthChange,
+  ...screenProps
+}: ReportsTabProps): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const navigation = useNavigation();
@@ -43,7 +43,7 @@ export function MyReports({ requestedMonth, onMonthChange }: MyReportsProps): Re
   const serviceYear = getServiceYear(month);
 
   return (
-    <>
+    <Screen isRoot {...screenProps}>
       <SegmentedControl
         options={months.map(value => ({ value, label: formatMonthTitle(value, locale, 'month') }))}
         value={month}
@@ -73,6 +73,6 @@ export function MyReports({ requestedMonth, onMonthChange }: MyReportsProps): Re
         }}
       />
       <ServiceYearCard tables={tables} personId={personId} serviceYear={serviceYear} />
-    </>
+    </Screen>
   );
 }
