@@ -44,6 +44,7 @@ test('administration', async ({ seed, openPhone, t, capture }) => {
   await phone.press(t('common.continue'));
   await enterTotp(phone, admin.totpSecret!, t);
   await phone.getText(t('admin.passkeys.added')).waitFor();
+  await phone.getText(t('admin.passkeys.added')).waitFor({ state: 'hidden' });
   await capture(phone, 'admin-second-factor');
   await phone.press(t('common.back'));
 

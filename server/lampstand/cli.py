@@ -12,6 +12,7 @@ from lampstand.database import create_database_engine
 from lampstand.jobs import run_periodic_job
 from lampstand.main import create_app
 from lampstand.migration import migrate_database
+from lampstand.operations.restore import replace_epochs
 
 cli = typer.Typer(no_args_is_help=True, pretty_exceptions_show_locals=False)
 cli.add_typer(admin_commands.cli)
@@ -28,6 +29,12 @@ def run_job() -> None:
     """Run the periodic job once."""
     settings = Settings()
     run_periodic_job(create_database_engine(settings.database_url), settings=settings, now=datetime.now(UTC))
+
+
+@cli.command("finish-restore")
+def finish_restore() -> None:
+    """After restoring a backup, make every phone replace its cache at its next sync."""
+    replace_epochs(create_database_engine(Settings().database_url))
 
 
 @cli.command("print-openapi")

@@ -67,7 +67,10 @@ export function CodeInput(props: CodeInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
 
   function changeText(text: string): void {
-    onChange((isNumeric ? text.replace(/\D/g, '') : normalizeCode(text)).slice(0, length));
+    const code = isNumeric ? text.replace(/\D/g, '') : normalizeCode(text);
+    // A whole code that is pasted after the present characters replaces them.
+    const isPastedAfterValue = code.length === value.length + length;
+    onChange(isPastedAfterValue ? code.slice(-length) : code.slice(0, length));
   }
 
   return (
@@ -116,6 +119,7 @@ const useStyles = createStyles(({ colors }) => ({
   invalidBox: { borderColor: colors.primaryText },
   activeBox: { borderWidth: 2, borderColor: colors.primaryText },
   character: { fontSize: 22, lineHeight: 28 },
-  // iOS delivers no touches to a view whose opacity is below 0.01.
-  input: { color: 'transparent', opacity: 0.02, fontSize: 16 },
+  // iOS delivers no touches to a view whose opacity is below 0.01. The tiny font puts the caret at the
+  // end wherever the user taps.
+  input: { color: 'transparent', opacity: 0.02, fontSize: 1 },
 }));

@@ -8,20 +8,15 @@ import { IconButton } from '../../components/IconButton';
 import { QrCode } from '../../components/QrCode';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { showErrorToast, showToast } from '../../components/toast';
+import { showErrorToast } from '../../components/toast';
+import { useCopyText } from '../../components/useCopyText';
 import { useLocale } from '../../i18n';
-import { usePlatform } from '../../platform/context';
 import { SPACING } from '../../theme';
 
 /** The three ways to give an authenticator app the secret: a QR code, a link and the key as text. */
 export function AuthenticatorCard({ secret, uri }: Schemas['TotpEnrolment']): ReactElement {
   const { t } = useLocale();
-  const { copyText } = usePlatform();
-
-  function copySecret(): void {
-    copyText(secret);
-    showToast(t('common.copied'));
-  }
+  const copyText = useCopyText();
 
   return (
     <Card style={styles.card}>
@@ -43,7 +38,11 @@ export function AuthenticatorCard({ secret, uri }: Schemas['TotpEnrolment']): Re
             {secret.replace(/.{4}(?!$)/g, '$& ')}
           </Text>
         </Stack>
-        <IconButton icon="copy-outline" label={t('auth.enrolment.copyKey')} onPress={copySecret} />
+        <IconButton
+          icon="copy-outline"
+          label={t('auth.enrolment.copyKey')}
+          onPress={() => copyText(secret)}
+        />
       </Row>
     </Card>
   );

@@ -5,9 +5,8 @@ import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/toast';
+import { useCopyText } from '../../components/useCopyText';
 import { useLocale } from '../../i18n';
-import { usePlatform } from '../../platform/context';
 import { useIsLargeText } from '../../theme';
 import { SaveCodesStep } from './SaveCodesStep';
 import type { StepPosition } from './StepScreen';
@@ -20,13 +19,8 @@ interface RecoveryCodesStepProps {
 
 export function RecoveryCodesStep({ codes, ...stepProps }: RecoveryCodesStepProps): ReactElement {
   const { t } = useLocale();
-  const { copyText } = usePlatform();
+  const copyText = useCopyText();
   const codeStyle = useIsLargeText() ? styles.oneColumn : styles.twoColumns;
-
-  function copyCodes(): void {
-    copyText(codes.join('\n'));
-    showToast(t('common.copied'));
-  }
 
   return (
     <SaveCodesStep {...stepProps} title={t('auth.recovery.title')} message={t('auth.recovery.message')}>
@@ -39,7 +33,12 @@ export function RecoveryCodesStep({ codes, ...stepProps }: RecoveryCodesStepProp
           ))}
         </Row>
       </Card>
-      <Button variant="outline" icon="copy-outline" label={t('auth.recovery.copy')} onPress={copyCodes} />
+      <Button
+        variant="outline"
+        icon="copy-outline"
+        label={t('auth.recovery.copy')}
+        onPress={() => copyText(codes.join('\n'))}
+      />
     </SaveCodesStep>
   );
 }

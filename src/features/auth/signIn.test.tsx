@@ -51,6 +51,16 @@ describe('Sign in', () => {
     expect(screen.getByText('Enter all 8 characters.')).toBeOnTheScreen();
   });
 
+  it('replaces a code with one that is pasted after it', async () => {
+    await renderApp();
+    await pressButton('Sign in');
+    await typeInto('Congregation code', 'R7VK2M');
+
+    await typeInto('Congregation code', 'R7VK2Mxk ys e5');
+
+    expect(screen.getByLabelText('Congregation code')).toHaveDisplayValue('XKYSE5');
+  });
+
   it('keeps the codes after a refusal', async () => {
     await signIn({ 'post /auth/sign-in': rejectWith(401, 'invalid_codes') });
 

@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { useLocale } from '../../i18n';
 import { getFullName } from '../../lib/names';
 import { useAppSelector, useHasRight } from '../../store/hooks';
-import { selectCongregation, selectViewer } from '../../store/selectors';
+import { selectCongregation, selectIsAdmin, selectViewer } from '../../store/selectors';
 import { selectUnreadNoticeCount } from '../notices/selectors';
 
 export function MoreScreen(): ReactElement {
@@ -20,6 +20,7 @@ export function MoreScreen(): ReactElement {
   const congregation = useAppSelector(selectCongregation);
   const unreadCount = useAppSelector(selectUnreadNoticeCount);
   const canManagePeople = useHasRight('people');
+  const isAdmin = useAppSelector(selectIsAdmin);
   return (
     <Screen isRoot title={t('common.tabs.More')}>
       <RowCard>
@@ -47,9 +48,23 @@ export function MoreScreen(): ReactElement {
               title={t('people.title')}
               onPress={() => navigation.navigate('People')}
             />
+            {isAdmin && (
+              <ListRow
+                icon="shield-checkmark-outline"
+                title={t('admin.title')}
+                onPress={() => navigation.navigate('Administration')}
+              />
+            )}
           </RowCard>
         </>
       )}
+      <RowCard>
+        <ListRow
+          icon="settings-outline"
+          title={t('settings.title')}
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </RowCard>
     </Screen>
   );
 }
