@@ -1,6 +1,7 @@
 const UNTRANSPILED_PACKAGES = [
   '(jest-)?react-native[^/]*',
   '@react-native[^/]*',
+  '@notifee',
   '@react-navigation',
   '@reduxjs',
   'immer',

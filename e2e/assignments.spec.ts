@@ -111,3 +111,14 @@ test('a declined part alerts an elder, who picks a replacement', async ({ seed, 
   await publisher.synchronize();
   await expect(publisher.getText('Nothing coming up')).toBeVisible();
 });
+
+test("an elder resolves the demo congregation's own decline", async ({ seed, openPhone }) => {
+  const elder = await openPhone((await seed()).logins.elder);
+  await elder.press('1 declined assignment');
+
+  await elder.press(/can’t do it/);
+  await elder.press(/Suggested/);
+  await elder.synchronize();
+
+  await expect(elder.getText('Everything is covered')).toBeVisible();
+});

@@ -23,8 +23,6 @@ class Decline(SyncedRow, table=True):
     person_id: UUID = declare_reference("people.id")
     target_type: TargetType = Field(sa_type=build_enum_type(TargetType))
     target_id: UUID
-    # The key of the target's partition, which limits reconciliation to the partitions that changed.
-    target_partition_key: str = ""
     date: datetime.date
     reason: str = ""
     # True once an elder has acknowledged a decline that needs no replacement, as in a group's cleaning.

@@ -1,9 +1,10 @@
 """Keeps declines and reminders in step with assignments. `commit_write` calls it for every write."""
 
-from sqlmodel import col
+from sqlalchemy import ColumnElement
+from sqlmodel import col, func, or_
 
-from lampstand.assignments.models import Decline
-from lampstand.assignments.upcoming import PartitionKeys, list_upcoming_assignments
+from lampstand.assignments.models import Decline, TargetType
+from lampstand.assignments.upcoming import PartitionKeys, list_upcoming_assignments, match_partitions
 from lampstand.notifications.models import Reminder
 from lampstand.notifications.reminders import update_reminders
 from lampstand.sync.write import Write
@@ -21,18 +22,26 @@ def get_affected_partition_keys(write: Write) -> PartitionKeys:
     return [key for key, prefix in prefixes.items() if prefix in TARGET_PREFIXES]
 
 
+def match_targets(model: type[Decline | Reminder], keys: PartitionKeys) -> ColumnElement[bool]:
+    """Match the rows whose target is in one of `keys`. A part or duty is in the partition of its Monday."""
+    is_shift = col(model.target_type) == TargetType.SHIFT
+    return or_(
+        is_shift & match_partitions("shifts", model.date, keys),
+        ~is_shift & match_partitions("meetings", func.date_trunc("week", model.date), keys),
+    )
+
+
 def reconcile_assignments(write: Write) -> None:
     keys = get_affected_partition_keys(write)
     if keys == []:
         return
     assignments = list_upcoming_assignments(write, keys)
-    for decline in write.list_rows(Decline):
+    for decline in write.list_rows(Decline, match_targets(Decline, keys)):
         # A declined assignment is removed from `assignments`, so that it gets no reminder.
-        assignment = assignments.pop(decline.id, None)
-        if assignment is None and (keys is None or decline.target_partition_key in keys):
+        if assignments.pop(decline.id, None) is None:
             write.delete_row(decline)
     update_reminders(
         write,
         assignments=[assignment for assignment in assignments.values() if not assignment.is_draft],
-        reminders=write.list_rows(Reminder, keys is None or col(Reminder.target_partition_key).in_(keys)),
+        reminders=write.list_rows(Reminder, match_targets(Reminder, keys)),
     )

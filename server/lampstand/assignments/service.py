@@ -31,7 +31,6 @@ def decline_assignment(write: RequestWrite, *, values: DeclineInput) -> None:
         congregation_id=write.congregation.id,
         person_id=write.person.id,
         target_type=assignment.target_type,
-        target_partition_key=assignment.target.get_partition_key(),
         created_at=write.now,
         **values.model_dump(),
     )

@@ -47,7 +47,9 @@ class Assignment:
         return str(self.target.kind if isinstance(self.target, ShiftSlot) else self.target.type)
 
 
-def match_partitions(prefix: str, date_column: datetime.date, keys: PartitionKeys) -> ColumnElement[bool]:
+def match_partitions(
+    prefix: str, date_column: datetime.date | ColumnElement[datetime.date], keys: PartitionKeys
+) -> ColumnElement[bool]:
     return true() if keys is None else func.to_char(date_column, f'"{prefix}:"YYYY-MM').in_(keys)
 
 

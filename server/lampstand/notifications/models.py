@@ -80,8 +80,6 @@ class Reminder(PersonalRow, table=True):
 
     target_type: TargetType = Field(sa_type=build_enum_type(TargetType))
     target_id: UUID
-    # The key of the target's partition, which limits recomputation to the partitions that changed.
-    target_partition_key: str = ""
     # The target's part type, duty type or shift kind, from which background fetch builds the title.
     subject: str
     # The event's start on the congregation's wall clock.

@@ -37,7 +37,6 @@ def build_reminder(write: Write, assignment: Assignment, fire_at: datetime) -> R
         person_id=assignment.person_id,
         target_type=assignment.target_type,
         target_id=assignment.target.id,
-        target_partition_key=assignment.target.get_partition_key(),
         subject=assignment.subject,
         date=assignment.date,
         time=assignment.time,

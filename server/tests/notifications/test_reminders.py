@@ -113,6 +113,16 @@ def test_edit_to_another_month_keeps_the_reminder(congregation, publisher, part)
     assert list_fire_times(publisher) == [WEDNESDAY_EVENING]
 
 
+def test_reminder_is_withdrawn_in_a_week_that_starts_in_the_previous_month(congregation, publisher):
+    part = add_part(
+        congregation, add_meeting(congregation, date(2027, 4, 1)), assignee_id=publisher.person.id
+    )
+
+    change_row(congregation, part, assignee_id=None)
+
+    assert list_fire_times(publisher) == []
+
+
 def test_duty_at_both_meetings_has_two_reminders(congregation, publisher, meeting):
     add_meeting(congregation, date(2027, 1, 17), kind=MeetingKind.WEEKEND, time="10:00")
     values = {"type": DutyType.SOUND, "meeting_kinds": list(MeetingKind), "person_id": publisher.person.id}

@@ -3,8 +3,9 @@ import type { ReactElement, ReactNode } from 'react';
 import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../i18n';
+import { getMonth } from '../../lib/dates';
 import { useAppSelector } from '../../store/hooks';
-import { selectTables } from '../../store/selectors';
+import { selectTables, selectToday } from '../../store/selectors';
 import { describeAssignment, joinDetails } from './describeAssignment';
 import type { Assignment } from './personAssignments';
 import { useOpenTarget } from './useOpenTarget';
@@ -18,16 +19,16 @@ interface AssignmentRowProps {
 
 export function AssignmentRow({ assignment, onPress, children }: AssignmentRowProps): ReactElement {
   const openTarget = useOpenTarget();
-  const { title, timeText, details } = describeAssignment(
-    assignment,
-    useLocale(),
-    useAppSelector(selectTables),
-  );
+  const locale = useLocale();
+  const { title, timeText, details } = describeAssignment(assignment, locale, useAppSelector(selectTables));
+  // The date tile has no month.
+  const isInThisMonth = getMonth(assignment.date) === getMonth(useAppSelector(selectToday));
+  const dateText = !isInThisMonth && locale.formatDate(assignment.date, 'dayMonthShort');
   return (
     <ListRow
       leading={<DateTile date={assignment.date} />}
       title={title}
-      subtitle={joinDetails([timeText, details])}
+      subtitle={joinDetails([dateText, timeText, details])}
       onPress={onPress ?? (() => openTarget(assignment))}
     >
       {children}

@@ -60,14 +60,15 @@ export function describeAssignment(
   switch (assignment.targetType) {
     case 'part':
       return describePart(assignment, locale, tables);
-    case 'duty':
+    case 'duty': {
+      const group = findRecord(tables.groups, assignment.duty.groupId);
+      const groupText = group ? t('assignments.group', { name: group.name }) : '';
       return {
         title: t(`people.eligibility.${assignment.duty.type}`),
         timeText: assignment.time,
-        details: assignment.meeting
-          ? t(`schedules.meetingNames.${assignment.meeting.kind}`)
-          : (findRecord(tables.groups, assignment.duty.groupId)?.name ?? ''),
+        details: assignment.meeting ? t(`schedules.meetingNames.${assignment.meeting.kind}`) : groupText,
       };
+    }
     case 'shift':
       return {
         title: t(`assignments.shiftKinds.${assignment.slot.kind}`),

@@ -21,7 +21,8 @@ function formatDistance(dayCount: number, { t }: Locale): string {
   if (dayCount < 2) {
     return t(dayCount < 1 ? 'home.today' : 'home.tomorrow');
   }
-  return t('home.inDays', { count: dayCount });
+  // No-break spaces keep the phrase on one line.
+  return t('home.inDays', { count: dayCount }).replace(/ /g, '\u00A0');
 }
 
 /** A weekday alone is unambiguous only within the next seven days. */
