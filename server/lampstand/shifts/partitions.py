@@ -1,3 +1,25 @@
-from lampstand.sync.sources import PartitionSource
+from sqlmodel import func
 
-SOURCES: list[PartitionSource] = []
+from lampstand.auth.context import RequestContext
+from lampstand.clock import format_month
+from lampstand.shifts.models import ShiftRepeatRule, ShiftSignup, ShiftSlot
+from lampstand.shifts.schemas import ShiftRepeatRuleRecord, ShiftSignupRecord, ShiftSlotRecord
+from lampstand.sync.sources import Partitions, PartitionSource, is_within_schedule_window
+
+
+def load_shifts(context: RequestContext, partitions: Partitions) -> None:
+    for slot in context.list_rows(ShiftSlot, func.to_char(ShiftSlot.date, "YYYY-MM").in_(partitions)):
+        partitions[format_month(slot.date)].shift_slots.append(ShiftSlotRecord.model_validate(slot))
+    for signup in context.list_rows(ShiftSignup, func.to_char(ShiftSignup.date, "YYYY-MM").in_(partitions)):
+        partitions[format_month(signup.date)].shift_signups.append(ShiftSignupRecord.model_validate(signup))
+
+
+def load_repeat_rules(context: RequestContext, partitions: Partitions) -> None:
+    rules = context.list_rows(ShiftRepeatRule)
+    partitions[""].shift_repeat_rules = [ShiftRepeatRuleRecord.model_validate(rule) for rule in rules]
+
+
+SOURCES = [
+    PartitionSource("shifts", load_shifts, is_within_schedule_window),
+    PartitionSource("shift-repeat-rules", load_repeat_rules, lambda context, _suffix: context.is_elder),
+]

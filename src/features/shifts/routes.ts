@@ -1,2 +1,5 @@
-export const screens = {};
-export const forms = {};
+import { ShiftFormScreen } from './ShiftFormScreen';
+import { ShiftScreen } from './ShiftScreen';
+
+export const screens = { Shift: ShiftScreen };
+export const forms = { ShiftForm: ShiftFormScreen };
