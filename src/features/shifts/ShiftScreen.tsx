@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react';
 
 import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -10,7 +11,9 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
 import { useAppSelector, useHasRight } from '../../store/hooks';
+import { DeclineStatus } from '../assignments/DeclineStatus';
 import { joinDetails } from '../assignments/describeAssignment';
+import { selectMyAssignments, selectMyDecline } from '../assignments/selectors';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { CancelShiftSheet } from './CancelShiftSheet';
 import { selectShift } from './selectors';
@@ -28,7 +31,17 @@ function ShiftDetails({ shift }: { shift: Shift }): ReactElement {
   const status = useSignupStatus(shift);
   const [isCancelling, setIsCancelling] = useState(false);
   const { slot } = shift;
+  const assignment = useAppSelector(selectMyAssignments).find(({ targetId }) => targetId === slot.id);
+  const hasDeclined = useAppSelector(state => Boolean(assignment && selectMyDecline(state, assignment)));
   const hasSignupButton = status === 'open' || status === 'full' || status === 'signedUp';
+
+  const declineButton = assignment && !hasDeclined && (
+    <Button
+      variant="outline"
+      label={t('assignments.decline.action')}
+      onPress={() => navigation.navigate('DeclineForm', { assignmentKey: assignment.key })}
+    />
+  );
 
   return (
     <Screen
@@ -51,7 +64,7 @@ function ShiftDetails({ shift }: { shift: Shift }): ReactElement {
           </>
         )
       }
-      footer={hasSignupButton && <SignupButton shift={shift} />}
+      footer={hasSignupButton ? <SignupButton shift={shift} /> : declineButton}
     >
       <RowCard>
         <ListRow
@@ -59,7 +72,9 @@ function ShiftDetails({ shift }: { shift: Shift }): ReactElement {
           title={capitalizeText(formatDate(slot.date, 'weekdayDayMonth'))}
           subtitle={joinDetails([formatSlotTimes(slot), slot.repeatRuleId && t('shifts.weekly')])}
           trailing={<WaitingBadge recordId={slot.id} />}
-        />
+        >
+          {assignment && <DeclineStatus assignment={assignment} />}
+        </ListRow>
       </RowCard>
       <SignupError slotId={slot.id} />
       {status === 'signedUp' && (

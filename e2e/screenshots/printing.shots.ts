@@ -1,0 +1,15 @@
+import { test } from '../support/screenshots';
+
+test('printing', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed()).logins.admin);
+  await phone.openTab(t('common.tabs.Schedules'));
+  await phone.press(t('common.share'));
+  await capture(phone, 'printing-week');
+
+  await phone.press(t('printing.periods.range'), 'tab');
+  await phone.press(t('printing.contents.slips'), 'radio');
+  await capture(phone, 'printing-range');
+
+  await phone.pickDateTime(t('printing.fromDate'), '2027-12-01');
+  await capture(phone, 'printing-empty');
+});
