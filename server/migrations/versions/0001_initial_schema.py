@@ -773,20 +773,61 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_service_reports_person_id"), "service_reports", ["person_id"], unique=False)
     op.create_table(
-        "shift_slots",
+        "shift_repeat_rules",
         sa.Column("changed_version", sa.Integer(), nullable=False),
         sa.Column("changed_by_device_id", sa.String(), nullable=False),
         sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("congregation_id", sa.Uuid(), nullable=False),
-        sa.Column("date", sa.Date(), nullable=False),
         sa.Column("kind", sa.String(40), nullable=False),
         sa.Column("location", sa.String(), nullable=False),
         sa.Column("start_time", sa.String(), nullable=False),
         sa.Column("end_time", sa.String(), nullable=False),
         sa.Column("capacity", sa.Integer(), nullable=False),
         sa.Column("conductor_id", sa.Uuid(), nullable=True),
+        sa.Column("first_date", sa.Date(), nullable=False),
+        sa.Column("occurrence_count", sa.Integer(), nullable=False),
+        sa.CheckConstraint("capacity BETWEEN 1 AND 1000", name=op.f("ck_shift_repeat_rules_capacity")),
+        sa.CheckConstraint("start_time < end_time", name=op.f("ck_shift_repeat_rules_times")),
+        sa.ForeignKeyConstraint(
+            ["conductor_id"],
+            ["people.id"],
+            name=op.f("fk_shift_repeat_rules_conductor_id"),
+            ondelete="SET NULL",
+            initially="DEFERRED",
+            deferrable=True,
+        ),
+        sa.ForeignKeyConstraint(
+            ["congregation_id"],
+            ["congregations.id"],
+            name=op.f("fk_shift_repeat_rules_congregation_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_shift_repeat_rules")),
+    )
+    op.create_index(
+        op.f("ix_shift_repeat_rules_conductor_id"), "shift_repeat_rules", ["conductor_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_shift_repeat_rules_congregation_id"), "shift_repeat_rules", ["congregation_id"], unique=False
+    )
+    op.create_table(
+        "shift_slots",
+        sa.Column("changed_version", sa.Integer(), nullable=False),
+        sa.Column("changed_by_device_id", sa.String(), nullable=False),
+        sa.Column("changed_by_person_id", sa.Uuid(), nullable=True),
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("congregation_id", sa.Uuid(), nullable=False),
+        sa.Column("kind", sa.String(40), nullable=False),
+        sa.Column("location", sa.String(), nullable=False),
+        sa.Column("start_time", sa.String(), nullable=False),
+        sa.Column("end_time", sa.String(), nullable=False),
+        sa.Column("capacity", sa.Integer(), nullable=False),
+        sa.Column("date", sa.Date(), nullable=False),
+        sa.Column("conductor_id", sa.Uuid(), nullable=True),
         sa.Column("repeat_rule_id", sa.Uuid(), nullable=True),
+        sa.CheckConstraint("capacity BETWEEN 1 AND 1000", name=op.f("ck_shift_slots_capacity")),
+        sa.CheckConstraint("start_time < end_time", name=op.f("ck_shift_slots_times")),
         sa.ForeignKeyConstraint(
             ["conductor_id"],
             ["people.id"],

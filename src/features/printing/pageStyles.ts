@@ -56,7 +56,7 @@ th { border-color: ${COLORS.text}; color: ${COLORS.textMuted}; font-family: ${FO
 .page-header h1 { font-family: ${FONT_STACKS.display}; font-size: 23pt; line-height: 30pt }
 .page-header .subtitle { padding-bottom: 9pt; color: ${COLORS.textMuted}; font-family: ${FONT_STACKS.serif}; font-size: 16pt; line-height: 19pt; text-align: right; word-break: break-word }
 .page-footer { position: absolute; right: 0; bottom: 0; left: 0; color: ${COLORS.textMuted}; font-size: 8pt }
-.page-number { float: right }
+.page-number { position: absolute; right: 0 }
 .muted { color: ${COLORS.textMuted} }
 .right { text-align: right }
 .center { text-align: center }
