@@ -7,8 +7,14 @@ import { DARK_COLORS, DARK_THEME, LIGHT_COLORS, LIGHT_THEME, ThemeContext } from
 import type { MapDrawing, MapPolygon, MapViewProps } from '../maps';
 import { GoogleMap, LOAD_TIMEOUT_MS } from './GoogleMap';
 
-// The library's components are real; only its native module is missing in Jest.
+// The library's components are real; only its native side is missing in Jest.
+jest.mock('react-native/Libraries/ReactNative/UIManager', () => ({
+  __esModule: true,
+  default: { hasViewManagerConfig: () => true },
+}));
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
+
+const animateToRegion = jest.spyOn(MapView.prototype, 'animateToRegion').mockImplementation();
 
 const COORDINATE = { latitude: 52.5, longitude: 13.4 };
 
@@ -62,6 +68,15 @@ it('shows Google’s map around the bounds', () => {
     provider: 'google',
     initialRegion: { longitude: 13.5, latitude: 53, longitudeDelta: 1, latitudeDelta: 2 },
   });
+});
+
+it('moves to new bounds', () => {
+  renderMap();
+
+  const bounds = { west: 1, south: 1, east: 3, north: 3 };
+  screen.rerender(<ThemeContext value={DARK_THEME}><GoogleMap polygons={[]} bounds={bounds} onFailure={jest.fn()} /></ThemeContext>);
+
+  expect(animateToRegion).toHaveBeenLastCalledWith(expect.objectContaining({ longitude: 2, latitude: 2 }));
 });
 
 it('draws a polygon in its colour, with latitude and longitude in the right fields', () => {

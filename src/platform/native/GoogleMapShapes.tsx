@@ -1,6 +1,6 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { type LatLng, Marker, Polygon, Polyline } from 'react-native-maps';
+import { type LatLng, type MapMarkerProps, Marker, Polygon, Polyline } from 'react-native-maps';
 
 import { Text } from '../../components/Text';
 import { findLabelPosition, type Position } from '../../lib/geometry';
@@ -8,6 +8,7 @@ import { createStyles, MIN_TOUCH_SIZE, useTheme } from '../../theme';
 import { getFillColor, type MapDrawing, type MapPolygon } from '../maps';
 
 const CENTER = { x: 0.5, y: 0.5 };
+const REDRAW_DURATION_MS = 1000;
 
 export function toLatLng([longitude, latitude]: Position): LatLng {
   return { latitude, longitude };
@@ -15,6 +16,19 @@ export function toLatLng([longitude, latitude]: Position): LatLng {
 
 export function toPosition({ latitude, longitude }: LatLng): Position {
   return [longitude, latitude];
+}
+
+/**
+ * The SDK shows a bitmap of the child, and redrawing it on each frame is costly. So it is redrawn only
+ * until the child has been laid out, and a changed child needs a new `key`.
+ */
+function ViewMarker(props: MapMarkerProps): ReactElement {
+  const [isRedrawing, setIsRedrawing] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsRedrawing(false), REDRAW_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return <Marker anchor={CENTER} tracksViewChanges={isRedrawing} {...props} />;
 }
 
 interface LabelledPolygonProps {
@@ -37,19 +51,16 @@ function LabelledPolygonView({ polygon, hasLabel, onPress }: LabelledPolygonProp
         onPress={pressPolygon}
       />
       {hasLabel && (
-        // A marker is a bitmap of its child, so it is mounted again when the child changes.
-        <Marker
+        <ViewMarker
           key={`${polygon.label} ${isDark}`}
           coordinate={toLatLng(findLabelPosition(polygon.ring))}
-          anchor={CENTER}
-          tracksViewChanges={false}
           accessibilityLabel={polygon.accessibilityLabel}
           onPress={pressPolygon}
         >
           <Text variant="secondaryStrong" maxScale={1}>
             {polygon.label}
           </Text>
-        </Marker>
+        </ViewMarker>
       )}
     </>
   );
@@ -69,13 +80,11 @@ export function DrawingShapes({ drawing }: { drawing: MapDrawing }): ReactElemen
       {coordinates.map((coordinate, index) => {
         const isSelected = index === drawing.selectedIndex;
         return (
-          <Marker
+          <ViewMarker
             key={`${index} ${isSelected}`}
             coordinate={coordinate}
-            anchor={CENTER}
             zIndex={2}
             draggable
-            tracksViewChanges={false}
             accessibilityLabel={drawing.getVertexLabel(index)}
             onPress={() => drawing.onSelectVertex(index)}
             onDragEnd={event => drawing.onMoveVertex(index, toPosition(event.nativeEvent.coordinate))}
@@ -83,7 +92,7 @@ export function DrawingShapes({ drawing }: { drawing: MapDrawing }): ReactElemen
             <View collapsable={false} style={styles.target}>
               <View style={[styles.dot, isSelected && styles.selectedDot]} />
             </View>
-          </Marker>
+          </ViewMarker>
         );
       })}
     </>
@@ -93,17 +102,15 @@ export function DrawingShapes({ drawing }: { drawing: MapDrawing }): ReactElemen
 export function PositionMarker({ position }: { position: Position }): ReactElement {
   const styles = useStyles();
   return (
-    <Marker
+    <ViewMarker
       testID="position-marker"
       coordinate={toLatLng(position)}
-      anchor={CENTER}
       zIndex={1}
-      tracksViewChanges={false}
     >
       <View collapsable={false} style={styles.halo}>
         <View style={[styles.dot, styles.positionDot]} />
       </View>
-    </Marker>
+    </ViewMarker>
   );
 }
 
