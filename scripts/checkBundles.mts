@@ -11,10 +11,13 @@ type Platform = 'android' | 'ios';
 const OUTPUT_DIRECTORY = 'build/bundles';
 const API_URL = 'https://api.lampstand.example';
 const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
-const FORBIDDEN_SOURCE = /^(dev|e2e|bench|src\/testing|node_modules\/(react-native-web|react-dom))\/|^src\/.*\.test\./;
+const FORBIDDEN_SOURCE =
+  /^(dev|e2e|bench|src\/testing|node_modules\/(react-native-web|react-dom))\/|^src\/.*\.test\./;
 const TEST_SECRETS = [
   devLogins.congregationCode,
-  ...devLogins.logins.flatMap(({ personalCode, totpSecret }) => (totpSecret ? [personalCode, totpSecret] : [personalCode])),
+  ...devLogins.logins.flatMap(({ personalCode, totpSecret }) =>
+    totpSecret ? [personalCode, totpSecret] : [personalCode],
+  ),
 ];
 
 function getBundlePath(platform: Platform): string {
@@ -50,7 +53,11 @@ function checkContent(bundlePath: string): void {
   const code = readFileSync(bundlePath, 'utf8');
   assert(sourcePaths.includes('src/App.tsx'), `The source map of ${bundlePath} does not list src/App.tsx.`);
   assert(code.includes(API_URL), `${bundlePath} does not hold the configured API_URL.`);
-  assert.deepEqual(sourcePaths.filter(path => FORBIDDEN_SOURCE.test(path)), [], `${bundlePath} holds development code.`);
+  assert.deepEqual(
+    sourcePaths.filter(path => FORBIDDEN_SOURCE.test(path)),
+    [],
+    `${bundlePath} holds development code.`,
+  );
   assert(!TEST_SECRETS.some(secret => code.includes(secret)), `${bundlePath} holds a test login.`);
 }
 
@@ -68,5 +75,7 @@ for (const platform of ['android', 'ios'] as const) {
   const { status, stdout, stderr } = runMetro(platform, API_URL);
   assert.equal(status, 0, `Metro failed for ${platform}:\n${stdout}${stderr}`);
   checkContent(getBundlePath(platform));
-  console.log(`${platform}: ${(compileBundle(getBundlePath(platform)) / 1e6).toFixed(2)} MB of Hermes bytecode`);
+  console.log(
+    `${platform}: ${(compileBundle(getBundlePath(platform)) / 1e6).toFixed(2)} MB of Hermes bytecode`,
+  );
 }

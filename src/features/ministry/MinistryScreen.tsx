@@ -5,7 +5,7 @@ import { SegmentedControl } from '../../components/SegmentedControl';
 import { useLocale } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsElder } from '../../store/selectors';
-import { Screen } from '../../components/Screen';
+import { ShiftsTab } from '../shifts/ShiftsTab';
 import { AllTerritoriesTab } from '../territories/AllTerritoriesTab';
 import { MyTerritoriesTab } from '../territories/MyTerritoriesTab';
 import type { ListFilter } from '../territories/territoryList';
@@ -19,7 +19,7 @@ type MinistryParams = {
 
 /** The selection is kept in the route's parameters, so that a link from another tab can set it. */
 export function MinistryScreen({ route }: StaticScreenProps<MinistryParams | undefined>): ReactElement {
-  const { tab = 'shifts', filter = 'all' } = route.params ?? {};
+  const { tab = 'shifts', date, filter = 'all' } = route.params ?? {};
   const { t } = useLocale();
   const navigation = useNavigation<NavigationProp<{ Ministry: MinistryParams }, 'Ministry'>>();
   const isElder = useAppSelector(selectIsElder);
@@ -35,7 +35,7 @@ export function MinistryScreen({ route }: StaticScreenProps<MinistryParams | und
   );
 
   if (tab === 'shifts') {
-    return <Screen isRoot title={t('common.tabs.Ministry')} toolbar={toolbar} />;
+    return <ShiftsTab toolbar={toolbar} date={date} />;
   }
   return isElder ? (
     <AllTerritoriesTab

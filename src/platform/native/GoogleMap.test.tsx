@@ -74,7 +74,11 @@ it('moves to new bounds', () => {
   renderMap();
 
   const bounds = { west: 1, south: 1, east: 3, north: 3 };
-  screen.rerender(<ThemeContext value={DARK_THEME}><GoogleMap polygons={[]} bounds={bounds} onFailure={jest.fn()} /></ThemeContext>);
+  screen.rerender(
+    <ThemeContext value={DARK_THEME}>
+      <GoogleMap polygons={[]} bounds={bounds} onFailure={jest.fn()} />
+    </ThemeContext>,
+  );
 
   expect(animateToRegion).toHaveBeenLastCalledWith(expect.objectContaining({ longitude: 2, latitude: 2 }));
 });

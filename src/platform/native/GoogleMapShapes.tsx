@@ -102,11 +102,7 @@ export function DrawingShapes({ drawing }: { drawing: MapDrawing }): ReactElemen
 export function PositionMarker({ position }: { position: Position }): ReactElement {
   const styles = useStyles();
   return (
-    <ViewMarker
-      testID="position-marker"
-      coordinate={toLatLng(position)}
-      zIndex={1}
-    >
+    <ViewMarker testID="position-marker" coordinate={toLatLng(position)} zIndex={1}>
       <View collapsable={false} style={styles.halo}>
         <View style={[styles.dot, styles.positionDot]} />
       </View>
