@@ -31,7 +31,7 @@ test('acceptance check 9: a territory due yesterday is overdue on the map and in
   await elder.synchronize();
 
   const admin = await openPhone(logins.admin);
-  await admin.press(/3\s*overdue territories|overdue territories\W*3/i);
+  await admin.press(/^3\s*territories overdue/);
 
   await expect(admin.page.getByRole('img', { name: /^Territory \d+: Overdue$/ })).toHaveCount(3);
 });
