@@ -17,7 +17,7 @@ import openpyxl
 from lampstand.errors import ApiError
 from lampstand.schemas import UploadedFile
 
-MAX_ROW_COUNT = 20_000
+MAX_ROW_COUNT = 10_000
 MAX_COLUMN_COUNT = 200
 # Counts empty cells too: a tiny XLSX file can address billions of them.
 MAX_CELL_COUNT = 2_000_000

@@ -1,4 +1,6 @@
 import io
+import struct
+import tracemalloc
 import zipfile
 
 import pytest
@@ -75,6 +77,20 @@ def test_unusable_file_is_a_422_that_names_the_cause(elder, content, expected_co
     response = send_preview(elder, content)
 
     assert (response.status_code, response.json()["code"]) == (422, expected_code)
+
+
+def test_zip_bomb_that_understates_its_size_is_not_inflated(elder):
+    true_size = 2 * MAX_UNPACKED_BYTES
+    bomb = replace_sheet_xml(lambda xml: xml.ljust(true_size))
+    content = bomb.replace(struct.pack("<I", true_size), struct.pack("<I", 1000))
+
+    tracemalloc.start()
+    response = send_preview(elder, content)
+    peak_bytes = tracemalloc.get_traced_memory()[1]
+    tracemalloc.stop()
+
+    assert response.json()["code"] == "import_unsupported_file"
+    assert peak_bytes < MAX_UNPACKED_BYTES
 
 
 def test_unclosed_quote_names_its_row(elder):

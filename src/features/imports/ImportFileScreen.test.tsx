@@ -66,6 +66,15 @@ it.each<Partial<ImportPreview>>([{ missingFields: ['last_name'] }, { ambiguousDa
   },
 );
 
+it('goes back from the preview to the columns', async () => {
+  await chooseFile(() => PREVIEW);
+  await pressButton('Continue');
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('heading', { name: 'Columns' })).toBeOnTheScreen();
+});
+
 it('names the cause when the file is refused', async () => {
   await chooseFile(() => {
     throw new AppError('import_malformed_csv', 'Row 7.', { status: 422, details: { row: 7 } });

@@ -1,4 +1,4 @@
-import type { StaticScreenProps } from '@react-navigation/native';
+import { type StaticScreenProps, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { Banner } from '../../components/Banner';
@@ -27,7 +27,9 @@ export function ImportFileScreen({ route }: StaticScreenProps<{ kind: ImportKind
   );
   const { draft, error, isBusy, isImported, chooseFile, changeOptions, confirmImport } = useFileImport(kind);
   const [isReviewing, setIsReviewing] = useState(false);
-  useDiscardPrompt(!isImported && Boolean(draft?.options.overrides.length));
+  useDiscardPrompt(!isReviewing && Boolean(draft?.options.overrides.length));
+  // From the preview, every way of going back leads to the columns.
+  usePreventRemove(isReviewing && !isImported, () => setIsReviewing(false));
   const errorBanner = error && (
     <Banner icon="alert-circle" color="primaryText" message={describeError(error)} />
   );
@@ -61,7 +63,6 @@ export function ImportFileScreen({ route }: StaticScreenProps<{ kind: ImportKind
         title={t('imports.preview')}
         subtitle={file.name}
         hasList
-        onBack={() => setIsReviewing(false)}
         footer={
           <>
             {errorBanner}

@@ -19,7 +19,7 @@ const STYLES = `
 .card .name { color: ${LIGHT_COLORS.heading}; font: 15pt/17pt ${FONT_STACKS.serif} }
 .card .long { font-size: 9pt; line-height: 10pt }
 .card .origin { margin-bottom: 6pt; overflow: hidden; font-size: 8pt; white-space: nowrap; text-overflow: ellipsis }
-.card svg { float: right; width: 78pt; height: 78pt; margin: 2pt 2pt 0 }
+.card svg { float: right; width: 78pt; height: 78pt; margin: 4pt 2pt 8pt }
 .card .label { font-size: 8pt }
 .card .code { margin-bottom: 6pt; font: 17pt/21pt ${FONT_STACKS.medium}; letter-spacing: 0.5pt }
 .card .hint { clear: both; padding-top: 3pt; font-size: 7.5pt; line-height: 9.5pt }
