@@ -68,7 +68,9 @@ test('a spreadsheet of 150 rows becomes groups and printed codes that work', asy
 
   const publisher = await openPhone();
   await signIn(publisher, code, cards[0][2]);
-  await expect(publisher.getControl('tab', 'Home')).toBeVisible();
+  await publisher.openTab('More');
+  await publisher.press('My group');
+  await expect(publisher.getText('30 people')).toBeVisible();
 });
 
 test('past reports are imported once the date order is chosen', async ({ seed, openPhone }) => {

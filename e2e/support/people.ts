@@ -20,8 +20,7 @@ export async function openPeople(phone: Phone, t: Translate = ENGLISH): Promise<
 }
 
 export async function openGroups(phone: Phone, t: Translate = ENGLISH): Promise<void> {
-  await openPeople(phone, t);
-  await phone.press(t('common.moreActions'));
+  await phone.openTab(t('common.tabs.More'));
   await phone.press(t('groups.title'));
 }
 

@@ -8,10 +8,11 @@ from lampstand.notifications.models import NotificationType
 from lampstand.notifications.sending import list_elder_ids, notify_people
 from lampstand.people.models import Person
 from lampstand.schedules import release as schedules
+from lampstand.shifts import release as shifts
 from lampstand.sync.write import RequestWrite, Write
 from lampstand.territories import release as territories
 
-RELEASING_AREAS = (schedules, duties, territories)
+RELEASING_AREAS = (schedules, duties, shifts, territories)
 
 
 def deactivate_person(write: RequestWrite, person: Person) -> None:

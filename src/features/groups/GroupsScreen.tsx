@@ -23,17 +23,18 @@ function GroupRow({ group, memberCount }: { group: Group; memberCount: number })
   const locale = useLocale();
   const { t } = locale;
   const navigation = useNavigation();
-  const overseerName = getPersonName(useTable('people'), group.overseerId, locale);
+  const subtitle = getPersonName(useTable('people'), group.overseerId, locale) || t('groups.noOverseer');
   return (
     <ListRow
       leading={<Avatar name={group.name} />}
       title={group.name}
-      subtitle={overseerName || t('groups.noOverseer')}
+      aria-label={[group.name, subtitle, t('people.count', { count: memberCount })].join(', ')}
+      subtitle={subtitle}
       trailing={
         useIsWaiting(group.id) ? (
           <WaitingBadge recordId={group.id} />
         ) : (
-          <Badge color="textMuted" label={t('people.count', { count: memberCount })} />
+          <Badge color="textMuted" icon="people" label={String(memberCount)} />
         )
       }
       onPress={() => navigation.navigate('Group', { groupId: group.id })}
@@ -88,7 +89,7 @@ export function GroupsScreen(): ReactElement {
           <ListRow
             leading={<Avatar icon="help" />}
             title={t('people.noGroup')}
-            trailing={<Badge color="warning" label={t('people.count', { count: ungroupedCount })} />}
+            trailing={<Badge color="warning" icon="people" label={String(ungroupedCount)} />}
             onPress={() => navigation.navigate('Group', { groupId: null })}
           />
         </RowCard>

@@ -83,6 +83,8 @@ export function ImportFileScreen({ route }: StaticScreenProps<{ kind: ImportKind
     preview.missingFields.length > 0 || Boolean(preview.ambiguousDate && !options.dateOrder);
   return (
     <Screen
+      // The key resets the scroll position of the previous step.
+      key="columns"
       title={t('imports.columns')}
       subtitle={file.name}
       canRefresh={false}

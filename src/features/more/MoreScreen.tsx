@@ -34,6 +34,11 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('Notices')}
         />
         <ListRow
+          icon="people-circle-outline"
+          title={t('groups.mine')}
+          onPress={() => navigation.navigate('MyGroup')}
+        />
+        <ListRow
           icon="airplane-outline"
           title={t('absences.title')}
           onPress={() => navigation.navigate('Absences', {})}
@@ -47,6 +52,11 @@ export function MoreScreen(): ReactElement {
               icon="people-outline"
               title={t('people.title')}
               onPress={() => navigation.navigate('People')}
+            />
+            <ListRow
+              icon="albums-outline"
+              title={t('groups.title')}
+              onPress={() => navigation.navigate('Groups')}
             />
             {isAdmin && (
               <ListRow

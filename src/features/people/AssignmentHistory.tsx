@@ -27,7 +27,8 @@ export function AssignmentHistory({ personId }: { personId: string }): ReactElem
   const assignmentsByPeriod = useMemo(() => {
     const all = listPersonAssignments(tables, personId);
     return {
-      upcoming: all.filter(({ date }) => date >= today),
+      // A deactivated person keeps their group, but no longer shares in its cleaning.
+      upcoming: all.filter(({ date }) => date >= today && tables.people[personId].active),
       past: all.filter(({ date }) => date < today).reverse(),
     };
   }, [tables, personId, today]);

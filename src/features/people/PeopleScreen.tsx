@@ -34,12 +34,6 @@ function PeopleMenu({ onClose }: { onClose: () => void }): ReactElement {
           onPress: () => navigation.navigate('BulkEligibility'),
         },
         {
-          icon: 'albums-outline',
-          label: t('groups.title'),
-          description: t('groups.description'),
-          onPress: () => navigation.navigate('Groups'),
-        },
-        {
           icon: 'qr-code-outline',
           label: t('people.cards.title'),
           description: t('people.cards.description'),

@@ -21,20 +21,38 @@ export function PersonLinks({ member }: { member: Member }): ReactElement {
     <>
       <RowCard>
         {member.active && (
-          <ListRow icon="airplane-outline" title={t('people.links.absences')} onPress={() => navigation.navigate('Absences', params)} />
+          <ListRow
+            icon="airplane-outline"
+            title={t('people.links.absences')}
+            onPress={() => navigation.navigate('Absences', params)}
+          />
         )}
         {hasReports && (
-          <ListRow icon="ribbon-outline" title={t('people.links.pioneer')} onPress={() => navigation.navigate('PioneerEnrolments', params)} />
+          <ListRow
+            icon="ribbon-outline"
+            title={t('people.links.pioneer')}
+            onPress={() => navigation.navigate('PioneerEnrolments', params)}
+          />
         )}
         {hasReports && (
-          <ListRow icon="stats-chart-outline" title={t('people.links.recordCard')} onPress={() => navigation.navigate('RecordCard', params)} />
+          <ListRow
+            icon="stats-chart-outline"
+            title={t('people.links.recordCard')}
+            onPress={() => navigation.navigate('RecordCard', params)}
+          />
         )}
         <ListRow icon="print-outline" title={t('people.links.print')} onPress={() => setIsExportOpen(true)} />
         {isAdmin && (
-          <ListRow icon="shield-checkmark-outline" title={t('people.links.access')} onPress={() => navigation.navigate('PersonAccess', params)} />
+          <ListRow
+            icon="shield-checkmark-outline"
+            title={t('people.links.access')}
+            onPress={() => navigation.navigate('PersonAccess', params)}
+          />
         )}
       </RowCard>
-      {isExportOpen && <MyAssignmentsExportSheet personId={member.id} onClose={() => setIsExportOpen(false)} />}
+      {isExportOpen && (
+        <MyAssignmentsExportSheet personId={member.id} onClose={() => setIsExportOpen(false)} />
+      )}
     </>
   );
 }

@@ -1,11 +1,14 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
-import { Row } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
 import { getMonth } from '../../lib/dates';
@@ -38,7 +41,6 @@ export function PersonScreen({ route }: StaticScreenProps<{ personId: string }>)
   }
   return (
     <Screen
-      title={getFullName(member)}
       actions={
         <IconButton
           icon="create-outline"
@@ -47,7 +49,20 @@ export function PersonScreen({ route }: StaticScreenProps<{ personId: string }>)
         />
       }
     >
-      <Row wrap gap="sm">
+      <Stack align="center" gap="sm">
+        <Avatar name={getFullName(member)} size={72} />
+        <Text
+          variant="figure"
+          color="heading"
+          role="heading"
+          align="center"
+          maxScale={1.2}
+          style={styles.name}
+        >
+          {getFullName(member)}
+        </Text>
+      </Stack>
+      <Row wrap gap="sm" justify="center">
         <Badge label={t(`people.standings.${getStanding(member)}`)} />
         {pioneerCategory && <Badge color="success" label={t(`reports.category.${pioneerCategory}`)} />}
         {member.gender && <Badge color="textMuted" label={t(`people.genders.${member.gender}`)} />}
@@ -73,3 +88,5 @@ export function PersonScreen({ route }: StaticScreenProps<{ personId: string }>)
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ name: { alignSelf: 'stretch' } });

@@ -49,12 +49,12 @@ export function PersonalCodeCard(props: { congregationCode: string; personalCode
         </Text>
       </Card>
       <RowCard>
-        <CodeRow label={t('people.code.congregation')} code={congregationCode} text={congregationCode} />
         <CodeRow
           label={t('people.code.personal')}
           code={personalCode}
           text={formatPersonalCode(personalCode)}
         />
+        <CodeRow label={t('people.code.congregation')} code={congregationCode} text={congregationCode} />
       </RowCard>
     </Stack>
   );
