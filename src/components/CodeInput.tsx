@@ -9,22 +9,15 @@ const BOX_HEIGHT = 52;
 
 interface CodeBoxesProps {
   code: string;
-  /** The number of boxes. The default is the length of `code`. */
-  length?: number;
+  length: number;
   activeIndex?: number;
   isInvalid?: boolean;
 }
 
-/** Shows a code with one box per character. Screen readers spell it out. */
-export function CodeBoxes({
-  code,
-  length = code.length,
-  activeIndex,
-  isInvalid,
-}: CodeBoxesProps): ReactElement {
+function CodeBoxes({ code, length, activeIndex, isInvalid }: CodeBoxesProps): ReactElement {
   const styles = useStyles();
   return (
-    <View accessible role="img" aria-label={[...code].join(' ')} style={styles.boxes}>
+    <View aria-hidden style={styles.boxes}>
       {Array.from({ length }, (_, index) => (
         <View
           key={index}
@@ -76,14 +69,12 @@ export function CodeInput(props: CodeInputProps): ReactElement {
   return (
     <FieldFrame label={label} hint={hint} error={error} hasUnderline={false}>
       <View style={styles.control}>
-        <View aria-hidden>
-          <CodeBoxes
-            code={value}
-            length={length}
-            activeIndex={isFocused ? Math.min(value.length, length - 1) : undefined}
-            isInvalid={Boolean(error)}
-          />
-        </View>
+        <CodeBoxes
+          code={value}
+          length={length}
+          activeIndex={isFocused ? Math.min(value.length, length - 1) : undefined}
+          isInvalid={Boolean(error)}
+        />
         <TextInput
           aria-label={label}
           value={value}

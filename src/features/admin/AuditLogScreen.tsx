@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useContext, useState } from 'react';
 
 import { buildRequest } from '../../api/request';
 import type { Schemas } from '../../api/types';
@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { ScreenChromeContext } from '../../components/screenContext';
 import { VirtualList } from '../../components/VirtualList';
 import { useLocale } from '../../i18n';
 import { groupBy } from '../../lib/collections';
@@ -27,6 +28,7 @@ export function AuditLogScreen(): ReactElement {
   const { t, formatMonth } = useLocale();
   const { timeZone } = usePlatform().getDeviceSettings();
   const { engine, store, isDemo } = useWorkspace();
+  const { banners } = useContext(ScreenChromeContext);
   const { isRunning, runAction } = useAsyncAction();
   const loadPage = useCallback(
     async (before?: string) =>
@@ -47,30 +49,42 @@ export function AuditLogScreen(): ReactElement {
     setOlderPages([...olderPages, await loadPage(entries[entries.length - 1].id)]);
   }
 
+  async function refreshLog(): Promise<void> {
+    setOlderPages([]);
+    firstPage.reload();
+    await engine.synchronize();
+  }
+
   return (
-    <Screen title={t('admin.audit.title')} hasList>
-      <VirtualList
-        sections={[...entriesByMonth].map(([month, items]) => ({ label: formatMonth(month), items }))}
-        getKey={entry => entry.id}
-        renderItem={entry => <AuditRow entry={entry} />}
-        emptyState={
-          firstPage.response ? (
-            <EmptyState icon="time" title={t('admin.audit.empty')} message={t('admin.audit.emptyMessage')} />
-          ) : (
-            <PendingResponse {...firstPage} />
-          )
-        }
-        footer={
-          pages[pages.length - 1]?.hasMore && (
-            <Button
-              variant="text"
-              label={t('admin.audit.older')}
-              isLoading={isRunning}
-              onPress={() => runAction(loadOlderPage)}
-            />
-          )
-        }
-      />
-    </Screen>
+    <ScreenChromeContext value={{ banners, refresh: refreshLog }}>
+      <Screen title={t('admin.audit.title')} hasList>
+        <VirtualList
+          sections={[...entriesByMonth].map(([month, items]) => ({ label: formatMonth(month), items }))}
+          getKey={entry => entry.id}
+          renderItem={entry => <AuditRow entry={entry} />}
+          emptyState={
+            firstPage.response ? (
+              <EmptyState
+                icon="time"
+                title={t('admin.audit.empty')}
+                message={t('admin.audit.emptyMessage')}
+              />
+            ) : (
+              <PendingResponse {...firstPage} />
+            )
+          }
+          footer={
+            pages[pages.length - 1]?.hasMore && (
+              <Button
+                variant="text"
+                label={t('admin.audit.older')}
+                isLoading={isRunning}
+                onPress={() => runAction(loadOlderPage)}
+              />
+            )
+          }
+        />
+      </Screen>
+    </ScreenChromeContext>
   );
 }

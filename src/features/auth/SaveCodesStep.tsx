@@ -33,9 +33,6 @@ export function SaveCodesStep({ onContinue, children, ...stepProps }: SaveCodesS
       footer={
         <>
           {errorMessage ? <FieldError message={errorMessage} /> : null}
-          <RowCard>
-            <CheckboxRow title={t('auth.saveCodes.confirm')} isChecked={isSaved} onChange={setIsSaved} />
-          </RowCard>
           <Button
             label={t('common.continue')}
             isLoading={isRunning}
@@ -45,6 +42,10 @@ export function SaveCodesStep({ onContinue, children, ...stepProps }: SaveCodesS
       }
     >
       {children}
+      {/* Below the codes, so that a small screen scrolls past all of them first. */}
+      <RowCard>
+        <CheckboxRow title={t('auth.saveCodes.confirm')} isChecked={isSaved} onChange={setIsSaved} />
+      </RowCard>
     </StepScreen>
   );
 }

@@ -52,7 +52,7 @@ export function WelcomeScreen(): ReactElement {
         <Text variant="brand" color="heading" role="heading">
           Lampstand
         </Text>
-        <Text variant="title" color="textMuted" align="center" style={styles.tagline}>
+        <Text variant="title" color="textMuted" align="center" maxScale={1.2} style={styles.tagline}>
           {t('auth.welcome.tagline')}
         </Text>
       </Stack>
