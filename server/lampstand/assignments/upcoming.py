@@ -18,6 +18,8 @@ from lampstand.shifts.models import ShiftSignup, ShiftSlot
 
 # Keys of `meetings:` and `shifts:` partitions. None stands for all of them.
 PartitionKeys = Collection[str] | None
+# None stands for everyone.
+PersonIds = Collection[UUID] | None
 
 
 def derive_assignment_id(person_id: UUID, target_id: UUID, date: datetime.date) -> UUID:
@@ -53,6 +55,10 @@ def match_partitions(
     return true() if keys is None else func.to_char(date_column, f'"{prefix}:"YYYY-MM').in_(keys)
 
 
+def match_people(id_column: UUID, person_ids: PersonIds) -> ColumnElement[bool]:
+    return true() if person_ids is None else col(id_column).in_(person_ids)
+
+
 def assign_at_meeting(person_id: UUID, target: Part | Duty, meeting: Meeting) -> Assignment:
     return Assignment(person_id, target, meeting.date, meeting.time, meeting.status == MeetingStatus.DRAFT)
 
@@ -83,12 +89,12 @@ def list_duty_assignments(
                     yield assign_at_meeting(person_id, duty, meeting)
 
 
-def list_shift_assignments(context: CongregationContext, keys: PartitionKeys) -> Iterator[Assignment]:
+def list_shift_assignments(context: CongregationContext, keys: PartitionKeys, person_ids: PersonIds) -> Iterator[Assignment]:
     slots = context.list_rows(
         ShiftSlot, ShiftSlot.date >= context.today, match_partitions("shifts", ShiftSlot.date, keys)
     )
     slots_by_id = {slot.id: slot for slot in slots}
-    signups = context.list_rows(ShiftSignup, col(ShiftSignup.slot_id).in_(slots_by_id))
+    signups = context.list_rows(ShiftSignup, col(ShiftSignup.slot_id).in_(slots_by_id), match_people(ShiftSignup.person_id, person_ids))
     participants = [(signup.person_id, slots_by_id[signup.slot_id]) for signup in signups]
     conductors = [(slot.conductor_id, slot) for slot in slots if slot.conductor_id]
     for person_id, slot in participants + conductors:
@@ -96,12 +102,12 @@ def list_shift_assignments(context: CongregationContext, keys: PartitionKeys) ->
 
 
 def list_upcoming_assignments(
-    context: CongregationContext, partition_keys: PartitionKeys = None
+    context: CongregationContext, partition_keys: PartitionKeys = None, person_ids: PersonIds = None
 ) -> dict[UUID, Assignment]:
     """Return the assignments of active people from today on, drafts included, by id."""
     today = context.today
     people_query = select(Person.id, Person.group_id).where(
-        Person.congregation_id == context.congregation.id, col(Person.active)
+        Person.congregation_id == context.congregation.id, col(Person.active), match_people(Person.id, person_ids)
     )
     group_ids = dict(context.database.exec(people_query).all())
     meetings = context.list_rows(
@@ -116,7 +122,7 @@ def list_upcoming_assignments(
     assignments = [
         *list_part_assignments(context, held_meetings),
         *list_duty_assignments(duties, held_meetings, group_ids),
-        *list_shift_assignments(context, partition_keys),
+        *list_shift_assignments(context, partition_keys, person_ids),
     ]
     return {
         assignment.id: assignment

@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import event
 
 from lampstand.duties.models import Duty, DutyType
+from lampstand.notifications.models import Reminder
 from lampstand.people.models import Group
 from lampstand.schedules.models import MeetingKind, MeetingStatus, MeetingType
 from lampstand.shifts.models import ShiftSignup
@@ -139,6 +140,18 @@ def test_joining_a_group_adds_the_reminder_of_its_cleaning(congregation, publish
     change_row(congregation, publisher.person, group_id=group.id)
 
     assert list_fire_times(publisher) == [datetime(2027, 1, 15, 8, tzinfo=UTC)]
+
+
+def test_editing_one_person_keeps_the_reminders_of_others(congregation, elder, publisher, part):
+    change_row(congregation, elder.person, first_name="Paul")
+
+    assert list_fire_times(publisher) == [WEDNESDAY_EVENING]
+
+
+def test_deactivating_a_person_withdraws_their_reminders(congregation, publisher, part):
+    change_row(congregation, publisher.person, active=False)
+
+    assert congregation.list_rows(Reminder) == []
 
 
 def test_conductor_and_participant_of_a_shift_get_reminders(congregation, elder, publisher):
