@@ -30,6 +30,18 @@ test('home of a publisher', async ({ seed, openPhone, t, capture }) => {
   await capture(phone, 'home-publisher-denied');
 });
 
+test('home with a long name in an assembly week', async ({ seed, openPhone, t, capture }) => {
+  const { logins } = await seed(({ tables }) => {
+    Object.values(tables.congregations)[0].name = 'Frankfurt am Main Sachsenhausen-Nord English';
+    Object.values(tables.meetings)
+      .filter(meeting => meeting.weekStart === '2027-01-11')
+      .forEach(meeting => (meeting.type = 'assembly'));
+  });
+  const phone = await openPhone(logins.publisher);
+  await phone.getText(t('notices.title')).waitFor();
+  await capture(phone, 'home-assembly');
+});
+
 test('home of a new congregation', async ({ seed, openPhone, t, capture }) => {
   const { logins } = await seed(({ tables, elderId }) => {
     Object.assign(tables, {

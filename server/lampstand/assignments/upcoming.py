@@ -89,12 +89,18 @@ def list_duty_assignments(
                     yield assign_at_meeting(person_id, duty, meeting)
 
 
-def list_shift_assignments(context: CongregationContext, keys: PartitionKeys, person_ids: PersonIds) -> Iterator[Assignment]:
+def list_shift_assignments(
+    context: CongregationContext, keys: PartitionKeys, person_ids: PersonIds
+) -> Iterator[Assignment]:
     slots = context.list_rows(
         ShiftSlot, ShiftSlot.date >= context.today, match_partitions("shifts", ShiftSlot.date, keys)
     )
     slots_by_id = {slot.id: slot for slot in slots}
-    signups = context.list_rows(ShiftSignup, col(ShiftSignup.slot_id).in_(slots_by_id), match_people(ShiftSignup.person_id, person_ids))
+    signups = context.list_rows(
+        ShiftSignup,
+        col(ShiftSignup.slot_id).in_(slots_by_id),
+        match_people(ShiftSignup.person_id, person_ids),
+    )
     participants = [(signup.person_id, slots_by_id[signup.slot_id]) for signup in signups]
     conductors = [(slot.conductor_id, slot) for slot in slots if slot.conductor_id]
     for person_id, slot in participants + conductors:
@@ -107,7 +113,9 @@ def list_upcoming_assignments(
     """Return the assignments of active people from today on, drafts included, by id."""
     today = context.today
     people_query = select(Person.id, Person.group_id).where(
-        Person.congregation_id == context.congregation.id, col(Person.active), match_people(Person.id, person_ids)
+        Person.congregation_id == context.congregation.id,
+        col(Person.active),
+        match_people(Person.id, person_ids),
     )
     group_ids = dict(context.database.exec(people_query).all())
     meetings = context.list_rows(

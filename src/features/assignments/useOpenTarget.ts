@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { getWeekStart } from '../../lib/dates';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useWorkspace } from '../../store/hooks';
@@ -7,11 +9,12 @@ import type { Target } from './declines';
 
 /** Returns a function that shows a part, duty or shift in its schedule, or its date if it is gone. */
 export function useOpenTarget(): (target: Target) => void {
+  const navigation = useNavigation();
   const openTab = useOpenTab();
   const { store } = useWorkspace();
 
   return ({ targetType, targetId, date }) => {
-    const { parts, meetings } = selectTables(store.getState());
+    const { parts, meetings, shiftSlots } = selectTables(store.getState());
     const weekStart = getWeekStart(date);
     switch (targetType) {
       case 'part':
@@ -22,7 +25,9 @@ export function useOpenTarget(): (target: Target) => void {
       case 'duty':
         return openTab('Schedules', { tab: 'duties', weekStart });
       case 'shift':
-        return openTab('Ministry', { tab: 'shifts', date });
+        return targetId in shiftSlots
+          ? navigation.navigate('Shift', { slotId: targetId })
+          : openTab('Ministry', { tab: 'shifts', date });
     }
   };
 }

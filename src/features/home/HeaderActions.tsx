@@ -42,7 +42,7 @@ export function HeaderActions(): ReactElement {
       </Touchable>
       <Touchable
         aria-label={t('home.openSettings')}
-        onPress={() => navigation.navigate('NotificationSettings')}
+        onPress={() => navigation.navigate('Settings')}
         style={[styles.button, styles.avatar]}
       >
         <Avatar name={getFullName(viewer)} />

@@ -69,6 +69,22 @@ it('shows a publisher their open report, and no counts', async () => {
   expect(screen.queryByText(/missing|overdue|declined/)).toBeNull();
 });
 
+it.each([
+  [/Next meeting/, 'Schedules'],
+  [/reports missing/, 'Reports'],
+  [/territories overdue/, 'Ministry'],
+  [/declined assignment/, 'Declined'],
+  [/report is open/, 'Reports'],
+  [/^Notifications/, 'Notifications'],
+  [/^Open settings/, 'Settings'],
+])('leads from %s to %s', async (button, heading) => {
+  await renderScreen('Home');
+
+  await pressButton(button);
+
+  expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
+});
+
 it('lowers the unread count after a notice is read', async () => {
   await renderScreen('Home');
 

@@ -27,7 +27,11 @@ export function NewCongregation(): ReactElement {
     <>
       <EmptyState icon="people" title={t('home.new.title', { name })} message={t('home.new.message')}>
         <Button label={t('home.new.addPeople')} onPress={() => navigation.navigate('People')} />
-        <Button variant="text" label={t('home.new.import')} onPress={() => navigation.navigate('People')} />
+        <Button
+          variant="text"
+          label={t('home.new.import')}
+          onPress={() => navigation.navigate('ImportFile', { kind: 'people' })}
+        />
       </EmptyState>
       <SectionTitle title={t('common.thisWeek')} />
       <RowCard>

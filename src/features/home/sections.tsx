@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { RowCard } from '../../components/Card';
 import { SectionTitle } from '../../components/Headings';
@@ -15,76 +15,78 @@ import { selectNotices, selectUnreadNotices } from '../notices/selectors';
 
 const MAX_ROW_COUNT = 3;
 
-export function AssignmentsSection(): ReactElement {
+interface SectionProps {
+  title: string;
+  linkLabel?: string;
+  /** The screen that the link opens. */
+  screenName: 'MyAssignments' | 'Notices';
+  children: ReactNode;
+}
+
+function Section({ title, linkLabel, screenName, children }: SectionProps): ReactElement {
   const { t } = useLocale();
   const navigation = useNavigation();
-  const assignments = useAppSelector(selectMyAssignments).slice(0, MAX_ROW_COUNT);
-  const title = t('assignments.title');
-  const label = t('common.seeAll');
+  const label = linkLabel ?? t('common.seeAll');
+  const accessibilityLabel = joinDetails([label, title]);
   return (
     <>
       <SectionTitle
         title={title}
-        action={{
-          label,
-          accessibilityLabel: joinDetails([label, title]),
-          onPress: () => navigation.navigate('MyAssignments'),
-        }}
+        action={{ label, accessibilityLabel, onPress: () => navigation.navigate(screenName) }}
       />
-      <RowCard>
-        {assignments.map(assignment => (
-          <AssignmentRow key={assignment.key} assignment={assignment}>
-            <DeclineStatus assignment={assignment} />
-          </AssignmentRow>
-        ))}
-        {assignments.length === 0 && (
-          <ListRow
-            icon="calendar-clear-outline"
-            title={t('assignments.empty.title')}
-            subtitle={t('assignments.empty.message')}
-          />
-        )}
-      </RowCard>
+      <RowCard>{children}</RowCard>
     </>
+  );
+}
+
+export function AssignmentsSection(): ReactElement {
+  const { t } = useLocale();
+  const assignments = useAppSelector(selectMyAssignments).slice(0, MAX_ROW_COUNT);
+  return (
+    <Section title={t('assignments.title')} screenName="MyAssignments">
+      {assignments.map(assignment => (
+        <AssignmentRow key={assignment.key} assignment={assignment}>
+          <DeclineStatus assignment={assignment} />
+        </AssignmentRow>
+      ))}
+      {assignments.length === 0 && (
+        <ListRow
+          icon="calendar-clear-outline"
+          title={t('assignments.empty.title')}
+          subtitle={t('assignments.empty.message')}
+        />
+      )}
+    </Section>
   );
 }
 
 /** Shows the pinned and unread notices, or else the newest. */
 export function NoticesSection(): ReactElement {
   const { t } = useLocale();
-  const navigation = useNavigation();
   const notices = useAppSelector(selectNotices);
   const unreadNotices = useAppSelector(selectUnreadNotices);
   const featuredNotices = [...new Set([...unreadNotices, ...notices.filter(notice => notice.pinned)])];
   const shownNotices =
     featuredNotices.length > 0 ? featuredNotices.slice(0, MAX_ROW_COUNT) : notices.slice(0, 1);
-  const title = t('notices.title');
-  const label =
-    unreadNotices.length > 0 ? t('home.unread', { count: unreadNotices.length }) : t('common.seeAll');
+  const count = unreadNotices.length;
   return (
-    <>
-      <SectionTitle
-        title={title}
-        action={{
-          label,
-          accessibilityLabel: joinDetails([label, title]),
-          onPress: () => navigation.navigate('Notices'),
-        }}
-      />
-      <RowCard>
-        {notices
-          .filter(notice => shownNotices.includes(notice))
-          .map(notice => (
-            <NoticeRow key={notice.id} notice={notice} previewLineCount={1} />
-          ))}
-        {notices.length === 0 && (
-          <ListRow
-            icon="megaphone-outline"
-            title={t('notices.empty.title')}
-            subtitle={t('notices.empty.publisher')}
-          />
-        )}
-      </RowCard>
-    </>
+    <Section
+      title={t('notices.title')}
+      linkLabel={count > 0 ? t('home.unread', { count }) : undefined}
+      screenName="Notices"
+    >
+      {notices
+        .filter(notice => shownNotices.includes(notice))
+        .map(notice => (
+          <NoticeRow key={notice.id} notice={notice} previewLineCount={1} />
+        ))}
+      {notices.length === 0 && (
+        <ListRow
+          icon="megaphone-outline"
+          title={t('notices.empty.title')}
+          subtitle={t('notices.empty.publisher')}
+        />
+      )}
+    </Section>
   );
 }

@@ -1,8 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
+import { ENUM_VALUES } from '../../api/metadata';
+import { getLocale } from '../../i18n';
 import type { PushPermission } from '../../platform/push';
 import { createFakePushGateway } from '../../testing/fakes/push';
-import { buildReminder } from '../../testing/notifications';
+import { buildNotification, buildReminder } from '../../testing/notifications';
 import {
   flushUpdates,
   getTestCongregation,
@@ -32,6 +34,32 @@ it('opens the screen of a notification and marks it as read', async () => {
 
   await pressButton('Back');
   expect(screen.getByRole('button', { name: /Assignment declined/ })).not.toHaveTextContent(/New/);
+});
+
+it.each(ENUM_VALUES.NotificationType)('leaves the list for an existing screen on a tap on %s', async type => {
+  await renderScreen('Notifications', undefined, {
+    arrange(tables, personId) {
+      const [noticeId, territoryId, slotId, meetingId] = [
+        tables.notices,
+        tables.territories,
+        tables.shiftSlots,
+        tables.meetings,
+      ].map(table => Object.keys(table)[0]);
+      const parameters = {
+        ...buildNotification().parameters,
+        personId,
+        noticeId,
+        territoryId,
+        slotId,
+        meetingId,
+      };
+      tables.notifications = { notification: buildNotification({ personId, type, parameters }) };
+    },
+  });
+
+  await pressButton(new RegExp(getLocale('en').t(`notifications.titles.${type}`)));
+
+  expect(screen.queryByRole('heading', { name: /^(Notifications|No longer here)$/ })).toBeNull();
 });
 
 it('marks all as read', async () => {

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { getWeekStart } from '../../lib/dates';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useSubmitMutation, useWorkspace } from '../../store/hooks';
-import { selectTables } from '../../store/selectors';
+import { selectHasRight, selectTables } from '../../store/selectors';
 import { useOpenTarget } from '../assignments/useOpenTarget';
 import { markNotificationsRead } from './mutations';
 import { getParameters, type Notification } from './types';
@@ -43,9 +43,11 @@ export function useOpenNotification(): (notification: Notification) => void {
       case 'territory_assigned':
         return navigation.navigate('Territory', { territoryId: parameters.territoryId });
       case 'person_deactivated':
-        return navigation.navigate('Planner');
+        return selectHasRight(store.getState(), 'schedules')
+          ? navigation.navigate('Planner')
+          : openTab('Schedules');
       case 'mfa_locked':
-        return openTab('More');
+        return navigation.navigate('PersonAccess', { personId: parameters.personId });
     }
   }
 
