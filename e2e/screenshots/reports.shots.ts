@@ -27,6 +27,25 @@ test('my report', async ({ seed, openPhone, t, capture }) => {
   await capture(phone, 'reports-card-offline');
 });
 
+test('a report that meets a lock', async ({ seed, openPhone, t, capture }) => {
+  const { logins } = await seed();
+  const phone = await openPhone(logins.publisher);
+  await phone.openTab(t('common.tabs.Reports'));
+  await phone.setOffline(true);
+  await phone.fill(t('reports.figures.hours'), '54');
+  await phone.press(DECEMBER);
+
+  const elder = await openPhone(logins.elder);
+  await elder.openTab(t('common.tabs.Reports'));
+  await elder.page.getByRole('button', { name: DECEMBER }).last().click();
+  await elder.press(t('reports.lock.confirm'));
+  await elder.getText(t('reports.lock.unlock')).waitFor();
+
+  await phone.setOffline(false);
+  await phone.getText(t('reports.errors.month_locked')).waitFor();
+  await capture(phone, 'reports-mine-refused');
+});
+
 test('congregation reports', async ({ seed, openPhone, t, capture }) => {
   const phone = await openPhone((await seed()).logins.admin);
   await phone.openTab(t('common.tabs.Reports'));

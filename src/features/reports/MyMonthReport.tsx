@@ -18,13 +18,12 @@ import { ReportSummaryCard } from './ReportSummaryCard';
 import { type ReportFormValues, useReportForm } from './useReportForm';
 
 /** The viewer's report for one month: its form, or what was sent. */
-export function MyMonthReport({ month }: { month: string }): ReactElement {
+export function MyMonthReport({ month }: { month: string }): ReactElement | null {
   const { t, formatMonth } = useLocale();
   const tables = useAppSelector(selectTables);
   const viewerId = useAppSelector(selectViewerId);
-  const isWaiting = useAppSelector(selectOwnQueuedReports).some(
-    ({ mutation, values }) => values.month === month && isUnsent(mutation),
-  );
+  const queuedReports = useAppSelector(selectOwnQueuedReports).filter(({ values }) => values.month === month);
+  const isWaiting = queuedReports.some(({ mutation }) => isUnsent(mutation));
   // Also true once an empty form has input, so that a sync cannot replace it.
   const [isEditing, setIsEditing] = useState(false);
   const report = findReport(tables, viewerId, month);
@@ -33,6 +32,10 @@ export function MyMonthReport({ month }: { month: string }): ReactElement {
 
   if (isEditing || (!report && !isLocked && isExpected)) {
     return <MyReportForm month={month} isLocked={isLocked} onEditingChange={setIsEditing} />;
+  }
+  if (!report && queuedReports.length > 0) {
+    // The refused report's own card gives the reason.
+    return null;
   }
   if (!report) {
     const reason = isExpected ? 'missed' : 'notExpected';

@@ -1,3 +1,4 @@
+import { ENUM_VALUES } from '../../api/metadata';
 import type { MeetingKind } from '../../api/types';
 import { sortBy, sumBy } from '../../lib/collections';
 import { addDays, getFirstDay, getLastDay, getMonth, getWeekStart, listWeekStarts } from '../../lib/dates';
@@ -6,7 +7,7 @@ import type { Tables } from '../../sync/tables';
 import { isMeetingHeld } from '../schedules/agenda';
 import type { AttendanceCount } from './types';
 
-export const MEETING_KINDS: MeetingKind[] = ['midweek', 'weekend'];
+export const MEETING_KINDS = ENUM_VALUES.MeetingKind;
 
 export interface AttendanceSummary {
   meetingCount: number;

@@ -10,8 +10,8 @@ import type { MonthTotals, ReportCategory, ServiceReport } from './types';
 export const TOTAL_CATEGORIES = ['publisher', 'auxiliary', 'regular'] as const;
 export const TOTAL_FIGURES = ['reports', 'hours', 'studies'] as const;
 
-export type TotalCategory = (typeof TOTAL_CATEGORIES)[number];
-export type TotalFigure = (typeof TOTAL_FIGURES)[number];
+type TotalCategory = (typeof TOTAL_CATEGORIES)[number];
+type TotalFigure = (typeof TOTAL_FIGURES)[number];
 
 function sumCategory(countedReports: ServiceReport[], category: ReportCategory): Record<TotalFigure, number> {
   const reports = countedReports.filter(report => report.participated && report.category === category);
