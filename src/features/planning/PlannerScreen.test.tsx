@@ -8,6 +8,11 @@ function countFilled(tables: Tables): number {
   return listAssignments(tables).filter(({ personId }) => personId).length;
 }
 
+async function openPlanner(): Promise<void> {
+  await pressButton('More actions');
+  await pressButton('Planner');
+}
+
 async function runAutoAssign(): Promise<void> {
   await pressButton('Plan weeks');
   await pressButton('Create and auto-assign');
@@ -61,6 +66,18 @@ it('undoes the parts and duties of a range in one step', async () => {
   await pressButton('Undo');
 
   expect(countFilled(server.tables)).toBe(initialCount);
+});
+
+it('keeps the planned range while the user looks at one of its meetings', async () => {
+  await renderScreen('Schedules');
+  await openPlanner();
+  await runAutoAssign();
+  await pressButton('Close');
+
+  await pressButton(/Thursday 18 February/);
+  await openPlanner();
+
+  expect(screen.getByRole('button', { name: 'Publish 18 drafts' })).toBeOnTheScreen();
 });
 
 it('flags a meeting whose assignees are away', async () => {

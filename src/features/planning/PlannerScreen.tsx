@@ -19,16 +19,11 @@ import { MeetingSummaryRow } from './MeetingSummaryRow';
 import { getWeekMonth, type Plan } from './plan';
 import { listDrafts, selectFirstUnpublishedWeek, selectMonthSummaries } from './plannerMonth';
 import { PlanSheet } from './PlanSheet';
-import { countOutcomes, type Proposal } from './proposal';
+import { countOutcomes } from './proposal';
 import { ProposalSheet } from './ProposalSheet';
 import { useAutoAssign } from './useAutoAssign';
+import { type Run, useLastRun } from './useLastRun';
 import { usePublishDrafts } from './usePublishDrafts';
-
-/** The latest auto-assignment, which can be reviewed, undone or published. */
-interface Run {
-  proposal: Proposal;
-  meetingIds: string[];
-}
 
 function Planner(): ReactElement {
   const { t, formatMonth } = useLocale();
@@ -38,9 +33,11 @@ function Planner(): ReactElement {
   const tables = useAppSelector(selectTables);
   const [month, setMonth] = useState(getWeekMonth(useAppSelector(selectFirstUnpublishedWeek)));
   const [sheet, setSheet] = useState<'plan' | 'running' | 'review'>();
-  const [run, setRun] = useState<Run>();
+  const [run, setRun] = useLastRun();
   const summaries = useAppSelector(state => selectMonthSummaries(state, month));
-  const drafts = listDrafts(tables, run?.meetingIds ?? summaries.map(({ meeting }) => meeting.id));
+  const runDrafts = listDrafts(tables, run?.meetingIds ?? []);
+  const monthDrafts = listDrafts(tables, summaries.map(({ meeting }) => meeting.id));
+  const drafts = runDrafts.length > 0 || sheet === 'review' ? runDrafts : monthDrafts;
   const publishButton =
     drafts.length > 0
       ? { label: t('planning.publish.button', { count: drafts.length }), onPress: publishShownDrafts }
@@ -92,7 +89,7 @@ function Planner(): ReactElement {
           title={formatMonth(month)}
           onStep={step => setMonth(addMonths(month, step))}
         >
-          <Text variant="secondary" color="textMuted" align="center">
+          <Text variant="secondary" color="textMuted" align="center" maxScale={1.5}>
             {t('planning.planner.monthSummary', {
               publishedCount: summaries.filter(({ status }) => status === 'published').length,
               totalCount: summaries.length,
@@ -113,7 +110,7 @@ function Planner(): ReactElement {
         </ButtonRow>
       }
     >
-      {run && (
+      {run && runDrafts.length > 0 && (
         <Banner
           icon="sparkles-outline"
           color="accent"
