@@ -52,6 +52,15 @@ test('two months planned offline reach the server', async ({ seed, openPhone }) 
   await expectTwoPublishedMonths(await openPhone(logins.admin));
 });
 
+test('a visitor can plan two months in the demo', async ({ openPhone }) => {
+  const visitor = await openPhone();
+  await visitor.press('Try demo');
+
+  await planAndPublish(visitor);
+
+  await expect(visitor.getText('8 of 8 meetings published')).toBeVisible();
+});
+
 test('the picker shows an elder the away dates that a publisher entered', async ({ seed, openPhone }) => {
   const { logins } = await seed();
   const publisher = await openPhone(logins.publisher);

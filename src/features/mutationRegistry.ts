@@ -7,7 +7,6 @@ import * as groups from './groups/mutations';
 import * as notices from './notices/mutations';
 import * as notifications from './notifications/mutations';
 import * as people from './people/mutations';
-import * as planning from './planning/mutations';
 import * as reports from './reports/mutations';
 import * as schedules from './schedules/mutations';
 import * as shifts from './shifts/mutations';
@@ -23,7 +22,6 @@ const MUTATION_MODULES: Record<string, MutationDefinition<unknown>>[] = [
   notices,
   notifications,
   people,
-  planning,
   reports,
   schedules,
   shifts,
