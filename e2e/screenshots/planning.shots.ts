@@ -57,3 +57,18 @@ test('duties', async ({ seed, openPhone, t, capture }) => {
   await openWeek(publisher, t('duties.title'), 0, t);
   await capture(publisher, 'duties-publisher');
 });
+
+test('duties with long names', async ({ seed, openPhone, t, capture }) => {
+  const { logins } = await seed(({ tables }) => {
+    const sound = Object.values(tables.duties).filter(({ type }) => type === 'sound');
+    const longName = { firstName: 'Maximilian-Alexander', lastName: 'Wolfeschlegelsteinhausen' };
+    sound.forEach(({ personId }) => Object.assign(tables.people[personId!], longName));
+  });
+  const phone = await openPhone(logins.admin);
+  await openWeek(phone, t('duties.title'), 0, t);
+  await phone.getText('Maximilian').scrollIntoViewIfNeeded();
+  await capture(phone, 'duties-long-name');
+  await phone.press(`${t('people.eligibility.sound')}:`);
+  await phone.page.getByRole('searchbox').fill('Max');
+  await capture(phone, 'picker-long-name');
+});

@@ -36,7 +36,10 @@ function Planner(): ReactElement {
   const [run, setRun] = useLastRun();
   const summaries = useAppSelector(state => selectMonthSummaries(state, month));
   const runDrafts = listDrafts(tables, run?.meetingIds ?? []);
-  const monthDrafts = listDrafts(tables, summaries.map(({ meeting }) => meeting.id));
+  const monthDrafts = listDrafts(
+    tables,
+    summaries.map(({ meeting }) => meeting.id),
+  );
   const drafts = runDrafts.length > 0 || sheet === 'review' ? runDrafts : monthDrafts;
   const publishButton =
     drafts.length > 0

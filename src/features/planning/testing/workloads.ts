@@ -9,7 +9,7 @@ import type { Changes } from '../proposal';
 export const FIRST_WEEK_START = '2027-01-04';
 const CONGREGATION_ID = '1a3b5c7d-0000-4000-8000-000000000000';
 
-export const DEMONSTRATIONS: Eligibility[] = [
+const DEMONSTRATIONS: Eligibility[] = [
   'starting_conversation',
   'following_up',
   'making_disciples',
