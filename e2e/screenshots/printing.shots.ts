@@ -13,3 +13,11 @@ test('printing', async ({ seed, openPhone, t, capture }) => {
   await phone.pickDateTime(t('printing.fromDate'), '2027-12-01');
   await capture(phone, 'printing-empty');
 });
+
+test('printing a slip', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed()).logins.admin);
+  await phone.openTab(t('common.tabs.Schedules'));
+  await phone.press(new RegExp(t('schedules.partTypes.bible_reading')));
+  await phone.press(t('schedules.part.slip'));
+  await capture(phone, 'printing-slip');
+});

@@ -12,7 +12,7 @@ import { usePlatform } from '../../platform/context';
 import { useAppSelector } from '../../store/hooks';
 import { selectCongregation, selectIsElder, selectTables } from '../../store/selectors';
 import { useAsyncAction } from '../../store/useAsyncAction';
-import { SPACING } from '../../theme';
+
 import { selectMeeting } from '../schedules/selectors';
 import { getDefaultStart } from '../schedules/templates';
 import { ExportSheet } from './ExportSheet';
@@ -32,8 +32,6 @@ const KINDS_BY_CONTENT: Record<Content, MeetingKind[]> = {
   both: ['midweek', 'weekend'],
   slips: ['midweek'],
 };
-
-const CHIP_ROW_STYLE = { columnGap: SPACING.sm };
 
 interface ScheduleExportSheetProps {
   weekStart: string;
@@ -113,7 +111,7 @@ export function ScheduleExportSheet({
         value={range}
         onChange={setRange}
       />
-      <Row wrap gap="none" role="radiogroup" style={CHIP_ROW_STYLE}>
+      <Row wrap gap="sm" role="radiogroup">
         {contents.map(option => (
           <Chip
             key={option}

@@ -33,7 +33,7 @@ export interface Section {
   pages: HtmlValue[];
 }
 
-export interface DocumentContent {
+interface DocumentContent {
   /** Follows the congregation's name in the file name, such as "midweek 2027-01". */
   name: string;
   sections: Section[];

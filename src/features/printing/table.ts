@@ -30,7 +30,7 @@ export interface RowOptions {
   spacing?: number;
 }
 
-export type BuildRow = (cells: Cell[], options?: RowOptions) => Block;
+type BuildRow = (cells: Cell[], options?: RowOptions) => Block;
 
 function getCellText(cell: Cell): string {
   return typeof cell === 'object' ? cell.text : String(cell);
@@ -75,7 +75,7 @@ export function createRowBuilder(
   };
 }
 
-export function buildTitleBlock(context: DocumentContext, title: string): Block {
+function buildTitleBlock(context: DocumentContext, title: string): Block {
   const lineCount = countLines(title, getPrintableSize(context.paperSize).width, 16);
   return { content: html`<h2>${title}</h2>`, height: METRICS.headingHeight * lineCount };
 }
@@ -87,7 +87,7 @@ export function joinBlocks(blocks: Block[]): Block {
   };
 }
 
-export interface TableContent {
+interface TableContent {
   title?: string;
   columns: Column[];
   rows: Cell[][];

@@ -11,6 +11,7 @@ import { useLocale } from '../../i18n';
 import { getFullName } from '../../lib/names';
 import { useAppSelector, useHasRight, useTable } from '../../store/hooks';
 import { selectViewerId } from '../../store/selectors';
+import { joinDetails } from '../assignments/describeAssignment';
 import { getPersonName, selectActivePeople } from '../people/selectors';
 import { countFreeSpots, isParticipant, type Shift } from './shiftRules';
 import { useSignupActions } from './useSignupActions';
@@ -21,6 +22,9 @@ export function ShiftPeople({ shift }: { shift: Shift }): ReactElement {
   const { t } = locale;
   const { slot, signups } = shift;
   const people = useTable('people');
+  const declines = Object.values(useTable('declines')).filter(
+    ({ targetId, date }) => targetId === slot.id && date === slot.date,
+  );
   const activePeople = useAppSelector(state => selectActivePeople(state, locale));
   const viewerId = useAppSelector(selectViewerId);
   const canManage = useHasRight('shifts');
@@ -30,12 +34,16 @@ export function ShiftPeople({ shift }: { shift: Shift }): ReactElement {
 
   function renderPerson(personId: string, isConductor: boolean): ReactElement {
     const name = getPersonName(people, personId, locale);
+    const hasDeclined = declines.some(decline => decline.personId === personId);
     return (
       <ListRow
         key={`${personId}:${isConductor}`}
         leading={<Avatar name={name} />}
         title={name}
-        subtitle={isConductor ? t('schedules.roles.conductor') : undefined}
+        subtitle={joinDetails([
+          isConductor && t('schedules.roles.conductor'),
+          hasDeclined && t('assignments.decline.action'),
+        ])}
         isHighlighted={personId === viewerId}
         trailing={personId === viewerId && <Badge label={t('common.you')} />}
         accessory={

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { pressButton, pressControl, renderScreen, typeInto } from '../../testing/renderScreen';
+import {
+  getTestCongregation,
+  pressButton,
+  pressControl,
+  renderScreen,
+  typeInto,
+} from '../../testing/renderScreen';
 import { getSaturdayShift } from '../../testing/shifts';
 
 const getParams = (startTime: string) => ({ slotId: getSaturdayShift(startTime).slot.id });
@@ -58,4 +64,25 @@ it('says when the shift no longer exists', async () => {
   await renderScreen('Shift', { slotId: 'deleted' });
 
   expect(screen.getByText('No longer here')).toBeVisible();
+});
+
+it('marks a person who has declined', async () => {
+  const { slot, signups } = getSaturdayShift('07:30');
+  const { tables } = getTestCongregation();
+  const [template] = Object.values(tables.declines);
+  const decline = {
+    ...template,
+    targetType: 'shift' as const,
+    targetId: slot.id,
+    date: slot.date,
+    personId: signups[0].personId,
+  };
+
+  await renderScreen(
+    'Shift',
+    { slotId: slot.id },
+    { arrange: draft => (draft.declines[decline.id] = decline) },
+  );
+
+  expect(screen.getByText('Can’t do it')).toBeVisible();
 });

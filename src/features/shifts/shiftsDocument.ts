@@ -16,7 +16,7 @@ const MAX_BLANK_COUNT = 4;
 
 const STYLES = '.blank, .blank:only-child { width: 58pt; margin-right: 3pt }';
 
-export interface ShiftSelection {
+interface ShiftSelection {
   month: string;
   kinds: readonly ShiftSlot['kind'][];
 }
