@@ -3,6 +3,9 @@ from datetime import date
 from lampstand.duties.models import Duty
 from lampstand.notifications.models import Notification
 from lampstand.people.models import Group, Person
+from tests.schedules.builders import assign_person, start_meeting
+from tests.shifts.slot_factories import add_signup, add_slot
+from tests.territories.builders import add_territory, post_event
 
 
 def deactivate(device, person):
@@ -39,6 +42,18 @@ def test_deactivation_alerts_the_other_elders_once(congregation, admin, elder, p
 
     (alert,) = congregation.list_rows(Notification, Notification.type == "person_deactivated")
     assert (alert.person_id, alert.parameters["count"]) == (admin.person.id, 1)
+
+
+def test_alert_counts_a_released_part_signup_and_territory(congregation, admin, elder):
+    person = congregation.add_person(eligibility=["bible_reading"], gender="male")
+    assign_person(elder, start_meeting(elder).part_ids["bible_reading"], person)
+    add_signup(congregation, add_slot(congregation), person)
+    post_event(elder, add_territory(elder), "assigned", person)
+
+    deactivate(elder, person)
+
+    (alert,) = congregation.list_rows(Notification, Notification.type == "person_deactivated")
+    assert alert.parameters["count"] == 3
 
 
 def test_deactivated_overseer_leaves_the_office(congregation, elder, publisher):

@@ -6,21 +6,14 @@ import { IconButton } from '../../components/IconButton';
 import { QrCode } from '../../components/QrCode';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
-import { showToast } from '../../components/toast';
+import { useCopyText } from '../../components/useCopyText';
 import { useLocale } from '../../i18n';
-import { usePlatform } from '../../platform/context';
 import { SPACING } from '../../theme';
 import { buildSignInLink, formatPersonalCode } from './signInLink';
 
 function CodeRow({ label, code, text }: { label: string; code: string; text: string }): ReactElement {
   const { t } = useLocale();
-  const { copyText } = usePlatform();
-
-  function copyCode(): void {
-    copyText(code);
-    showToast(t('common.copied'));
-  }
-
+  const copyText = useCopyText();
   return (
     <Row style={styles.codeRow}>
       <Stack fill gap="none" accessible aria-label={`${label}: ${[...code].join(' ')}`}>
@@ -31,7 +24,11 @@ function CodeRow({ label, code, text }: { label: string; code: string; text: str
           {text}
         </Text>
       </Stack>
-      <IconButton icon="copy-outline" label={`${t('common.copy')}: ${label}`} onPress={copyCode} />
+      <IconButton
+        icon="copy-outline"
+        label={`${t('common.copy')}: ${label}`}
+        onPress={() => copyText(code)}
+      />
     </Row>
   );
 }
