@@ -52,7 +52,7 @@ const MAX_LABEL_COUNT = 80;
 
 /** Returns the translucent form of a `#RRGGBB` colour, through which the streets stay visible. */
 export function getFillColor(color: string): string {
-  return `${color}38`;
+  return `${color}30`;
 }
 
 /** Limits what a map mounts, since each polygon and label is a native view. */

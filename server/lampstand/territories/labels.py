@@ -28,7 +28,7 @@ def format_value(value: Any) -> str:
         return ""
     # GIS tools export whole numbers as 14.0.
     text = str(int(value) if isinstance(value, float) and value.is_integer() else value)
-    storable_text = re.sub("[\x00\ud800-\udfff]", "", unicodedata.normalize("NFC", text))
+    storable_text = re.sub("[\x00-\x08\x0e-\x1f\ud800-\udfff]", "", unicodedata.normalize("NFC", text))
     return " ".join(storable_text.split())
 
 

@@ -44,11 +44,8 @@ export function AllTerritoriesTab({ toolbar, filter, onChangeFilter }: AllTerrit
     () => searchItems(filterItems(items, filter, viewerId), query),
     [items, filter, viewerId, query],
   );
-  const allPolygons = useMapPolygons(items);
-  const polygons = useMemo(() => {
-    const matchingIds = new Set(matches.map(item => item.id));
-    return allPolygons.filter(polygon => matchingIds.has(polygon.id));
-  }, [allPolygons, matches]);
+  const allPolygons = useMapPolygons();
+  const polygons = useMapPolygons(matches);
   const openTerritory = useCallback(
     (territoryId: string) => navigation.navigate('Territory', { territoryId }),
     [navigation],
@@ -58,14 +55,17 @@ export function AllTerritoriesTab({ toolbar, filter, onChangeFilter }: AllTerrit
 
   const header = (
     <>
-      <TerritoryMap
-        polygons={polygons}
-        focus={allPolygons}
-        height={MAP_HEIGHT}
-        fallback="notice"
-        hasButtons={false}
-        onPressPolygon={openTerritory}
-      />
+      {/* The map makes room for the search results above the keyboard. */}
+      {query === '' && (
+        <TerritoryMap
+          polygons={polygons}
+          focus={allPolygons}
+          height={MAP_HEIGHT}
+          fallback="notice"
+          hasButtons={false}
+          onPressPolygon={openTerritory}
+        />
+      )}
       <Stack gap="sm">
         <FilterChips items={items} filter={filter} onChange={onChangeFilter} />
         <Row gap="xs">

@@ -1,4 +1,4 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
@@ -7,11 +7,9 @@ import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import type { Position } from '../../lib/geometry';
-import { useAppSelector } from '../../store/hooks';
 import { insertVertex } from './boundary';
-import { selectTerritoryItems } from './selectors';
 import { TerritoryMap } from './TerritoryMap';
-import { useMapPolygons } from './useMapPolygons';
+import { useMapPolygons, useNeighbourPolygons } from './useMapPolygons';
 
 const MAP_HEIGHT_RATIO = 0.42;
 /** About 10 centimetres. */
@@ -32,21 +30,14 @@ export function BoundaryField({
   error,
   territoryId,
 }: BoundaryFieldProps): ReactElement {
-  const locale = useLocale();
-  const { t } = locale;
+  const { t } = useLocale();
   const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
   const [undoStack, setUndoStack] = useState<Position[][]>([]);
   const [selectedIndex, setSelectedIndex] = useState<number>();
-  const allPolygons = useMapPolygons(useAppSelector(state => selectTerritoryItems(state, locale)));
+  const allPolygons = useMapPolygons();
   // Fixed when the form opens, so that a sync cannot move the map under the user's finger.
   const [focus] = useState(() => allPolygons.filter(({ id }) => !territoryId || id === territoryId));
-  const neighbours = useMemo(
-    () =>
-      allPolygons
-        .filter(({ id }) => id !== territoryId)
-        .map(polygon => ({ ...polygon, color: 'textMuted' as const })),
-    [allPolygons, territoryId],
-  );
+  const neighbours = useNeighbourPolygons(territoryId);
 
   function changeVertices(nextVertices: Position[], nextUndoStack = [...undoStack, vertices]): void {
     setUndoStack(nextUndoStack);

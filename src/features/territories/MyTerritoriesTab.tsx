@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
@@ -49,7 +49,7 @@ export function MyTerritoriesTab({ toolbar }: { toolbar: ReactNode }): ReactElem
 function TerritoryCard({ item }: { item: TerritoryItem }): ReactElement {
   const locale = useLocale();
   const navigation = useNavigation();
-  const polygons = useMapPolygons(useMemo(() => [item], [item]));
+  const polygons = useMapPolygons([item]);
   return (
     <Card>
       <Touchable

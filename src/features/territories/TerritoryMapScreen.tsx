@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useContext, useMemo, useState } from 'react';
+import { type ReactElement, useContext, useState } from 'react';
 
 import { RowCard } from '../../components/Card';
 import { Screen } from '../../components/Screen';
@@ -23,10 +23,7 @@ export function TerritoryMapScreen({ route }: StaticScreenProps<{ territoryId?: 
   const locale = useLocale();
   const { t } = locale;
   const allItems = useAppSelector(state => selectTerritoryItems(state, locale));
-  const items = useMemo(
-    () => allItems.filter(({ id }) => !territoryId || id === territoryId),
-    [allItems, territoryId],
-  );
+  const items = allItems.filter(({ id }) => !territoryId || id === territoryId);
 
   if (items.length === 0) {
     return <UnavailableScreen reason="missing" />;
@@ -47,7 +44,7 @@ function MapPanel({ items, hasControls }: { items: TerritoryItem[]; hasControls:
   const padding = { paddingHorizontal: SPACING.lg, paddingBottom: useContext(BottomSpaceContext) };
   const [filter, setFilter] = useState<ListFilter>('all');
   const [selectedId, setSelectedId] = useState<string>();
-  const matches = useMemo(() => filterItems(items, filter, viewerId), [items, filter, viewerId]);
+  const matches = filterItems(items, filter, viewerId);
   const allPolygons = useMapPolygons(items);
   const polygons = useMapPolygons(matches);
   const selectedItem = matches.find(item => item.id === selectedId);

@@ -1,5 +1,5 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
@@ -21,7 +21,7 @@ import { STATUS_COLORS } from './status';
 import { TerritoryHistory } from './TerritoryHistory';
 import { MapButton, TerritoryMap } from './TerritoryMap';
 import { TerritoryMenu } from './TerritoryMenu';
-import { useMapPolygons } from './useMapPolygons';
+import { useMapPolygons, useNeighbourPolygons } from './useMapPolygons';
 
 const MAP_HEIGHT = 230;
 
@@ -36,7 +36,8 @@ export function TerritoryScreen({ route }: StaticScreenProps<{ territoryId: stri
   const item = useAppSelector(state => selectTerritoryItems(state, locale)).find(
     ({ id }) => id === territoryId,
   );
-  const polygons = useMapPolygons(useMemo(() => (item ? [item] : []), [item]));
+  const polygons = useMapPolygons(item ? [item] : []);
+  const neighbours = useNeighbourPolygons(territoryId);
 
   if (!item) {
     return <UnavailableScreen reason="missing" />;
@@ -60,7 +61,12 @@ export function TerritoryScreen({ route }: StaticScreenProps<{ territoryId: stri
       actions={canManage && <TerritoryMenu territory={item} />}
       footer={footer}
     >
-      <TerritoryMap polygons={polygons} height={MAP_HEIGHT} fallback="outline">
+      <TerritoryMap
+        polygons={[...neighbours, ...polygons]}
+        focus={polygons}
+        height={MAP_HEIGHT}
+        fallback="outline"
+      >
         <MapButton
           icon="expand-outline"
           label={t('territories.map.open')}

@@ -1,6 +1,7 @@
 import type { Locale } from '../../i18n';
 import { createAppSelector, selectToday } from '../../store/selectors';
 import type { RootState } from '../../store/store';
+import { buildMapPolygons } from './mapPolygons';
 import { getStatus } from './status';
 import { buildListItems } from './territoryList';
 
@@ -19,4 +20,13 @@ export const selectTerritoryItems = createAppSelector(
     (_state: RootState, locale: Locale) => locale,
   ],
   buildListItems,
+);
+
+export const selectMapPolygons = createAppSelector(
+  [
+    selectTerritoryItems,
+    state => state.sync.tables.territoryGeometries,
+    (_state: RootState, locale: Locale) => locale.t,
+  ],
+  buildMapPolygons,
 );

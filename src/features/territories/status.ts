@@ -3,7 +3,7 @@ import type { Territory, TerritoryStatus } from './types';
 
 const DEFAULT_DURATION_MONTHS = 4;
 
-export const STATUSES: TerritoryStatus[] = ['available', 'assigned', 'overdue'];
+export const STATUSES: TerritoryStatus[] = ['overdue', 'available', 'assigned'];
 
 export const STATUS_COLORS = { available: 'success', assigned: 'accent', overdue: 'primaryText' } as const;
 
