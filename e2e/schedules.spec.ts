@@ -1,6 +1,9 @@
 import type { BrowserContextOptions, Locator } from '@playwright/test';
 
 import type { SeededLogin } from '../dev/seed';
+import { buildMeetingFromTemplate } from '../src/features/schedules/templates';
+import { getCongregation } from '../src/store/selectors';
+import { putRecords } from '../src/sync/tables';
 import { expect, test as base } from './support/fixtures';
 import type { Phone } from './support/Phone';
 
@@ -176,6 +179,25 @@ test('a classroom’s counselor and student are stored', async ({ seed, openWeek
   const publisher = await openWeek(logins.publisher, 1);
 
   await expect(publisher.page.getByText(/^Classroom 1 · (?!Not assigned)/)).toHaveCount(2);
+});
+
+test('the talk history loads a year that the phone does not sync', async ({ seed, openWeek }) => {
+  const { logins } = await seed(({ tables }) => {
+    const { meeting, parts } = buildMeetingFromTemplate(getCongregation(tables), '2023-02-27', 'weekend');
+    putRecords(tables.meetings, [meeting]);
+    putRecords(
+      tables.parts,
+      parts.map(part => ({ ...part, title: 'An Old Talk' })),
+    );
+  });
+  const elder = await openWeek(logins.elder, 0);
+  await chooseAction(elder, 'Public talks');
+  await elder.press('History', 'tab');
+  await elder.fill('Number, title', 'an old talk');
+
+  await elder.press('Load older talks');
+
+  await expect(elder.getText('March 2023')).toBeVisible();
 });
 
 for (const timezoneId of ['America/Los_Angeles', 'Pacific/Auckland']) {

@@ -71,6 +71,30 @@ test('editing a draft', async ({ seed, openPhone, t, capture }) => {
   await capture(phone, 'schedules-classroom');
 });
 
+test('long names, a double booking and a waiting edit', async ({ seed, openPhone, t, capture }) => {
+  const { logins } = await seed(({ tables, elderId }) => {
+    for (const part of Object.values(tables.parts).filter(({ weekStart }) => weekStart === '2027-01-11')) {
+      if (part.type === 'treasures_talk') {
+        part.assigneeId = elderId;
+      } else if (part.assistantId) {
+        tables.people[part.assistantId].lastName = 'Wolfeschlegelsteinhausen-Bergerdorff-Żółć';
+      }
+    }
+  });
+  const phone = await openPhone(logins.admin);
+  await phone.openTab(t('common.tabs.Schedules'));
+  await phone.setOffline(true);
+  await phone.getText(`3. ${t('schedules.partTypes.bible_reading')}`).click();
+  await phone.fill(t('schedules.part.title'), 'Isaiah 33:1–12');
+  await phone.press(t('schedules.part.saveAndNotify'));
+  await phone.getText('3. Isaiah 33:1–12').evaluate(element => element.scrollIntoView({ block: 'center' }));
+  await capture(phone, 'schedules-warnings');
+
+  await phone.press(t('schedules.kinds.weekend'), 'tab');
+  await phone.getText(t('schedules.total.within', { total: 105, limit: 105 })).scrollIntoViewIfNeeded();
+  await capture(phone, 'schedules-weekend-long-name');
+});
+
 test('starting a week', async ({ seed, openPhone, t, capture }) => {
   const phone = await openPhone((await seed()).logins.admin);
   await phone.openTab(t('common.tabs.Schedules'));

@@ -10,10 +10,10 @@ import { useAppSelector, useTable } from '../../store/hooks';
 import { getPersonName } from '../people/selectors';
 import { PartAssigneePicker } from '../planning/AssigneePicker';
 import { selectLastUsedDate } from '../planning/selectors';
+import { getRoomName } from './agenda';
 import { joinDetails } from './editDescriptions';
 import { clonePart } from './partForm';
 import { listPositions, type Position, setPositionPersonId } from './positions';
-import { getRoomName } from './positionTexts';
 
 interface PositionRowProps {
   meeting: Meeting;

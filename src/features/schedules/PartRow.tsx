@@ -7,6 +7,7 @@ import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import { groupBy } from '../../lib/collections';
 import { MIN_TOUCH_SIZE, SPACING, useIsLargeText } from '../../theme';
+import { getRoomName } from './agenda';
 import { AssignLink, OwnHighlight, ROW_PADDING, TapArea } from './agendaParts';
 import { joinDetails } from './editDescriptions';
 import { PartBadges } from './PartBadges';
@@ -14,7 +15,6 @@ import type { PartEditor } from './partEditor';
 import { PART_TYPES } from './partTypes';
 import { PersonName } from './PersonName';
 import { findOpenPosition, listPositions, type Position } from './positions';
-import { getRoomName } from './positionTexts';
 
 const TIME_WIDTH = 42;
 const VERTICAL_PADDING = 11;

@@ -16,7 +16,7 @@ it('finds exactly the typed outline number in the history', async () => {
   await renderScreen('PublicTalks');
 
   await pressControl('tab', 'History');
-  await typeInto('Outline number, title or speaker', '5');
+  await typeInto('Number, title or speaker', '5');
 
   expect(screen.getAllByText(/^No\. /)).toEqual([screen.getByText(/^No\. 5 /)]);
 });
@@ -26,7 +26,7 @@ it('loads talks that are older than the synced years', async () => {
   const wrapApi = answerTalkRequests({ talks: [{ date: '2023-03-05', part }], hasMore: false });
   await renderScreen('PublicTalks', undefined, { wrapApi });
   await pressControl('tab', 'History');
-  await typeInto('Outline number, title or speaker', 'an old talk');
+  await typeInto('Number, title or speaker', 'an old talk');
 
   await pressButton('Load older talks');
 

@@ -76,6 +76,12 @@ describe('editing', () => {
     expect(screen.getByText('Draft · 15 open')).toBeOnTheScreen();
   });
 
+  it('offers no draft for a week before the synced years', async () => {
+    await renderScreen('Schedules', { weekStart: '2025-08-25' });
+
+    expect(screen.queryByRole('button', { name: 'Start from the template' })).toBeNull();
+  });
+
   it('copies another week without its people', async () => {
     const { server } = await renderScreen('Schedules', { weekStart: UNPLANNED_WEEK });
 

@@ -1,5 +1,6 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import type { MeetingKind } from '../../api/types';
 import { IconButton } from '../../components/IconButton';
@@ -21,6 +22,8 @@ import { SwipeArea } from './SwipeArea';
 import { UnplannedMeeting } from './UnplannedMeeting';
 import { WeekSwitcher } from './WeekSwitcher';
 
+const MIN_WIDTH_FOR_THREE_BUTTONS = 360;
+
 type Tab = MeetingKind | 'duties';
 
 type SchedulesParams = {
@@ -38,6 +41,8 @@ export function SchedulesScreen({ route }: StaticScreenProps<SchedulesParams | u
   const parts = useTable('parts');
   const agenda = useMemo(() => meeting && buildAgenda(meeting, parts), [meeting, parts]);
   const isElder = useAppSelector(selectIsElder);
+  // A third button would break the heading on a narrow phone, and the print sheet also shares.
+  const hasShareButton = useWindowDimensions().width >= MIN_WIDTH_FOR_THREE_BUTTONS || !isElder;
   const canEdit = useHasRight('schedules');
   const [sheet, setSheet] = useState<'print' | 'share' | 'menu'>();
   const exportAction = sheet === 'menu' ? undefined : sheet;
@@ -59,7 +64,9 @@ export function SchedulesScreen({ route }: StaticScreenProps<SchedulesParams | u
       actions={
         <>
           <IconButton icon="print-outline" label={t('common.print')} onPress={() => setSheet('print')} />
-          <IconButton icon="share-outline" label={t('common.share')} onPress={() => setSheet('share')} />
+          {hasShareButton && (
+            <IconButton icon="share-outline" label={t('common.share')} onPress={() => setSheet('share')} />
+          )}
           {isElder && (
             <IconButton
               icon="ellipsis-horizontal"

@@ -7,6 +7,7 @@ import { RowCard } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../i18n';
+import { getMonth, getServiceYear, listServiceYearMonths } from '../../lib/dates';
 import { useAppSelector, useHasRight, useSubmitMutation } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { CopyWeekSheet } from './CopyWeekSheet';
@@ -24,17 +25,27 @@ export function UnplannedMeeting({
   const { navigate } = useNavigation();
   const submitMutation = useSubmitMutation();
   const template = useAppSelector(state => selectMeetingOrTemplate(state, weekStart, kind));
-  const isPast = template.meeting.date < useAppSelector(selectToday);
+  const today = useAppSelector(selectToday);
+  const firstSyncedMonth = listServiceYearMonths(getServiceYear(getMonth(today)) - 1)[0];
   const [isCopying, setIsCopying] = useState(false);
   const start = { date: formatDate(template.meeting.date, 'weekdayDayMonth'), time: template.meeting.time };
 
   if (!useHasRight('schedules')) {
-    const tense = isPast ? 'past' : 'future';
+    const tense = template.meeting.date < today ? 'past' : 'future';
     return (
       <EmptyState
         icon="calendar"
         title={t(`schedules.unpublished.${tense}.title`)}
         message={t(`schedules.unpublished.${tense}.message`, start)}
+      />
+    );
+  }
+  if (getMonth(weekStart) < firstSyncedMonth) {
+    return (
+      <EmptyState
+        icon="archive"
+        title={t('schedules.archived.title')}
+        message={t('schedules.archived.message')}
       />
     );
   }

@@ -12,7 +12,7 @@ import { capitalizeText } from '../../i18n/format';
 import { addDays } from '../../lib/dates';
 import { useAppSelector, useTable } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { MIN_TOUCH_SIZE, SPACING, useIsLargeText } from '../../theme';
 import { getPersonName } from '../people/selectors';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { type Agenda, countOpenPositions, isMeetingHeld } from './agenda';
@@ -35,15 +35,16 @@ export function WeekSwitcher({ weekStart, agenda, onStep, onReset }: WeekSwitche
   const year = weekEnd.slice(0, 4);
   const isCurrentYear = useAppSelector(selectToday).startsWith(year);
   const isDraft = agenda?.meeting.status === 'draft';
+  const isLargeText = useIsLargeText();
+  const hasRoomForChairman = !isDraft && !onReset && !isLargeText;
   const openCount = agenda ? countOpenPositions(agenda) : 0;
 
   function describeMeeting({ meeting, endTime, chairmanId }: Agenda): string {
     if (!isMeetingHeld(meeting)) {
       return t(`schedules.meetingTypes.${meeting.type}`);
     }
-    // The line has room for the chairman only while it holds no badge or link.
     const name =
-      meeting.kind === 'midweek' && !isDraft && !onReset && getPersonName(people, chairmanId, locale);
+      meeting.kind === 'midweek' && hasRoomForChairman && getPersonName(people, chairmanId, locale);
     return joinDetails([
       `${capitalizeText(formatDate(meeting.date, 'weekdayShort'))} ${meeting.time}–${endTime}`,
       name && t('schedules.roleAndName', { role: t('schedules.roles.chairman'), name }),
@@ -74,7 +75,7 @@ export function WeekSwitcher({ weekStart, agenda, onStep, onReset }: WeekSwitche
         <WaitingBadge recordId={agenda?.meeting.id} />
         {onReset && (
           <Touchable onPress={onReset} style={styles.link}>
-            <Icon name="arrow-undo" size={14} />
+            <Icon name="arrow-undo" size={isLargeText ? 22 : 14} />
             <Text variant="secondaryStrong" color="accent">
               {t('common.thisWeek')}
             </Text>
@@ -95,6 +96,6 @@ const styles = StyleSheet.create({
     marginVertical: -11,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
+    gap: SPACING.xs,
   },
 });

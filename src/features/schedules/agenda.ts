@@ -92,6 +92,10 @@ export function getPartTitle(part: Part, t: Translate): string {
   return part.title || t(`schedules.partTypes.${part.type}`);
 }
 
+export function getRoomName(room: number, t: Translate): string {
+  return room === 0 ? t('schedules.rooms.main') : t('schedules.rooms.classroom', { number: room });
+}
+
 export function getAgendaItemTitle({ part, number }: AgendaItem, t: Translate): string {
   return number ? `${number}. ${getPartTitle(part, t)}` : getPartTitle(part, t);
 }
