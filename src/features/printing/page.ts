@@ -1,5 +1,5 @@
 import type { Congregation } from '../../api/types';
-import { getLocale, type Locale } from '../../i18n';
+import { getLocale, type Locale, type Translate } from '../../i18n';
 import type { PdfDocument } from '../../platform/documents';
 import { getCongregation } from '../../store/selectors';
 import type { Tables } from '../../sync/tables';
@@ -44,9 +44,27 @@ interface DocumentContent {
 /** A line to write a name on. */
 export const BLANK = html`<span class="blank"></span>`;
 
+/** A document repeats a few texts hundreds of times, and i18next's lookups would take most of its build time. */
+function memoizeTranslations(locale: Locale): Locale {
+  const texts = new Map<string, string>();
+  const t: Translate = (key, values) => {
+    const cacheKey = values ? key + JSON.stringify(values) : key;
+    const text = texts.get(cacheKey) ?? locale.t(key, values);
+    texts.set(cacheKey, text);
+    return text;
+  };
+  return { ...locale, t };
+}
+
 export function createDocumentContext(tables: Tables, today: string, paperSize: PaperSize): DocumentContext {
   const congregation = getCongregation(tables);
-  return { tables, congregation, locale: getLocale(congregation.language), today, paperSize };
+  return {
+    tables,
+    congregation,
+    locale: memoizeTranslations(getLocale(congregation.language)),
+    today,
+    paperSize,
+  };
 }
 
 export function getSubtitle({ congregation }: DocumentContext, { period }: PageHeading): string {
