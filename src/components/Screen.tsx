@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '../i18n';
-import { createStyles, MAX_CONTENT_WIDTH, RADIUS, SPACING, useIsLargeText } from '../theme';
+import { createStyles, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING, useIsLargeText } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { BottomSpaceContext, ScreenChromeContext, useRefreshControl } from './screenContext';
@@ -68,7 +68,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const isHeadingFixed = hasList || (isToolbarFixed && Boolean(toolbar));
 
   const heading = title ? (
-    <Row gap="none">
+    <Row gap="none" style={styles.heading}>
       <Stack fill gap="none">
         {overline ? (
           <Text variant="secondary" color="textMuted" maxScale={1.5}>
@@ -155,6 +155,7 @@ export function Screen(props: ScreenProps): ReactElement {
 const useStyles = createStyles(({ colors }) => ({
   page: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
+  heading: { minHeight: MIN_TOUCH_SIZE },
   topBar: { paddingHorizontal: SPACING.xs },
   rootActions: { marginRight: -SPACING.sm },
   fixedHeader: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
