@@ -22,7 +22,7 @@ export async function seedCongregation(
       .filter(person => getFullName(person) === login.name)
       .map(person => ({ ...login, personId: person.id })),
   );
-  const response = await fetch(`${apiUrl}/imports/dev/congregations`, {
+  const response = await fetch(`${apiUrl}/dev/congregations`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json', ...(now && { 'X-Dev-Now': now }) },
     body: JSON.stringify({

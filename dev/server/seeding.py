@@ -23,8 +23,7 @@ from second_factors import add_totp_secret
 # A collection is stored in the table of the same name, except these, which extend another collection's rows.
 EXTENSION_COLLECTIONS = {"profiles": "people", "lockedTotals": "monthLocks"}
 
-# Seeds are larger than the limit for routes outside `/imports`.
-router = APIRouter(prefix="/imports/dev", include_in_schema=False)
+router = APIRouter(prefix="/dev")
 
 Tables = dict[str, dict[str, dict[str, Any]]]
 

@@ -19,7 +19,7 @@ from sqlalchemy import make_url
 
 from lampstand.clock import get_now
 from lampstand.config import Settings
-from lampstand.main import create_app
+from lampstand.main import create_app, run_lifespan
 from lampstand.migration import migrate_database
 from seeding import router as seeding_router
 
@@ -53,10 +53,15 @@ async def get_header_time(request: Request) -> datetime:
 
 
 def create_dev_app(settings: Settings) -> FastAPI:
-    app = create_app(settings)
-    app.include_router(seeding_router)
-    app.dependency_overrides[get_now] = get_header_time
-    return app
+    """Wrap the API, so that a seed is not subject to its body limit."""
+    api = create_app(settings)
+    dev_app = FastAPI(lifespan=run_lifespan, openapi_url=None)
+    dev_app.state = api.state
+    dev_app.include_router(seeding_router)
+    dev_app.mount("/", api)
+    for app in (api, dev_app):
+        app.dependency_overrides[get_now] = get_header_time
+    return dev_app
 
 
 def run_server(
