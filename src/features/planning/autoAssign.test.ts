@@ -9,6 +9,8 @@ import {
   listFilled,
   listPairs,
 } from './testing/fairness';
+import { countUnfillable } from './testing/matching';
+import { createRandomCongregation } from './testing/randomCongregation';
 import {
   addAbsence,
   addPeople,
@@ -17,6 +19,7 @@ import {
   createCongregationTables,
   createReferenceCongregation,
   findPart,
+  FIRST_WEEK_START,
   listPoolIds,
   POOLS,
 } from './testing/workloads';
@@ -125,6 +128,15 @@ it('moves an earlier choice to fill an assignment that only that person can take
     'b',
     'a',
   ]);
+});
+
+it.each([2, 3, 30])('leaves open only what no matching can fill, for 30 people from seed %i', seed => {
+  const tables = createRandomCongregation(30, seed);
+  const scope = addWeeks(tables, 26, { kinds: ['midweek', 'weekend'], hasDuties: true });
+
+  const open = autoAssign(tables, scope).filter(({ openReason }) => openReason);
+
+  expect(open).toHaveLength(countUnfillable(tables, FIRST_WEEK_START));
 });
 
 it('chooses a student for whom an assistant is free', () => {

@@ -5,7 +5,7 @@ import type { Roster } from './Roster';
 import { canWorkTogether, type Conflict, findConflict, isAtSameMeeting, listPermitted } from './rules';
 
 /** Workload is counted this far before and after the weeks that are being planned. */
-const WORKLOAD_MARGIN_WEEKS = 8;
+export const WORKLOAD_MARGIN_WEEKS = 8;
 const PARTNER_ROTATION_WEEKS = 26;
 const STUDENT_REST_WEEKS = 4;
 /** Stands for "never" in a comparison of waits. */
