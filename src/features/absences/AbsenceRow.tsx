@@ -7,6 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import { countDaysBetween } from '../../lib/dates';
+import { joinDetails } from '../../lib/text';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import type { Absence } from './absences';
 import { useAffectedAssignments } from './useAffectedAssignments';
@@ -23,7 +24,7 @@ export function AbsenceRow({ absence, personName }: { absence: Absence; personNa
     <ListRow
       leading={personName ? <Avatar name={personName} /> : <DateTile date={startDate} />}
       title={personName ?? dates}
-      subtitle={[personName ? dates : duration, note].filter(Boolean).join(' · ')}
+      subtitle={joinDetails([personName ? dates : duration, note])}
       trailing={<WaitingBadge recordId={id} />}
       onPress={() => navigation.navigate('AbsenceForm', { absenceId: id })}
     >

@@ -1,6 +1,7 @@
 import { buildRequest } from '../../api/request';
 import type { Schemas } from '../../api/types';
 import type { Locale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import type { MutationDefinition } from '../../sync/mutation';
 import { updateRecord } from '../../sync/tables';
 import type { Absence } from './absences';
@@ -8,7 +9,7 @@ import type { Absence } from './absences';
 type AbsenceInput = Schemas['AbsenceInput'];
 
 function describeAbsence({ startDate, endDate, note }: AbsenceInput, { t, formatDateRange }: Locale): string {
-  return [`${t('absences.title')}: ${formatDateRange(startDate, endDate)}`, note].filter(Boolean).join(' · ');
+  return joinDetails([`${t('absences.title')}: ${formatDateRange(startDate, endDate)}`, note]);
 }
 
 export const createAbsence: MutationDefinition<Absence> = {

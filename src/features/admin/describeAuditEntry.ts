@@ -1,5 +1,6 @@
 import type { Person, Role, Schemas } from '../../api/types';
 import type { Locale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import type { Table } from '../../sync/tables';
 import { getPersonName } from '../people/selectors';
 import { describeRights } from './describeRights';
@@ -29,9 +30,7 @@ export function describeAuditEntry(
   const author = getPersonName(people, entry.authorId, locale) || t('admin.audit.operator');
   return {
     action: t(`admin.audit.actions.${entry.action}`),
-    subject: [getPersonName(people, entry.personId, locale), describeDetail(entry, locale)]
-      .filter(Boolean)
-      .join(' · '),
+    subject: joinDetails([getPersonName(people, entry.personId, locale), describeDetail(entry, locale)]),
     origin: t('admin.audit.origin', { time: formatTimestamp(entry.createdAt), author }),
   };
 }

@@ -4,9 +4,10 @@ import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../i18n';
 import { getMonth } from '../../lib/dates';
+import { joinDetails } from '../../lib/text';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables, selectToday } from '../../store/selectors';
-import { describeAssignment, joinDetails } from './describeAssignment';
+import { describeAssignment } from './describeAssignment';
 import type { Assignment } from './personAssignments';
 import { useOpenTarget } from './useOpenTarget';
 

@@ -10,10 +10,11 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { ListRow } from '../../components/ListRow';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import { useAppSelector, useSubmitFormMutation } from '../../store/hooks';
 import { selectTables, selectViewerId } from '../../store/selectors';
 import { deriveAssignmentId } from './declines';
-import { describeAssignment, joinDetails } from './describeAssignment';
+import { describeAssignment } from './describeAssignment';
 import { declineAssignment } from './mutations';
 import { selectMyAssignments } from './selectors';
 

@@ -1,4 +1,5 @@
 import type { Locale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import { findRecord } from '../../sync/tables';
 import { getPersonName } from '../people/selectors';
 import { getPartTitle } from '../schedules/agenda';
@@ -18,10 +19,6 @@ export interface AssignmentText {
 
 type NameTables = Pick<AssignmentTables, 'people' | 'groups'>;
 type PartAssignment = Extract<Assignment, { targetType: 'part' }>;
-
-export function joinDetails(details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 /** Returns `role` if it names an assignment better than the part's title does: "Chairman", not "Opening Comments". */
 export function getTitleRole(role: RoleName | undefined): RoleName | undefined {

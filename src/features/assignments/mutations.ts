@@ -1,8 +1,9 @@
 import { buildRequest } from '../../api/request';
+import { joinDetails } from '../../lib/text';
 import type { MutationDefinition } from '../../sync/mutation';
 import { updateRecord } from '../../sync/tables';
 import type { Target } from './declines';
-import { describeTarget, joinDetails } from './describeAssignment';
+import { describeTarget } from './describeAssignment';
 
 export const declineAssignment: MutationDefinition<Target & { id: string; reason: string }> = {
   type: 'assignments/decline',

@@ -1,10 +1,11 @@
 import { createNextState } from '@reduxjs/toolkit';
 
 import { getLocale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import type { Tables } from '../../sync/tables';
 import { getTestCongregation } from '../../testing/renderScreen';
 import { addDuty, addShift, getMeeting, resetSchedule, updatePart } from '../../testing/schedule';
-import { describeAssignment, joinDetails } from './describeAssignment';
+import { describeAssignment } from './describeAssignment';
 import { listPersonAssignments } from './personAssignments';
 
 const { tables: demoTables, publisherId: personId, elderId } = getTestCongregation();

@@ -8,10 +8,10 @@ import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../i18n';
 import { getFullName } from '../../lib/names';
+import { joinDetails } from '../../lib/text';
 import { useAppSelector } from '../../store/hooks';
 import { selectViewer } from '../../store/selectors';
 import { createStyles, MIN_TOUCH_SIZE, SPACING } from '../../theme';
-import { joinDetails } from '../assignments/describeAssignment';
 import { selectUnreadNotificationIds } from '../notifications/selectors';
 
 const MAX_SHOWN_COUNT = 9;

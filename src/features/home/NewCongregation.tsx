@@ -8,10 +8,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { SectionTitle } from '../../components/Headings';
 import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAppSelector, useTable } from '../../store/hooks';
 import { selectCongregation } from '../../store/selectors';
-import { joinDetails } from '../assignments/describeAssignment';
 import { describeSlot, selectThisWeekSlots } from './meetings';
 
 /** Home while the founding admin is the only person. An admin cannot sign in without a second factor. */

@@ -9,11 +9,12 @@ import { Touchable } from '../../components/Touchable';
 import { type Locale, useLocale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
 import { countDaysBetween } from '../../lib/dates';
+import { joinDetails } from '../../lib/text';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables, selectToday } from '../../store/selectors';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from '../../theme';
-import { describeAssignment, joinDetails } from '../assignments/describeAssignment';
+import { describeAssignment } from '../assignments/describeAssignment';
 import { selectMyAssignments } from '../assignments/selectors';
 import { describeSlot, isSlotHeld, type MeetingSlot, selectNextMeetings } from './meetings';
 

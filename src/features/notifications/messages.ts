@@ -2,8 +2,9 @@
 import type { Duty, PartType, Schemas, ShiftSlot } from '../../api/types';
 import type { Locale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
+import { joinDetails } from '../../lib/text';
 import { findRecord, type Tables } from '../../sync/tables';
-import { describeTarget, getTitleRole, joinDetails } from '../assignments/describeAssignment';
+import { describeTarget, getTitleRole } from '../assignments/describeAssignment';
 import { getPersonName } from '../people/selectors';
 import { PART_TYPES } from '../schedules/partTypes';
 import { getParameters, type Notification, type NotificationCategory, type Reminder } from './types';

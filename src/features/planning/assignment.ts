@@ -1,9 +1,10 @@
 import type { Duty, Eligibility, Meeting, Part } from '../../api/types';
 import type { Translate } from '../../i18n';
 import { countDaysBetween } from '../../lib/dates';
+import { joinDetails } from '../../lib/text';
 import type { Tables } from '../../sync/tables';
 import { createOccurrenceLister, getMeetingKey, type Occurrence } from '../duties/dutyDates';
-import { getPartTitle, isMeetingHeld, listMeetingParts } from '../schedules/agenda';
+import { getPartTitle, getRoomName, isMeetingHeld, listMeetingParts } from '../schedules/agenda';
 import { PART_TYPES } from '../schedules/partTypes';
 import { listPositions, type Position } from '../schedules/positions';
 
@@ -101,11 +102,9 @@ export function getAssignmentTitle({ source }: Assignment, t: Translate): string
   const { part, position } = source;
   const roleName = t(`schedules.roles.${position.role.name}`);
   const isNamedByRole = ['chairman', 'prayer', 'counselor'].includes(position.role.name);
-  return [
+  return joinDetails([
     isNamedByRole ? roleName : getPartTitle(part, t),
     position.field === 'assistantId' && roleName,
-    position.room > 0 && t('schedules.rooms.classroom', { number: position.room }),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+    position.room > 0 && getRoomName(position.room, t),
+  ]);
 }

@@ -3,14 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { RowCard } from '../../components/Card';
 import { RadioRow } from '../../components/ChoiceRows';
 import { useLocale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables } from '../../store/selectors';
 import { findRecord } from '../../sync/tables';
-import { joinDetails } from '../assignments/describeAssignment';
 import { getPersonName } from '../people/selectors';
-import { getAgendaItemTitle } from '../schedules/agenda';
+import { getAgendaItemTitle, getRoomName } from '../schedules/agenda';
 import { ExportSheet } from './ExportSheet';
-import { getRoomName } from './meetingLines';
 import { buildSingleSlipDocument } from './slipDocument';
 import { listSlips } from './slips';
 
@@ -45,7 +44,7 @@ export function SlipExportSheet({ partId, onClose }: { partId: string; onClose: 
           {slips.map(({ room }) => (
             <RadioRow
               key={room}
-              title={getRoomName(room, locale)}
+              title={getRoomName(room, locale.t)}
               isChecked={room === slip.room}
               onChange={() => setChosenRoom(room)}
             />

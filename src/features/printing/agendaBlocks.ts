@@ -1,12 +1,6 @@
-import { isMeetingHeld } from '../schedules/agenda';
+import { isMeetingHeld, getRoomName } from '../schedules/agenda';
 import { html } from './html';
-import {
-  getRoomName,
-  getStartedSection,
-  type MeetingLines,
-  type PartLine,
-  type ScheduleLine,
-} from './meetingLines';
+import { getStartedSection, type MeetingLines, type PartLine, type ScheduleLine } from './meetingLines';
 import type { DocumentContext } from './page';
 import type { Block, BlockGroup } from './pagination';
 import { buildNamesCell, DENSE_ROW, REGULAR_ROW, renderDraftTag } from './scheduleCells';
@@ -95,7 +89,7 @@ export function buildAgendaGroup(
       return buildLine(line);
     }
     const namesRooms = parts.some(other => other.section === section && other.namesByRoom.length > 1);
-    const roomNames = namesRooms ? assigneeColumns.map((_column, room) => getRoomName(room, locale)) : [];
+    const roomNames = namesRooms ? assigneeColumns.map((_column, room) => getRoomName(room, locale.t)) : [];
     const band = buildBandRow([locale.t(`schedules.sections.${section}`).toUpperCase(), ...roomNames], {
       className: `band ${section}`,
       lineHeight: 12,

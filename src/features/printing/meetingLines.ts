@@ -2,9 +2,15 @@ import type { Meeting, Part } from '../../api/types';
 import type { Locale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
 import { groupBy } from '../../lib/collections';
-import { joinDetails } from '../assignments/describeAssignment';
+import { joinDetails } from '../../lib/text';
 import { getPersonName } from '../people/selectors';
-import { type AgendaItem, buildAgenda, getAgendaItemTitle, isMeetingHeld } from '../schedules/agenda';
+import {
+  type AgendaItem,
+  buildAgenda,
+  getAgendaItemTitle,
+  getRoomName,
+  isMeetingHeld,
+} from '../schedules/agenda';
 import { PART_TYPES, type Section } from '../schedules/partTypes';
 import { listPositions } from '../schedules/positions';
 import type { DocumentContext } from './page';
@@ -41,10 +47,6 @@ export interface MeetingLines {
   outgoingTalks: ScheduleLine[];
 }
 
-export function getRoomName(room: number, { t }: Locale): string {
-  return room === 0 ? t('schedules.rooms.main') : t('schedules.rooms.classroom', { number: room });
-}
-
 function describeNames(
   { tables, locale }: ScheduleContext,
   meeting: Meeting,
@@ -72,7 +74,10 @@ function describeNames(
 }
 
 function appendOutlineNumber(title: string, { outlineNumber }: Part, { t }: Locale): string {
-  return joinDetails([title, outlineNumber !== null && t('printing.outline', { number: outlineNumber })]);
+  return joinDetails([
+    title,
+    outlineNumber !== null && t('schedules.numberedOutline', { number: outlineNumber }),
+  ]);
 }
 
 function describePart(context: ScheduleContext, meeting: Meeting, item: AgendaItem): PartLine {
@@ -130,7 +135,7 @@ export function describeMeeting(context: ScheduleContext, meeting: Meeting): Mee
         }
       : undefined,
     counselors: counselorPositions.map(({ room, personId }) => ({
-      title: joinDetails([locale.t('schedules.roles.counselor'), getRoomName(room, locale)]),
+      title: joinDetails([locale.t('schedules.roles.counselor'), getRoomName(room, locale.t)]),
       roles: '',
       namesByRoom: [[getPersonName(tables.people, personId, locale)]],
     })),

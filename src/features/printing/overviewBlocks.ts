@@ -1,4 +1,4 @@
-import { joinDetails } from '../assignments/describeAssignment';
+import { joinDetails } from '../../lib/text';
 import { html } from './html';
 import type { MeetingLines, PartLine, ScheduleLine } from './meetingLines';
 import type { DocumentContext } from './page';

@@ -1,9 +1,9 @@
 import type { Meeting } from '../../api/types';
 import type { Locale } from '../../i18n';
-import { joinDetails } from '../assignments/describeAssignment';
+import { joinDetails } from '../../lib/text';
+import { getRoomName } from '../schedules/agenda';
 import {
   describeMeeting,
-  getRoomName,
   getStartedSection,
   type PartLine,
   type ScheduleContext,
@@ -19,7 +19,7 @@ function formatLine(line: ScheduleLine & Partial<PartLine>, locale: Locale): str
   const title = [line.startTime, line.title, line.duration && `(${line.duration})`].filter(Boolean).join(' ');
   return [
     mainHallNames ? `${title} – ${mainHallNames}` : title,
-    ...classroomNames.map((names, index) => `    ${getRoomName(index + 1, locale)} – ${names}`),
+    ...classroomNames.map((names, index) => `    ${getRoomName(index + 1, locale.t)} – ${names}`),
   ].join('\n');
 }
 

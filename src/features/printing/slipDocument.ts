@@ -1,12 +1,11 @@
 import { capitalizeText } from '../../i18n/format';
+import { joinDetails } from '../../lib/text';
 import type { PdfDocument } from '../../platform/documents';
 import { LIGHT_COLORS as COLORS } from '../../theme/tokens';
-import { joinDetails } from '../assignments/describeAssignment';
 import { getPersonName } from '../people/selectors';
-import { getAgendaItemTitle } from '../schedules/agenda';
+import { getAgendaItemTitle, getRoomName } from '../schedules/agenda';
 import { PART_TYPES } from '../schedules/partTypes';
 import { html, type Html, type HtmlValue } from './html';
-import { getRoomName } from './meetingLines';
 import { BLANK, buildPdfDocument, type DocumentContext } from './page';
 import { FONT_STACKS } from './pageStyles';
 import { getPrintableSize } from './paper';
@@ -62,7 +61,7 @@ function renderFields({ tables, locale }: DocumentContext, slip: Slip): HtmlValu
       renderDraftTag(meeting, locale),
     ),
     renderField(t('printing.slip.part'), `${getAgendaItemTitle(item, t)} (${duration})`),
-    renderField(t('printing.slip.room'), getRoomName(room, locale)),
+    renderField(t('printing.slip.room'), getRoomName(room, locale.t)),
   ];
 }
 

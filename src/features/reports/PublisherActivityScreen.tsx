@@ -12,11 +12,12 @@ import { VirtualList } from '../../components/VirtualList';
 import { useLocale } from '../../i18n';
 import { addMonths, getServiceYear } from '../../lib/dates';
 import { getFullName } from '../../lib/names';
+import { joinDetails } from '../../lib/text';
 import { useAppSelector } from '../../store/hooks';
 import { findRecord } from '../../sync/tables';
 import { selectSortedPeople } from '../people/selectors';
 import { ACTIVITY_MONTH_COUNT, type ActivityStatus, filterByStatus, listActivities } from './activity';
-import { formatMonthTitle, joinDetails } from './describeReport';
+import { formatMonthTitle } from './describeReport';
 import { HistoryState } from './HistoryState';
 import { useReportTables } from './useReportTables';
 

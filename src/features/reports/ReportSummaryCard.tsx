@@ -8,9 +8,10 @@ import { ListRow } from '../../components/ListRow';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import { useTable } from '../../store/hooks';
 import { type ColorName, SPACING } from '../../theme';
-import { describeLateness, describeOrigin, formatMonthTitle, joinDetails } from './describeReport';
+import { describeLateness, describeOrigin, formatMonthTitle } from './describeReport';
 import { getPioneerHours } from './pioneers';
 import type { ServiceReport } from './types';
 

@@ -1,5 +1,6 @@
 import type { Locale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
+import { joinDetails } from '../../lib/text';
 import type { Tables } from '../../sync/tables';
 import type { ColorName } from '../../theme';
 import { getPersonName } from '../people/selectors';
@@ -12,11 +13,6 @@ export const STATE_COLORS: Record<ReportState, ColorName> = {
   notParticipated: 'textMuted',
   missing: 'warning',
 };
-
-/** Joins the parts that are not empty. */
-export function joinDetails(parts: (string | false | 0 | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
 
 /** The month's name for the start of a line. */
 export function formatMonthTitle(month: string, locale: Locale, style?: 'month'): string {

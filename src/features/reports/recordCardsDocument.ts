@@ -1,12 +1,13 @@
 import type { Person } from '../../api/types';
 import type { Locale } from '../../i18n';
 import { getFullName } from '../../lib/names';
+import { joinDetails } from '../../lib/text';
 import type { PdfDocument } from '../../platform/documents';
 import { findRecord } from '../../sync/tables';
 import { buildPdfDocument, type DocumentContext } from '../printing/page';
 import { type BlockGroup, paginateGroups } from '../printing/pagination';
 import { buildTable, type Cell } from '../printing/table';
-import { describeLateness, formatMonthTitle, joinDetails } from './describeReport';
+import { describeLateness, formatMonthTitle } from './describeReport';
 import { getPioneerHours } from './pioneers';
 import { type CardRow, listCardRows, sumCardHours } from './recordCard';
 

@@ -1,11 +1,12 @@
 import { getFullName, sortByName } from '../../lib/names';
+import { joinDetails } from '../../lib/text';
 import type { PdfDocument } from '../../platform/documents';
 import { findRecord } from '../../sync/tables';
 import { getPersonName } from '../people/selectors';
 import { buildPdfDocument, type DocumentContext } from '../printing/page';
 import { type BlockGroup, paginateGroups } from '../printing/pagination';
 import { buildTable } from '../printing/table';
-import { formatMonthTitle, joinDetails } from './describeReport';
+import { formatMonthTitle } from './describeReport';
 import { findLock } from './months';
 import { listMissingPeople, listReporters } from './reporters';
 import {

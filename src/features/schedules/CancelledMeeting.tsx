@@ -4,9 +4,9 @@ import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { useLocale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
+import { joinDetails } from '../../lib/text';
 import { useHasRight, useSubmitMutation } from '../../store/hooks';
 import type { Agenda } from './agenda';
-import { joinDetails } from './editDescriptions';
 import { getHeldType } from './meetingSettings';
 import { editMeeting } from './mutations';
 

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { Part } from '../../api/types';
 import { Banner } from '../../components/Banner';
 import { useLocale } from '../../i18n';
-import { joinDetails } from './editDescriptions';
+import { joinDetails } from '../../lib/text';
 import { useOutlineHistory } from './useOutlineHistory';
 
 interface OutlineHistoryProps {

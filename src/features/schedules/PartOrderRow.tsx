@@ -8,9 +8,9 @@ import { Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme';
 import { type AgendaItem, getAgendaItemTitle } from './agenda';
-import { joinDetails } from './editDescriptions';
 import { PART_TYPES } from './partTypes';
 import { SECTION_STYLES, SONG_STYLE } from './sections';
 

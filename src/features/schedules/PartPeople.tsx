@@ -6,12 +6,12 @@ import { RowCard } from '../../components/Card';
 import { SectionTitle } from '../../components/Headings';
 import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import { useAppSelector, useTable } from '../../store/hooks';
 import { getPersonName } from '../people/selectors';
 import { PartAssigneePicker } from '../planning/AssigneePicker';
 import { selectLastUsedDate } from '../planning/selectors';
 import { getRoomName } from './agenda';
-import { joinDetails } from './editDescriptions';
 import { clonePart } from './partForm';
 import { listPositions, type Position, setPositionPersonId } from './positions';
 

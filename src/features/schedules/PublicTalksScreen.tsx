@@ -15,12 +15,12 @@ import { useLocale } from '../../i18n';
 import { groupBy } from '../../lib/collections';
 import { getMonth } from '../../lib/dates';
 import { filterByQuery } from '../../lib/search';
+import { joinDetails } from '../../lib/text';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAppSelector, useTable } from '../../store/hooks';
 import { selectIsElder, selectToday } from '../../store/selectors';
 import { getPersonName } from '../people/selectors';
 import { getPartTitle } from './agenda';
-import { joinDetails } from './editDescriptions';
 import { selectTalks, type Talk } from './talks';
 import { useOlderTalks } from './useOlderTalks';
 

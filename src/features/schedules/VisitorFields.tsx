@@ -8,8 +8,8 @@ import { ChipBar } from '../../components/ChipBar';
 import { FormFields } from '../../components/form/FormFields';
 import { useLocale } from '../../i18n';
 import { filterByQuery } from '../../lib/search';
+import { joinDetails } from '../../lib/text';
 import { useAppSelector } from '../../store/hooks';
-import { joinDetails } from './editDescriptions';
 import { selectVisitors } from './talks';
 
 const MAX_SUGGESTION_COUNT = 8;

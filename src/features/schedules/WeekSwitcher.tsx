@@ -10,13 +10,13 @@ import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
 import { addDays } from '../../lib/dates';
+import { joinDetails } from '../../lib/text';
 import { useAppSelector, useTable } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { MIN_TOUCH_SIZE, SPACING, useIsLargeText } from '../../theme';
 import { getPersonName } from '../people/selectors';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { type Agenda, countOpenPositions, isMeetingHeld } from './agenda';
-import { joinDetails } from './editDescriptions';
 
 interface WeekSwitcherProps {
   weekStart: string;

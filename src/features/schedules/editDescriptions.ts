@@ -1,14 +1,11 @@
 /** Texts for the list of unsent and failed edits. */
 import type { Meeting, Part } from '../../api/types';
 import type { Locale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import type { Tables } from '../../sync/tables';
 import { getPersonName } from '../people/selectors';
 import { getPartTitle } from './agenda';
 import { listStoredPositions, type PartEdit } from './edits';
-
-export function joinDetails(details: (string | false | null | undefined)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
 
 export function describeMeeting(meeting: Meeting | undefined, { t, formatDate }: Locale): string {
   return meeting

@@ -1,8 +1,9 @@
 import { buildRequest } from '../../api/request';
 import type { Schemas } from '../../api/types';
+import { joinDetails } from '../../lib/text';
 import type { MutationDefinition } from '../../sync/mutation';
 import { deleteRecords, putRecords, updateRecord } from '../../sync/tables';
-import { describeMeeting, describeMeetingValues, describePartEdit, joinDetails } from './editDescriptions';
+import { describeMeeting, describeMeetingValues, describePartEdit } from './editDescriptions';
 import { applyMeetingEdit, getPartInput, type MeetingEdit } from './edits';
 import { getMeetingValues, type MeetingWithParts } from './templates';
 

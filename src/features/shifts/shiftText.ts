@@ -1,6 +1,6 @@
 import type { ShiftSlot } from '../../api/types';
 import type { Locale } from '../../i18n';
-import { joinDetails } from '../assignments/describeAssignment';
+import { joinDetails } from '../../lib/text';
 
 export function formatSlotTimes({ startTime, endTime }: Pick<ShiftSlot, 'startTime' | 'endTime'>): string {
   return `${startTime}–${endTime}`;

@@ -1,9 +1,10 @@
 import { useConfirm } from '../../components/confirm';
 import { showToast } from '../../components/toast';
 import { useLocale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import { useAppSelector, useSubmitMutation, useWorkspace } from '../../store/hooks';
 import { selectCongregation, selectNow, selectTables, selectViewerId } from '../../store/selectors';
-import { describeAssignment, joinDetails } from '../assignments/describeAssignment';
+import { describeAssignment } from '../assignments/describeAssignment';
 import { getPersonName } from '../people/selectors';
 import { addSignup, removeSignup } from './mutations';
 import { findOverlap, getSignupStatus, type Shift, type SignupStatus, type SlotTimes } from './shiftRules';
