@@ -60,4 +60,4 @@ Language = Literal["en", "de", "es", "fr"]
 
 class UploadedFile(RequestModel):
     name: Title
-    base64: str = Field(max_length=6_700_000)
+    base64: str = Field(max_length=6_700_000, pattern=r"^[A-Za-z0-9+/]*={0,2}$")

@@ -5,7 +5,7 @@ from contextlib import contextmanager
 from uuid import uuid4
 
 import psycopg
-from sqlalchemy import make_url
+from sqlalchemy import event, make_url
 
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql:///postgres")
 
@@ -23,3 +23,18 @@ def create_temporary_database():
         yield make_url(SERVER_URL).set(database=name).render_as_string(hide_password=False)
     finally:
         execute_on_server(f"DROP DATABASE {name} WITH (FORCE)")
+
+
+@contextmanager
+def record_statements(engine):
+    """Yield a list that collects the SQL statements that `engine` executes within the block."""
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    event.listen(engine, "before_cursor_execute", record_statement)
+    try:
+        yield statements
+    finally:
+        event.remove(engine, "before_cursor_execute", record_statement)

@@ -11,7 +11,7 @@ from lampstand.territories.models import TerritoryAction
 MAX_NUMBER_LENGTH = 12
 
 Position = Annotated[
-    list[Annotated[float, Field(allow_inf_nan=False)]],
+    list[Annotated[float, Field(ge=-180, le=180, allow_inf_nan=False)]],
     Field(min_length=2, max_length=2, description="Longitude and latitude"),
 ]
 

@@ -16,9 +16,9 @@ OPERATIONS = {
 
 
 def build_target(route, **path_values):
-    """Return the method and a path of `route`. Parameters that are not given get an unused id or a month."""
+    """Return the method and a path of `route`. Parameters that are not given get a valid value."""
     method, template = route.split()
-    defaults = {"month": "2026-12"}
+    defaults = {"month": "2026-12", "day": "2027-01-07", "kind": "midweek"}
     return method, re.sub(
         r"{(\w+)}", lambda match: (defaults | path_values).get(match[1], str(uuid4())), template
     )
@@ -30,15 +30,14 @@ def get_body_schema(route):
     )
 
 
-def list_leaves(schema, path=()):
-    """Yield the path and the JSON type of every string and number that `schema` allows."""
-    if "$ref" in schema:
-        schema = OPENAPI["components"]["schemas"][schema["$ref"].rpartition("/")[2]]
-    for alternative in schema.get("anyOf", []) + schema.get("oneOf", []):
-        yield from list_leaves(alternative, path)
-    for name, property_schema in schema.get("properties", {}).items():
-        yield from list_leaves(property_schema, (*path, name))
-    for item_schema in [schema["items"]] if "items" in schema else schema.get("prefixItems", [])[:1]:
-        yield from list_leaves(item_schema, (*path, 0))
-    if schema.get("type") in ("string", "integer", "number"):
-        yield path, schema["type"]
+def resolve_schema(schema):
+    reference = schema.get("$ref")
+    return OPENAPI["components"]["schemas"][reference.rpartition("/")[2]] if reference else schema
+
+
+def send_raw(client, token, method, path, *, headers=None, **options):
+    """Send a request without encoding its body. A `token` of None sends no Authorization header."""
+    default_headers = {"Content-Type": "application/json", "X-Device-Id": str(uuid4())}
+    if token:
+        default_headers["Authorization"] = f"Bearer {token}"
+    return client.request(method, path, headers=default_headers | (headers or {}), **options)

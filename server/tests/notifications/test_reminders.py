@@ -1,7 +1,6 @@
 from datetime import UTC, date, datetime, timedelta
 
 import pytest
-from sqlalchemy import event
 
 from lampstand.duties.models import Duty, DutyType
 from lampstand.notifications.models import Reminder
@@ -9,6 +8,7 @@ from lampstand.people.models import Group
 from lampstand.schedules.models import MeetingKind, MeetingStatus, MeetingType
 from lampstand.shifts.models import ShiftSignup
 from tests.assignments.builders import MONDAY, add_cleaning, add_meeting, add_part, add_slot, change_row
+from tests.databases import record_statements
 
 WEDNESDAY_EVENING = datetime(2027, 1, 13, 18, tzinfo=UTC)
 
@@ -169,14 +169,8 @@ def test_conductor_and_participant_of_a_shift_get_reminders(congregation, elder,
 
 
 def count_statements(congregation, run_write):
-    statements = []
-
-    def record_statement(_connection, _cursor, statement, *_arguments):
-        statements.append(statement)
-
-    event.listen(congregation.engine, "before_cursor_execute", record_statement)
-    run_write()
-    event.remove(congregation.engine, "before_cursor_execute", record_statement)
+    with record_statements(congregation.engine) as statements:
+        run_write()
     return len(statements)
 
 
