@@ -35,7 +35,11 @@ async def open_database_session(request: Request) -> AsyncIterator[Session]:
         yield database
     finally:
         try:
-            await run_in_threadpool(database.close)
+            if database.in_transaction():
+                await run_in_threadpool(database.close)
+            else:
+                # A commit has already returned the connection, so closing does not block.
+                database.close()
         finally:
             semaphore.release()
 

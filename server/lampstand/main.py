@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -18,6 +19,8 @@ from lampstand.sync.transaction import RepeatedWriteError, handle_repeated_write
 
 @asynccontextmanager
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
+    # Start-up objects live as long as the process, so collections need not scan them during requests.
+    gc.freeze()
     job = asyncio.create_task(repeat_periodic_job(app.state.engine, settings=app.state.settings))
     yield
     job.cancel()

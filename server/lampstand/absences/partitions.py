@@ -14,8 +14,7 @@ def load_absences(context: RequestContext, partitions: Partitions) -> None:
     conditions = [col(Absence.end_date) >= date.fromisoformat(f"{add_months(context.current_month, -1)}-01")]
     if not context.is_elder:
         conditions.append(col(Absence.person_id) == context.person.id)
-    absences = context.list_rows(Absence, *conditions)
-    partitions[""].absences = [AbsenceRecord.model_validate(absence) for absence in absences]
+    partitions[""].absences = context.list_records(AbsenceRecord, Absence, *conditions)
 
 
 SOURCES = [PartitionSource("absences", load_absences)]

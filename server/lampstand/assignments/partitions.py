@@ -6,9 +6,7 @@ from lampstand.sync.sources import Partitions, PartitionSource
 
 def load_declines(context: RequestContext, partitions: Partitions) -> None:
     conditions = [] if context.is_elder else [Decline.person_id == context.person.id]
-    partitions[""].declines = [
-        DeclineRecord.model_validate(decline) for decline in context.list_rows(Decline, *conditions)
-    ]
+    partitions[""].declines = context.list_records(DeclineRecord, Decline, *conditions)
 
 
 SOURCES = [PartitionSource("declines", load_declines)]

@@ -2,6 +2,7 @@ from uuid import UUID
 
 from lampstand.assignments.models import Decline, TargetType
 from lampstand.assignments.schemas import DeclineInput
+from lampstand.assignments.scope import Scope
 from lampstand.assignments.upcoming import derive_assignment_id, list_upcoming_assignments
 from lampstand.errors import ApiError, ForbiddenError, NotFoundError
 from lampstand.notifications.models import NotificationType
@@ -19,7 +20,7 @@ TARGET_RIGHTS = {
 def decline_assignment(write: RequestWrite, *, values: DeclineInput) -> None:
     """Flag one of the caller's assignments and alert the elders. A repeat only replaces the reason."""
     assignment_id = derive_assignment_id(write.person.id, values.target_id, values.date)
-    assignment = list_upcoming_assignments(write, person_ids=[write.person.id]).get(assignment_id)
+    assignment = list_upcoming_assignments(write, Scope(person_ids=[write.person.id])).get(assignment_id)
     if assignment is None or assignment.is_draft:
         message = f"The caller has no upcoming assignment {values.target_id} on {values.date}."
         raise ApiError(409, "not_assigned", message)

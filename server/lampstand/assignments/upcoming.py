@@ -1,25 +1,24 @@
-"""Lists who is assigned to what from today on, in at most six queries."""
+"""Lists who is assigned to what from today on, in a constant number of queries."""
 
 import datetime
-from collections import defaultdict
 from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass
 from uuid import UUID, uuid5
 
-from sqlalchemy import ColumnElement, true
-from sqlmodel import col, func, select
+from sqlalchemy import ColumnElement
+from sqlmodel import col, select
 
 from lampstand.assignments.models import TargetType
+from lampstand.assignments.scope import Scope
 from lampstand.auth.context import CongregationContext
 from lampstand.duties.models import Duty
+from lampstand.groups.membership import list_member_ids
 from lampstand.people.models import Person
 from lampstand.schedules.models import Meeting, MeetingStatus, Part
 from lampstand.shifts.models import ShiftSignup, ShiftSlot
 
-# Keys of `meetings:` and `shifts:` partitions. None stands for all of them.
-PartitionKeys = Collection[str] | None
-# None stands for everyone.
-PersonIds = Collection[UUID] | None
+PARTS_WITH_MEETINGS = select(Part, Meeting).join(Meeting)
+SLOTS_WITH_SIGNUPS = select(ShiftSlot, ShiftSignup.person_id).outerjoin(ShiftSignup)
 
 
 def derive_assignment_id(person_id: UUID, target_id: UUID, date: datetime.date) -> UUID:
@@ -49,91 +48,77 @@ class Assignment:
         return str(self.target.kind if isinstance(self.target, ShiftSlot) else self.target.type)
 
 
-def match_partitions(
-    prefix: str, date_column: datetime.date | ColumnElement[datetime.date], keys: PartitionKeys
-) -> ColumnElement[bool]:
-    return true() if keys is None else func.to_char(date_column, f'"{prefix}:"YYYY-MM').in_(keys)
-
-
-def match_people(id_column: UUID, person_ids: PersonIds) -> ColumnElement[bool]:
-    return true() if person_ids is None else col(id_column).in_(person_ids)
+def match_ids(id_column: UUID, ids: Collection[UUID] | None) -> list[ColumnElement[bool]]:
+    """Return the conditions that limit `id_column` to `ids`: none if `ids` is None."""
+    return [] if ids is None else [col(id_column).in_(ids)]
 
 
 def assign_at_meeting(person_id: UUID, target: Part | Duty, meeting: Meeting) -> Assignment:
     return Assignment(person_id, target, meeting.date, meeting.time, meeting.status == MeetingStatus.DRAFT)
 
 
-def list_part_assignments(context: CongregationContext, meetings: Sequence[Meeting]) -> Iterator[Assignment]:
-    meetings_by_id = {meeting.id: meeting for meeting in meetings}
-    for part in context.list_rows(Part, col(Part.meeting_id).in_(meetings_by_id)):
-        meeting = meetings_by_id[part.meeting_id]
-        for person_id in part.list_person_ids(meeting.classroom_count):
-            yield assign_at_meeting(person_id, part, meeting)
+def list_part_assignments(
+    context: CongregationContext, part_ids: Collection[UUID] | None
+) -> Iterator[Assignment]:
+    query = PARTS_WITH_MEETINGS.where(
+        Meeting.congregation_id == context.congregation.id,
+        Meeting.date >= context.today,
+        *match_ids(Part.id, part_ids),
+    )
+    for part, meeting in context.database.exec(query):
+        if meeting.is_held:
+            for person_id in part.list_person_ids(meeting.classroom_count):
+                yield assign_at_meeting(person_id, part, meeting)
 
 
 def list_duty_assignments(
-    duties: Sequence[Duty], meetings: Sequence[Meeting], group_ids: dict[UUID, UUID | None]
+    context: CongregationContext, duty_ids: Collection[UUID] | None
 ) -> Iterator[Assignment]:
-    meetings_by_week = {(meeting.week_start, meeting.kind): meeting for meeting in meetings}
-    member_ids = defaultdict(list)
-    for person_id, group_id in group_ids.items():
-        if group_id:
-            member_ids[group_id].append(person_id)
+    duties = context.list_rows(
+        Duty, Duty.week_start > context.today - datetime.timedelta(days=7), *match_ids(Duty.id, duty_ids)
+    )
+    meetings = context.list_rows(Meeting, col(Meeting.week_start).in_({duty.week_start for duty in duties}))
+    held_meetings = {(meeting.week_start, meeting.kind): meeting for meeting in meetings if meeting.is_held}
+    member_ids = list_member_ids(context, {duty.group_id for duty in duties if duty.group_id})
     for duty in duties:
         person_ids: Sequence[UUID | None] = member_ids[duty.group_id] if duty.group_id else [duty.person_id]
         for person_id in filter(None, person_ids):
             if duty.date and duty.time:
                 yield Assignment(person_id, duty, duty.date, duty.time)
             for kind in duty.meeting_kinds:
-                if meeting := meetings_by_week.get((duty.week_start, kind)):
+                if meeting := held_meetings.get((duty.week_start, kind)):
                     yield assign_at_meeting(person_id, duty, meeting)
 
 
 def list_shift_assignments(
-    context: CongregationContext, keys: PartitionKeys, person_ids: PersonIds
+    context: CongregationContext, slot_ids: Collection[UUID] | None
 ) -> Iterator[Assignment]:
-    slots = context.list_rows(
-        ShiftSlot, ShiftSlot.date >= context.today, match_partitions("shifts", ShiftSlot.date, keys)
+    query = SLOTS_WITH_SIGNUPS.where(
+        ShiftSlot.congregation_id == context.congregation.id,
+        ShiftSlot.date >= context.today,
+        *match_ids(ShiftSlot.id, slot_ids),
     )
-    slots_by_id = {slot.id: slot for slot in slots}
-    signups = context.list_rows(
-        ShiftSignup,
-        col(ShiftSignup.slot_id).in_(slots_by_id),
-        match_people(ShiftSignup.person_id, person_ids),
-    )
-    participants = [(signup.person_id, slots_by_id[signup.slot_id]) for signup in signups]
-    conductors = [(slot.conductor_id, slot) for slot in slots if slot.conductor_id]
-    for person_id, slot in participants + conductors:
-        yield Assignment(person_id, slot, slot.date, slot.start_time)
+    for slot, signed_up_id in context.database.exec(query):
+        for person_id in filter(None, (signed_up_id, slot.conductor_id)):
+            yield Assignment(person_id, slot, slot.date, slot.start_time)
 
 
-def list_upcoming_assignments(
-    context: CongregationContext, partition_keys: PartitionKeys = None, person_ids: PersonIds = None
-) -> dict[UUID, Assignment]:
-    """Return the assignments of active people from today on, drafts included, by id."""
+def list_upcoming_assignments(context: CongregationContext, scope: Scope) -> dict[UUID, Assignment]:
+    """Return the assignments in `scope` of active people from today on, drafts included, by id."""
+    assignments: list[Assignment] = []
+    for target_type, list_assignments in (
+        (TargetType.PART, list_part_assignments),
+        (TargetType.DUTY, list_duty_assignments),
+        (TargetType.SHIFT, list_shift_assignments),
+    ):
+        target_ids = scope.get_target_ids(target_type)
+        if target_ids is None or target_ids:
+            assignments.extend(list_assignments(context, target_ids))
+    person_ids = scope.person_ids or {assignment.person_id for assignment in assignments}
+    active_ids = set(context.list_ids(Person, col(Person.id).in_(person_ids), col(Person.active).is_(True)))
     today = context.today
-    people_query = select(Person.id, Person.group_id).where(
-        Person.congregation_id == context.congregation.id,
-        col(Person.active),
-        match_people(Person.id, person_ids),
-    )
-    group_ids = dict(context.database.exec(people_query).all())
-    meetings = context.list_rows(
-        Meeting, Meeting.date >= today, match_partitions("meetings", Meeting.week_start, partition_keys)
-    )
-    held_meetings = [meeting for meeting in meetings if meeting.is_held]
-    duties = context.list_rows(
-        Duty,
-        Duty.week_start > today - datetime.timedelta(days=7),
-        match_partitions("meetings", Duty.week_start, partition_keys),
-    )
-    assignments = [
-        *list_part_assignments(context, held_meetings),
-        *list_duty_assignments(duties, held_meetings, group_ids),
-        *list_shift_assignments(context, partition_keys, person_ids),
-    ]
     return {
         assignment.id: assignment
         for assignment in assignments
-        if assignment.date >= today and assignment.person_id in group_ids
+        if assignment.date >= today and assignment.person_id in active_ids
     }

@@ -1,12 +1,14 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date, datetime
-from typing import TypeVar
+from functools import cache
+from typing import Any, TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement
-from sqlmodel import Session, select
+from sqlalchemy import ColumnElement, bindparam
+from sqlmodel import Session, col, select
+from sqlmodel.sql.expression import Select
 
 from lampstand.auth.models import AuthSession
 from lampstand.clock import format_month
@@ -14,9 +16,18 @@ from lampstand.config import Settings
 from lampstand.congregations.models import Congregation
 from lampstand.errors import NotFoundError
 from lampstand.people.models import Person, Right, Role
+from lampstand.schemas import ResponseModel
 from lampstand.tables import CongregationRow
 
 RowT = TypeVar("RowT", bound=CongregationRow)
+RecordT = TypeVar("RecordT", bound=ResponseModel)
+
+
+@cache
+def build_record_query(record_model: type[ResponseModel], model: type[CongregationRow]) -> Select[Any]:
+    columns = [getattr(model, name).label(field.alias) for name, field in record_model.model_fields.items()]
+    query: Select[Any] = Select(*columns)
+    return query.where(col(model.congregation_id) == bindparam("congregation_id"))
 
 
 @dataclass(kw_only=True)
@@ -52,6 +63,19 @@ class CongregationContext:
     def list_rows(self, model: type[RowT], *conditions: ColumnElement[bool] | bool) -> Sequence[RowT]:
         query = select(model).where(model.congregation_id == self.congregation.id, *conditions)
         return self.database.exec(query).all()
+
+    def list_ids(self, model: type[RowT], *conditions: ColumnElement[bool] | bool) -> Sequence[UUID]:
+        query = select(model.id).where(model.congregation_id == self.congregation.id, *conditions)
+        return self.database.exec(query).all()
+
+    def list_records(
+        self, record_model: type[RecordT], model: type[RowT], *conditions: ColumnElement[bool] | bool
+    ) -> list[RecordT]:
+        """Read only the columns of `record_model`. Several times faster than converting `list_rows`."""
+        query = build_record_query(record_model, model).where(*conditions)
+        result = self.database.connection().execute(query, {"congregation_id": self.congregation.id})
+        names = list(result.keys())
+        return [record_model.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
 
 
 @dataclass(kw_only=True)

@@ -10,10 +10,10 @@ from uuid import UUID
 from sqlmodel import col
 
 from lampstand.duties.models import Duty
+from lampstand.groups.membership import list_member_ids
 from lampstand.notifications.models import NotificationType
 from lampstand.notifications.sending import notify_people
-from lampstand.people.models import Person
-from lampstand.schedules.models import Meeting, MeetingStatus
+from lampstand.schedules.models import Meeting, MeetingKind, MeetingStatus
 from lampstand.sync.write import Write
 
 
@@ -27,25 +27,30 @@ class Commitment:
 
 # By person id and duty id.
 Commitments = dict[tuple[UUID, UUID], Commitment]
+# The dates of the published meetings that are held, by week and kind.
+MeetingDates = dict[tuple[date, MeetingKind], date]
 
 
-def list_commitments(write: Write, duties: Sequence[Duty]) -> Commitments:
+def load_meeting_dates(write: Write, duties: Sequence[Duty]) -> MeetingDates:
     meetings = write.list_rows(
         Meeting,
         col(Meeting.week_start).in_({duty.week_start for duty in duties}),
         Meeting.status == MeetingStatus.PUBLISHED,
     )
-    meeting_dates = {
-        (meeting.week_start, meeting.kind): meeting.date for meeting in meetings if meeting.is_held
-    }
-    group_ids = {duty.group_id for duty in duties}
-    members = write.list_rows(Person, col(Person.group_id).in_(group_ids), col(Person.active).is_(True))
+    return {(meeting.week_start, meeting.kind): meeting.date for meeting in meetings if meeting.is_held}
+
+
+def list_commitments(
+    write: Write, duties: Sequence[Duty], meeting_dates: MeetingDates | None = None
+) -> Commitments:
+    if meeting_dates is None:
+        meeting_dates = load_meeting_dates(write, duties)
+    member_ids = list_member_ids(write, {duty.group_id for duty in duties if duty.group_id})
     commitments = {}
     for duty in duties:
         dates = [duty.date, *(meeting_dates.get((duty.week_start, kind)) for kind in duty.meeting_kinds)]
         upcoming_dates = sorted(day for day in dates if day and day >= write.today)
-        member_ids = [member.id for member in members if member.group_id == duty.group_id]
-        for person_id in [duty.person_id, *member_ids]:
+        for person_id in [duty.person_id, *member_ids[duty.group_id]]:
             if person_id and upcoming_dates:
                 commitments[person_id, duty.id] = Commitment(upcoming_dates, duty.time)
     return commitments
@@ -80,6 +85,7 @@ def notify_differences(write: Write, before: Commitments, after: Commitments) ->
 @contextmanager
 def notify_changes(write: Write, duties: Sequence[Duty]) -> Iterator[None]:
     """Notify the people whom the block's changes to `duties` affect."""
-    before = list_commitments(write, duties)
+    meeting_dates = load_meeting_dates(write, duties)
+    before = list_commitments(write, duties, meeting_dates)
     yield
-    notify_differences(write, before, list_commitments(write, duties))
+    notify_differences(write, before, list_commitments(write, duties, meeting_dates))

@@ -2,19 +2,19 @@ from lampstand.auth.context import RequestContext
 from lampstand.clock import format_month
 from lampstand.duties.models import Duty, DutyType
 from lampstand.duties.schemas import DutyRecord
-from lampstand.schedules.models import Meeting, MeetingStatus
+from lampstand.schedules.models import MeetingStatus
 from lampstand.schedules.partitions import match_months
 from lampstand.sync.sources import Partitions, PartitionSource, is_within_schedule_window
 
 
-def hide_drafts(
-    context: RequestContext, partitions: Partitions, duties: list[DutyRecord]
-) -> list[DutyRecord]:
-    """Keep cleaning, and reduce every other duty to its published meetings."""
-    meetings = context.list_rows(
-        Meeting, match_months(Meeting, partitions), Meeting.status == MeetingStatus.PUBLISHED
-    )
-    published_keys = {(meeting.week_start, meeting.kind) for meeting in meetings}
+def hide_drafts(partitions: Partitions, duties: list[DutyRecord]) -> list[DutyRecord]:
+    """Keep cleaning, and reduce every other duty to the published meetings that `partitions` holds."""
+    published_keys = {
+        (meeting.week_start, meeting.kind)
+        for partition in partitions.values()
+        for meeting in partition.meetings
+        if meeting.status == MeetingStatus.PUBLISHED
+    }
     for duty in duties:
         duty.meeting_kinds = [
             kind for kind in duty.meeting_kinds if (duty.week_start, kind) in published_keys
@@ -23,10 +23,8 @@ def hide_drafts(
 
 
 def load_duties(context: RequestContext, partitions: Partitions) -> None:
-    duties = [
-        DutyRecord.model_validate(duty) for duty in context.list_rows(Duty, match_months(Duty, partitions))
-    ]
-    for duty in duties if context.is_elder else hide_drafts(context, partitions, duties):
+    duties = context.list_records(DutyRecord, Duty, match_months(Duty, partitions))
+    for duty in duties if context.is_elder else hide_drafts(partitions, duties):
         partitions[format_month(duty.week_start)].duties.append(duty)
 
 

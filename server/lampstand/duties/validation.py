@@ -31,7 +31,7 @@ def check_assignees(context: CongregationContext, duties: Sequence[Duty]) -> Non
     # Holding the rows keeps them in the identity map, so that the loop sends no query.
     _loaded_rows = [
         context.list_rows(Person, col(Person.id).in_({duty.person_id for duty in duties})),
-        context.list_rows(Group),
+        context.list_rows(Group) if any(duty.group_id for duty in duties) else [],
     ]
     for duty in duties:
         if duty.person_id:

@@ -8,16 +8,13 @@ from lampstand.sync.sources import Partitions, PartitionSource, is_own_partition
 
 def load_notices(context: RequestContext, partitions: Partitions) -> None:
     is_current = or_(col(Notice.expires_at).is_(None), col(Notice.expires_at) >= context.today)
-    partitions[""].notices = [
-        NoticeRecord.model_validate(notice) for notice in context.list_rows(Notice, is_current)
-    ]
+    partitions[""].notices = context.list_records(NoticeRecord, Notice, is_current)
 
 
 def load_notice_reads(context: RequestContext, partitions: Partitions) -> None:
-    reads = context.list_rows(NoticeRead, NoticeRead.person_id == context.person.id)
-    partitions[str(context.person.id)].notice_reads = [
-        NoticeReadRecord.model_validate(read) for read in reads
-    ]
+    partitions[str(context.person.id)].notice_reads = context.list_records(
+        NoticeReadRecord, NoticeRead, NoticeRead.person_id == context.person.id
+    )
 
 
 SOURCES = [

@@ -6,8 +6,7 @@ from lampstand.errors import ApiError
 from lampstand.notices.models import Notice, NoticeRead
 from lampstand.notices.schemas import NewNotice, NoticeInput
 from lampstand.notifications.models import Notification, NotificationType
-from lampstand.notifications.sending import delete_notifications, notify_people
-from lampstand.people.models import Person
+from lampstand.notifications.sending import delete_notifications, notify_everyone
 from lampstand.sync.write import RequestWrite, Write
 
 MAX_NOTICE_COUNT = 200
@@ -36,8 +35,7 @@ def post_notice(write: RequestWrite, *, values: NewNotice) -> None:
             **values.model_dump(),
         )
     )
-    person_ids = [person.id for person in write.list_rows(Person, col(Person.active).is_(True))]
-    notify_people(write, person_ids, NotificationType.NOTICE_POSTED, {"noticeId": values.id})
+    notify_everyone(write, NotificationType.NOTICE_POSTED, {"noticeId": values.id})
 
 
 def update_notice(write: RequestWrite, *, notice_id: UUID, values: NoticeInput) -> None:

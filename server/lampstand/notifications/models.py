@@ -54,13 +54,17 @@ class NotificationCategory(StrEnum):
     ALERTS = "alerts"
 
 
+def get_personal_partition_key(person_id: UUID) -> str:
+    return f"notifications:{person_id}"
+
+
 class PersonalRow(SyncedRow):
     """A row that only the person with `person_id` syncs."""
 
     person_id: UUID = Field(foreign_key="people.id", ondelete="CASCADE", index=True)
 
     def get_partition_key(self) -> str:
-        return f"notifications:{self.person_id}"
+        return get_personal_partition_key(self.person_id)
 
 
 class Notification(PersonalRow, table=True):
@@ -79,7 +83,7 @@ class Reminder(PersonalRow, table=True):
     __tablename__ = "reminders"
 
     target_type: TargetType = Field(sa_type=build_enum_type(TargetType))
-    target_id: UUID
+    target_id: UUID = Field(index=True)
     # The target's part type, duty type or shift kind, from which background fetch builds the title.
     subject: str
     # The event's start on the congregation's wall clock.

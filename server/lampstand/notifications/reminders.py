@@ -1,6 +1,8 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
+from sqlmodel import col
+
 from lampstand.assignments.upcoming import Assignment
 from lampstand.clock import convert_to_utc
 from lampstand.notifications.models import DEFAULT_REMINDER_HOURS, NotificationSettings, Reminder
@@ -11,7 +13,8 @@ def update_reminders(
     write: Write, *, assignments: Sequence[Assignment], reminders: Sequence[Reminder]
 ) -> None:
     """Replace `reminders` with one for each of `assignments`, writing only the rows that differ."""
-    lead_hours = {settings.id: settings.reminder_hours for settings in write.list_rows(NotificationSettings)}
+    is_assignee = col(NotificationSettings.id).in_({assignment.person_id for assignment in assignments})
+    lead_hours = {row.id: row.reminder_hours for row in write.list_rows(NotificationSettings, is_assignee)}
     unmatched_reminders = {reminder.id: reminder for reminder in reminders}
     for assignment in assignments:
         reminder = unmatched_reminders.pop(assignment.id, None)

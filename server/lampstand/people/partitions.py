@@ -5,12 +5,11 @@ from lampstand.sync.sources import Partitions, PartitionSource
 
 
 def load_people(context: RequestContext, partitions: Partitions) -> None:
-    people = context.list_rows(Person)
-    visible_profiles = people if context.is_elder else [context.person]
     partition = partitions[""]
-    partition.people = [PersonRecord.model_validate(person) for person in people]
-    partition.profiles = [ProfileRecord.model_validate(person) for person in visible_profiles]
-    partition.groups = [GroupRecord.model_validate(group) for group in context.list_rows(Group)]
+    partition.people = context.list_records(PersonRecord, Person)
+    profiled_people = context.list_rows(Person) if context.is_elder else [context.person]
+    partition.profiles = [ProfileRecord.model_validate(person) for person in profiled_people]
+    partition.groups = context.list_records(GroupRecord, Group)
 
 
 SOURCES = [PartitionSource("people", load_people)]

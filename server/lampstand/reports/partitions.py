@@ -32,8 +32,10 @@ def load_months(context: RequestContext, months: Mapping[str, MonthCollections])
     """Fill `months`. Without the reports right, the caller gets only their own reports and the locks."""
     has_right = context.has_right(Right.REPORTS)
     is_visible = has_right or ServiceReport.person_id == context.person.id
-    for report in context.list_rows(ServiceReport, col(ServiceReport.counted_month).in_(months), is_visible):
-        months[report.counted_month].service_reports.append(ServiceReportRecord.model_validate(report))
+    for report in context.list_records(
+        ServiceReportRecord, ServiceReport, col(ServiceReport.counted_month).in_(months), is_visible
+    ):
+        months[report.counted_month].service_reports.append(report)
     locks = context.list_rows(MonthLock, col(MonthLock.month).in_(months))
     for lock in locks:
         months[lock.month].month_locks.append(MonthLockRecord.model_validate(lock))
@@ -41,10 +43,10 @@ def load_months(context: RequestContext, months: Mapping[str, MonthCollections])
         return
     for lock in locks:
         months[lock.month].locked_totals.append(LockedTotalsRecord.model_validate(lock))
-    for count in context.list_rows(
-        AttendanceCount, func.to_char(AttendanceCount.date, "YYYY-MM").in_(months)
+    for count in context.list_records(
+        AttendanceCountRecord, AttendanceCount, func.to_char(AttendanceCount.date, "YYYY-MM").in_(months)
     ):
-        months[format_month(count.date)].attendance_counts.append(AttendanceCountRecord.model_validate(count))
+        months[format_month(count.date)].attendance_counts.append(count)
 
 
 def load_history_page(context: RequestContext, *, before: str) -> ReportHistoryPage:
@@ -66,13 +68,13 @@ def load_history_page(context: RequestContext, *, before: str) -> ReportHistoryP
 
 def load_enrolments(context: RequestContext, partitions: Partitions) -> None:
     is_visible = context.is_elder or PioneerEnrolment.person_id == context.person.id
-    enrolments = context.list_rows(PioneerEnrolment, is_visible)
-    partitions[""].pioneer_enrolments = [PioneerEnrolmentRecord.model_validate(row) for row in enrolments]
+    partitions[""].pioneer_enrolments = context.list_records(
+        PioneerEnrolmentRecord, PioneerEnrolment, is_visible
+    )
 
 
 def load_reminder(context: RequestContext, partitions: Partitions) -> None:
-    reminders = context.list_rows(ReportReminder)
-    partitions[""].report_reminders = [ReportReminderRecord.model_validate(row) for row in reminders]
+    partitions[""].report_reminders = context.list_records(ReportReminderRecord, ReportReminder)
 
 
 SOURCES = [

@@ -12,8 +12,7 @@ from sqlmodel import col
 from lampstand.auth.context import CongregationContext
 from lampstand.duties.models import Duty
 from lampstand.notifications.models import NotificationType
-from lampstand.notifications.sending import notify_people
-from lampstand.people.models import Person
+from lampstand.notifications.sending import notify_everyone, notify_people
 from lampstand.schedules.models import Meeting, MeetingStatus, Part
 from lampstand.schedules.schemas import PartRecord
 from lampstand.sync.write import Write
@@ -28,8 +27,10 @@ def is_announced(context: CongregationContext, meeting: Meeting) -> bool:
     return meeting.status == MeetingStatus.PUBLISHED and meeting.date >= context.today
 
 
-def snapshot_parts(context: CongregationContext, meetings: Sequence[Meeting]) -> dict[UUID, PartSnapshot]:
-    """Return the state of the parts of the announced `meetings`, by part id."""
+def snapshot_parts(
+    context: CongregationContext, meetings: Sequence[Meeting], parts: Sequence[Part] | None = None
+) -> dict[UUID, PartSnapshot]:
+    """Return the state of `parts`, by default all parts, of the announced `meetings`, by part id."""
     classroom_counts = {
         meeting.id: meeting.classroom_count for meeting in meetings if is_announced(context, meeting)
     }
@@ -39,7 +40,8 @@ def snapshot_parts(context: CongregationContext, meetings: Sequence[Meeting]) ->
         part.id: PartSnapshot(
             PartRecord.model_validate(part), set(part.list_person_ids(classroom_counts[part.meeting_id]))
         )
-        for part in context.list_rows(Part, col(Part.meeting_id).in_(classroom_counts))
+        for part in parts or context.list_rows(Part, col(Part.meeting_id).in_(classroom_counts))
+        if part.meeting_id in classroom_counts
     }
 
 
@@ -52,11 +54,16 @@ def notify_of_part(
 
 
 @contextmanager
-def notify_of_part_changes(write: Write, meetings: Sequence[Meeting]) -> Iterator[None]:
-    """Notify the old and new people of each part of `meetings` that the `with` block changes."""
-    old_parts = snapshot_parts(write, meetings)
+def notify_of_part_changes(
+    write: Write, meetings: Sequence[Meeting], parts: Sequence[Part] | None = None
+) -> Iterator[None]:
+    """Notify the old and new people of each part of `meetings` that the `with` block changes.
+
+    A block that only edits known `parts` passes them, which saves reading the others.
+    """
+    old_parts = snapshot_parts(write, meetings, parts)
     yield
-    new_parts = snapshot_parts(write, meetings)
+    new_parts = snapshot_parts(write, meetings, parts)
     meetings_by_id = {meeting.id: meeting for meeting in meetings}
     for part_id, snapshot in (old_parts | new_parts).items():
         meeting = meetings_by_id[snapshot.record.meeting_id]
@@ -84,9 +91,8 @@ def notify_of_move(write: Write, meeting: Meeting, part: Part) -> None:
 def notify_of_meeting_change(write: Write, meeting: Meeting) -> None:
     """Notify the whole congregation, since everyone attends."""
     if is_announced(write, meeting):
-        notify_people(
+        notify_everyone(
             write,
-            [person.id for person in write.list_rows(Person, col(Person.active).is_(True))],
             NotificationType.MEETING_CHANGED if meeting.is_held else NotificationType.MEETING_CANCELLED,
             {"meetingId": meeting.id, "date": meeting.date},
         )

@@ -16,11 +16,12 @@ def load_meetings(context: RequestContext, partitions: Partitions) -> None:
     conditions = [match_months(Meeting, partitions)]
     if not context.is_elder:
         conditions.append(col(Meeting.status) == MeetingStatus.PUBLISHED)
-    meetings = context.list_rows(Meeting, *conditions)
+    meetings = context.list_records(MeetingRecord, Meeting, *conditions)
     for meeting in meetings:
-        partitions[format_month(meeting.week_start)].meetings.append(MeetingRecord.model_validate(meeting))
-    for part in context.list_rows(Part, col(Part.meeting_id).in_([meeting.id for meeting in meetings])):
-        partitions[format_month(part.week_start)].parts.append(PartRecord.model_validate(part))
+        partitions[format_month(meeting.week_start)].meetings.append(meeting)
+    is_in_meetings = col(Part.meeting_id).in_([meeting.id for meeting in meetings])
+    for part in context.list_records(PartRecord, Part, is_in_meetings):
+        partitions[format_month(part.week_start)].parts.append(part)
 
 
 SOURCES = [PartitionSource("meetings", load_meetings, is_within_schedule_window)]

@@ -4,7 +4,7 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col
+from sqlmodel import col, select
 
 from lampstand.errors import ApiError, NotFoundError
 from lampstand.people.models import Person
@@ -70,16 +70,20 @@ def assign_positions(write: RequestWrite, assignments: Sequence[PositionAssignme
     assignments_by_part_id = defaultdict(list)
     for assignment in assignments:
         assignments_by_part_id[assignment.part_id].append(assignment)
-    parts = write.list_rows(Part, col(Part.id).in_(assignments_by_part_id))
+    rows = write.database.exec(
+        select(Part, Meeting)
+        .join(Meeting)
+        .where(Part.congregation_id == write.congregation.id, col(Part.id).in_(assignments_by_part_id))
+    ).all()
+    parts, meetings = [part for part, _ in rows], [meeting for _, meeting in rows]
     if missing_ids := assignments_by_part_id.keys() - {part.id for part in parts}:
         raise NotFoundError("Part", min(missing_ids))
-    meetings = write.list_rows(Meeting, col(Meeting.id).in_({part.meeting_id for part in parts}))
     person_ids = {assignment.person_id for assignment in assignments}
     person_ids.update(person_id for part in parts for person_id in part.list_person_ids(len(part.classrooms)))
     # While this list is referenced, `get_row` finds each person in the session without a query.
     _people = write.list_rows(Person, col(Person.id).in_(person_ids))
 
-    with notify_of_part_changes(write, meetings):
-        for part in parts:
+    with notify_of_part_changes(write, meetings, parts):
+        for part, meeting in rows:
             changed_positions = merge_positions(write, part, assignments_by_part_id[part.id])
-            check_positions(write, write.get_row(Meeting, part.meeting_id), part, changed_positions)
+            check_positions(write, meeting, part, changed_positions)

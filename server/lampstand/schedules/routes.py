@@ -68,7 +68,7 @@ def create_part(write: SchedulesWrite, body: NewPart) -> WriteResult:
 def edit_part(write: SchedulesWrite, part_id: UUID, body: PartEdit) -> WriteResult:
     part = write.get_row(Part, part_id)
     meeting = write.get_row(Meeting, part.meeting_id)
-    with notify_of_part_changes(write, [meeting]):
+    with notify_of_part_changes(write, [meeting], [part]):
         parts.edit_part(write, meeting, part, body)
     return commit_write(write)
 

@@ -8,15 +8,18 @@ from lampstand.sync.sources import Partitions, PartitionSource, is_within_schedu
 
 
 def load_shifts(context: RequestContext, partitions: Partitions) -> None:
-    for slot in context.list_rows(ShiftSlot, func.to_char(ShiftSlot.date, "YYYY-MM").in_(partitions)):
-        partitions[format_month(slot.date)].shift_slots.append(ShiftSlotRecord.model_validate(slot))
-    for signup in context.list_rows(ShiftSignup, func.to_char(ShiftSignup.date, "YYYY-MM").in_(partitions)):
-        partitions[format_month(signup.date)].shift_signups.append(ShiftSignupRecord.model_validate(signup))
+    for slot in context.list_records(
+        ShiftSlotRecord, ShiftSlot, func.to_char(ShiftSlot.date, "YYYY-MM").in_(partitions)
+    ):
+        partitions[format_month(slot.date)].shift_slots.append(slot)
+    for signup in context.list_records(
+        ShiftSignupRecord, ShiftSignup, func.to_char(ShiftSignup.date, "YYYY-MM").in_(partitions)
+    ):
+        partitions[format_month(signup.date)].shift_signups.append(signup)
 
 
 def load_repeat_rules(context: RequestContext, partitions: Partitions) -> None:
-    rules = context.list_rows(ShiftRepeatRule)
-    partitions[""].shift_repeat_rules = [ShiftRepeatRuleRecord.model_validate(rule) for rule in rules]
+    partitions[""].shift_repeat_rules = context.list_records(ShiftRepeatRuleRecord, ShiftRepeatRule)
 
 
 SOURCES = [

@@ -26,12 +26,13 @@ SOURCES: list[PartitionSource] = [
     *absences.SOURCES,
     *assignments.SOURCES,
     *congregations.SOURCES,
-    *duties.SOURCES,
     *notices.SOURCES,
     *notifications.SOURCES,
     *people.SOURCES,
     *reports.SOURCES,
     *schedules.SOURCES,
+    # After the schedules, whose meetings decide which duties a publisher sees.
+    *duties.SOURCES,
     *shifts.SOURCES,
     *territories.SOURCES,
 ]
@@ -59,12 +60,15 @@ def load_partitions(context: RequestContext, *, after_version: int) -> dict[str,
             PartitionVersion.version > after_version,
         )
     ).all()
+    keys_by_prefix = defaultdict(list)
+    for key in changed_keys:
+        keys_by_prefix[key.partition(":")[0]].append(key)
     partitions: dict[str, Collections] = defaultdict(Collections)
     for source in SOURCES:
         visible_partitions = {}
-        for key in changed_keys:
-            prefix, _, suffix = key.partition(":")
-            if prefix == source.prefix and source.is_visible(context, suffix):
+        for key in keys_by_prefix[source.prefix]:
+            suffix = key.partition(":")[2]
+            if source.is_visible(context, suffix):
                 visible_partitions[suffix] = partitions[key]
         if visible_partitions:
             source.load(context, visible_partitions)

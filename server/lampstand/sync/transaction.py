@@ -6,8 +6,7 @@ from uuid import UUID
 
 from fastapi import Depends, Header, Query, Request
 from fastapi.responses import JSONResponse
-from sqlalchemy import bindparam
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy import bindparam, text
 from sqlmodel import Session, col, select
 
 from lampstand.assignments.reconciliation import reconcile_assignments
@@ -19,7 +18,7 @@ from lampstand.congregations.models import Congregation
 from lampstand.database import Database
 from lampstand.people.models import Role
 from lampstand.schemas import ResponseModel
-from lampstand.sync.models import AppliedWrite, PartitionVersion
+from lampstand.sync.models import AppliedWrite
 from lampstand.sync.write import RequestWrite, Write
 
 LOCK_QUERY = (
@@ -28,6 +27,12 @@ LOCK_QUERY = (
     .where(AuthSession.token_hash == bindparam("token_hash"))
     .with_for_update(of=Congregation, key_share=True)
 )
+
+PARTITION_VERSIONS_UPSERT = text("""
+    INSERT INTO partition_versions (congregation_id, key, version)
+    SELECT :congregation_id, unnest(CAST(:keys AS text[])), :version
+    ON CONFLICT (congregation_id, key) DO UPDATE SET version = excluded.version
+""")
 
 
 class WriteResult(ResponseModel):
@@ -87,17 +92,12 @@ def begin_write(database: Session, *, settings: Settings, now: datetime, congreg
 def publish_changes(write: Write) -> None:
     """Increment the congregation's version and set it on the partitions that `write` changed."""
     write.congregation.version += 1
-    rows = [
-        {"congregation_id": write.congregation.id, "key": key, "version": write.congregation.version}
-        for key in write.changed_partition_keys
-    ]
-    statement = insert(PartitionVersion)
-    write.database.exec(
-        statement.on_conflict_do_update(
-            index_elements=["congregation_id", "key"], set_={"version": statement.excluded.version}
-        ),
-        params=rows,
-    )
+    parameters = {
+        "congregation_id": write.congregation.id,
+        "keys": list(write.changed_partition_keys),
+        "version": write.congregation.version,
+    }
+    write.database.connection().execute(PARTITION_VERSIONS_UPSERT, parameters)
 
 
 def commit_write(write: Write) -> WriteResult:

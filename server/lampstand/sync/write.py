@@ -10,11 +10,22 @@ from lampstand.errors import ApiError
 from lampstand.tables import Synced, SyncedRow
 
 
+@dataclass(frozen=True)
+class RowChange:
+    row: Synced
+    # None if the row was inserted or deleted.
+    field_names: frozenset[str] | None = None
+
+    def affects(self, *field_names: str) -> bool:
+        return self.field_names is None or not self.field_names.isdisjoint(field_names)
+
+
 @dataclass(kw_only=True)
 class Write(CongregationContext):
-    """A transaction that holds the congregation's row lock and records which partitions it changes."""
+    """A transaction that holds the congregation's row lock and records what it changes."""
 
     changed_partition_keys: set[str] = field(default_factory=set)
+    changes: list[RowChange] = field(default_factory=list)
     # The periodic job and the operator's commands have no author.
     author_id: UUID | None = None
     device_id: str = ""
@@ -25,8 +36,14 @@ class Write(CongregationContext):
     def save_row(self, row: Synced, changes: Mapping[str, Any] | None = None) -> None:
         """Insert `row`, or apply `changes` to it, without a conflict check."""
         self.mark_changed(row.get_partition_key())
-        row.sqlmodel_update(dict(changes or {}))
-        self.mark_changed(row.get_partition_key())
+        if changes is None or row not in self.database:
+            self.changes.append(RowChange(row))
+        else:
+            field_names = frozenset(name for name, value in changes.items() if getattr(row, name) != value)
+            self.changes.append(RowChange(row, field_names))
+        if changes:
+            row.sqlmodel_update(dict(changes))
+            self.mark_changed(row.get_partition_key())
         row.changed_version = self.congregation.version + 1
         row.changed_by_device_id = self.device_id
         row.changed_by_person_id = self.author_id
@@ -34,6 +51,7 @@ class Write(CongregationContext):
 
     def delete_row(self, row: Synced) -> None:
         self.mark_changed(row.get_partition_key())
+        self.changes.append(RowChange(row))
         self.database.delete(row)
 
 

@@ -24,25 +24,25 @@ def match_visible_territories(
 
 
 def load_territories(context: RequestContext, partitions: Partitions) -> None:
-    territories = context.list_rows(Territory, context.is_elder or Territory.assignee_id == context.person.id)
-    partitions[""].territories = [TerritoryRecord.model_validate(territory) for territory in territories]
+    partitions[""].territories = context.list_records(
+        TerritoryRecord, Territory, context.is_elder or Territory.assignee_id == context.person.id
+    )
 
 
 def load_geometries(context: RequestContext, partitions: Partitions) -> None:
     is_visible = match_visible_territories(context, col(TerritoryGeometry.id), partitions)
-    for geometry in context.list_rows(TerritoryGeometry, is_visible):
-        record = TerritoryGeometryRecord.model_validate(geometry)
-        partitions[get_bucket(geometry.id)].territory_geometries.append(record)
+    for geometry in context.list_records(TerritoryGeometryRecord, TerritoryGeometry, is_visible):
+        partitions[get_bucket(geometry.id)].territory_geometries.append(geometry)
 
 
 def load_events(context: RequestContext, partitions: Partitions) -> None:
-    for event in context.list_rows(
+    for event in context.list_records(
+        TerritoryEventRecord,
         TerritoryEvent,
         match_visible_territories(context, col(TerritoryEvent.territory_id), partitions),
         context.is_elder or TerritoryEvent.person_id == context.person.id,
     ):
-        record = TerritoryEventRecord.model_validate(event)
-        partitions[get_bucket(event.territory_id)].territory_events.append(record)
+        partitions[get_bucket(event.territory_id)].territory_events.append(event)
 
 
 SOURCES = [

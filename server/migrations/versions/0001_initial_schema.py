@@ -686,6 +686,7 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_reminders_congregation_id"), "reminders", ["congregation_id"], unique=False)
     op.create_index(op.f("ix_reminders_person_id"), "reminders", ["person_id"], unique=False)
+    op.create_index(op.f("ix_reminders_target_id"), "reminders", ["target_id"], unique=False)
     op.create_table(
         "second_factors",
         sa.Column("id", sa.Uuid(), nullable=False),

@@ -11,6 +11,8 @@ from tests.people.test_people import build_person_input
 
 
 def test_write_on_a_terminated_connection_is_a_503_and_its_retry_applies_once(client, congregation, elder):
+    # The pool compares timestamps to find its stale connections, which the frozen clock defeats.
+    client.app.state.engine.dispose()
     body, key, version = build_person_input(id=uuid4()), uuid4(), congregation.get_version()
     database_name = client.app.state.engine.url.database
     execute_on_server(
