@@ -6,7 +6,7 @@ import { getLocale } from '../src/i18n';
 import { listServiceYearMonths } from '../src/lib/dates';
 import { expect, NOW, test } from './support/fixtures';
 import { readExportedPdf, renderPdf } from './support/pdf';
-import { openReports, seedAt } from './support/reports';
+import { openReports } from './support/reports';
 
 test('the totals PDF holds the figures and the missing people', async ({ seed, openPhone }) => {
   const phone = await openReports(await openPhone((await seed()).logins.elder));
@@ -21,19 +21,24 @@ test('the totals PDF holds the figures and the missing people', async ({ seed, o
   );
 });
 
-test('a record card exported on 31 August has the twelve months of that service year', async ({
-  openPhone,
-}) => {
-  const openPhoneInAugust = await seedAt('2027-08-31T21:30:00Z', openPhone);
-  const phone = await openPhoneInAugust('publisher');
-  await phone.press('My card');
+test.describe('in August', () => {
+  test.use({ now: '2027-08-31T21:30:00Z' });
 
-  await phone.press('Print or share the card');
-  await phone.press('Print');
+  test('a record card exported on 31 August has the twelve months of that service year', async ({
+    seed,
+    openPhone,
+  }) => {
+    const { logins } = await seed();
+    const phone = await openReports(await openPhone(logins.publisher));
+    await phone.press('My card');
 
-  const { text } = await readExportedPdf(phone);
-  const expectedMonths = listServiceYearMonths(2027).map(month => getLocale('en').formatMonth(month));
-  expect(text.replace(/Printed.*/, '').match(/[A-Z][a-z]+ 202\d/g)).toEqual(expectedMonths);
+    await phone.press('Print or share the card');
+    await phone.press('Print');
+
+    const { text } = await readExportedPdf(phone);
+    const expectedMonths = listServiceYearMonths(2027).map(month => getLocale('en').formatMonth(month));
+    expect(text.replace(/Printed.*/, '').match(/[A-Z][a-z]+ 202\d/g)).toEqual(expectedMonths);
+  });
 });
 
 test('record cards are printed two to a page, with names and comments as typed', async ({ browser }) => {

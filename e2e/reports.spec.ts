@@ -1,7 +1,7 @@
 import { deleteRecords } from '../src/sync/tables';
 import { expect, test } from './support/fixtures';
 import type { Phone } from './support/Phone';
-import { openReports, seedAt } from './support/reports';
+import { openReports } from './support/reports';
 
 async function sendReport(phone: Phone, monthName: string, hours: string): Promise<void> {
   await phone.fill('Hours', hours);
@@ -27,20 +27,25 @@ test('acceptance check 8: a report with 120 studies is rejected with a range mes
   await expect(phone.getControl('textbox', 'Bible studies')).toHaveValue('120');
 });
 
-test('acceptance check 11: after an elder locks March, its report cannot be edited', async ({
-  openPhone,
-}) => {
-  const openPhoneInApril = await seedAt('2027-04-03T09:00:00Z', openPhone);
-  const publisher = await openPhoneInApril('publisher');
-  await sendReport(publisher, 'March', '50');
-  await expect(publisher.getText(/^Sent$/)).toBeVisible();
-  await expect(publisher.getControl('button', 'Edit report')).toBeVisible();
+test.describe('in April', () => {
+  test.use({ now: '2027-04-03T09:00:00Z' });
 
-  await lockMonth(await openPhoneInApril('elder'), 'March');
-  await publisher.synchronize();
+  test('acceptance check 11: after an elder locks March, its report cannot be edited', async ({
+    seed,
+    openPhone,
+  }) => {
+    const { logins } = await seed();
+    const publisher = await openReports(await openPhone(logins.publisher));
+    await sendReport(publisher, 'March', '50');
+    await expect(publisher.getText(/^Sent$/)).toBeVisible();
+    await expect(publisher.getControl('button', 'Edit report')).toBeVisible();
 
-  await expect(publisher.getText(/^Locked$/)).toBeVisible();
-  await expect(publisher.getControl('button', 'Edit report')).toBeHidden();
+    await lockMonth(await openReports(await openPhone(logins.elder)), 'March');
+    await publisher.synchronize();
+
+    await expect(publisher.getText(/^Locked$/)).toBeVisible();
+    await expect(publisher.getControl('button', 'Edit report')).toBeHidden();
+  });
 });
 
 test('a publisher reports in three taps from Home', async ({ seed, openPhone }) => {

@@ -8,7 +8,7 @@ import { serializeValue } from '../../src/lib/storedValue';
 import { Phone } from './Phone';
 import { API_URL } from './ports';
 
-/** A Monday, 10:00 in Berlin. Phones and the server both start at this time. */
+/** A Monday, 10:00 in Berlin. */
 export const NOW = '2027-01-11T09:00:00Z';
 
 export interface SeededCongregation extends DemoCongregation {
@@ -19,6 +19,8 @@ export interface SeededCongregation extends DemoCongregation {
 
 interface Fixtures {
   textScale: number;
+  /** The time at which phones and the server start. The default is `NOW`. */
+  now: string;
   /** Stores a new copy of the demo congregation, after `arrange` has changed it. */
   seed: (arrange?: (congregation: DemoCongregation) => void) => Promise<SeededCongregation>;
   /** Opens a fresh installation, which is already signed in if `login` is given. */
@@ -38,18 +40,17 @@ function buildStorage(login: SeededLogin | undefined, textScale: number): { name
 
 export const test = base.extend<Fixtures>({
   textScale: [1, { option: true }],
+  now: [NOW, { option: true }],
 
-  // Playwright requires the first parameter to be a destructuring pattern.
-  // eslint-disable-next-line no-empty-pattern
-  seed: async ({}, provide) => {
+  seed: async ({ now }, provide) => {
     await provide(async arrange => {
-      const congregation = generateDemoCongregation({ now: Date.parse(NOW), congregationId: randomUUID() });
+      const congregation = generateDemoCongregation({ now: Date.parse(now), congregationId: randomUUID() });
       arrange?.(congregation);
       const code = randomBytes(3).toString('hex').toUpperCase().replaceAll('1', 'K');
       const logins = await seedCongregation(API_URL, {
         tables: congregation.tables,
         congregationCode: code,
-        now: NOW,
+        now,
       });
       return {
         ...congregation,
@@ -59,7 +60,7 @@ export const test = base.extend<Fixtures>({
     });
   },
 
-  openPhone: async ({ browser, baseURL, textScale }, provide) => {
+  openPhone: async ({ browser, baseURL, textScale, now }, provide) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
     await provide(async (login, options) => {
@@ -68,7 +69,7 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       const phone = new Phone(await context.newPage());
       phone.page.on('pageerror', error => pageErrors.push(error));
-      await phone.setTime(NOW);
+      await phone.setTime(now);
       await phone.page.goto('/');
       return phone;
     });

@@ -14,6 +14,7 @@ from lampstand.config import Settings
 from lampstand.congregations.models import Congregation
 from lampstand.congregations.schemas import CongregationInput, CreatedCongregation, NewCongregation
 from lampstand.people.models import Gender, Person, Privilege, Role
+from lampstand.reports.locks import get_first_report_month
 from lampstand.schedules.defaults import apply_default_start
 from lampstand.schedules.models import MeetingKind
 from lampstand.sync.transaction import commit_write
@@ -59,7 +60,7 @@ def create_congregation(context: AnonymousContext, values: NewCongregation) -> C
         role=Role.ADMIN,
         gender=Gender.MALE,
         privileges=[Privilege.ELDER],
-        publisher_since=write.current_month,
+        publisher_since=get_first_report_month(write),
         personal_code_hash=hash_code(settings, personal_code),
     )
     write.save_row(creator)

@@ -7,7 +7,6 @@ from uuid import UUID, uuid4
 from lampstand.audit.models import AuditAction
 from lampstand.audit.service import record_audit_entry
 from lampstand.auth.context import CongregationContext
-from lampstand.clock import add_months
 from lampstand.groups.service import check_group_limit
 from lampstand.imports.directory import Directory, build_enrolment, build_name_key
 from lampstand.imports.person_entries import PersonEntry, detect_genders, parse_person_entry
@@ -17,6 +16,7 @@ from lampstand.imports.text import build_key
 from lampstand.people.models import Group, Person
 from lampstand.people.service import check_person_limit
 from lampstand.reports.enrolments import update_open_reports
+from lampstand.reports.locks import get_first_report_month
 from lampstand.sync.write import Write
 
 
@@ -36,8 +36,7 @@ class PeopleImport:
     def __init__(self, context: CongregationContext, records: list[Record]) -> None:
         self.context = context
         self.directory = Directory(context)
-        # The report that is due when a congregation moves in is that of the previous month.
-        self.start_month = add_months(context.current_month, -1)
+        self.start_month = get_first_report_month(context)
         self.genders = detect_genders(records)
         self.groups_by_key = {build_key(group.name): group for group in context.list_rows(Group)}
         self.new_groups: list[Group] = []

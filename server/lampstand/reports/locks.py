@@ -18,6 +18,12 @@ def list_locked_months(context: CongregationContext) -> set[str]:
     return set(context.database.exec(query))
 
 
+def get_first_report_month(context: CongregationContext) -> str:
+    """Return the month of a newly added publisher's first report: the previous month, until it is locked."""
+    previous_month = add_months(context.current_month, -1)
+    return context.current_month if previous_month in list_locked_months(context) else previous_month
+
+
 def check_unlocked(context: CongregationContext, *months: str) -> None:
     if locks := context.list_rows(MonthLock, col(MonthLock.month).in_(months)):
         raise ApiError(409, "month_locked", f"Month {locks[0].month} is locked.", {"month": locks[0].month})

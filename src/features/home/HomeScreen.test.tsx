@@ -106,3 +106,14 @@ it('prompts the founder of an empty congregation to add people', async () => {
   expect(screen.getByRole('button', { name: 'Add people' })).toBeOnTheScreen();
   expect(screen.getByText('19:00 · Nothing scheduled yet')).toBeOnTheScreen();
 });
+
+it('leads to the code cards while only the admin has a code', async () => {
+  await renderScreen('Home', undefined, {
+    arrange: (tables, viewerId) =>
+      Object.values(tables.profiles).forEach(profile => (profile.hasCode = profile.id === viewerId)),
+  });
+
+  await pressButton(/^Hand out personal codes/);
+
+  expect(screen.getByRole('heading', { name: 'Code cards' })).toBeOnTheScreen();
+});

@@ -6,23 +6,34 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import { useOpenTab } from '../../navigation/useOpenTab';
-import { useAppSelector } from '../../store/hooks';
+import { useAppSelector, useTable } from '../../store/hooks';
+import { selectIsAdmin } from '../../store/selectors';
 import { selectOpenDeclines } from '../assignments/selectors';
 import { selectOpenReportMonth } from '../reports/homeSelectors';
 
-/** What waits for the viewer: declined assignments and their own report. Renders nothing if neither does. */
+/** The viewer's open tasks. Renders nothing if there are none. */
 export function OpenTasks(): ReactElement | null {
   const { t, formatMonth } = useLocale();
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const month = useAppSelector(selectOpenReportMonth);
   const declineCount = useAppSelector(selectOpenDeclines).length;
+  const codeCount = Object.values(useTable('profiles')).filter(profile => profile.hasCode).length;
+  const isOnlyCodeHolder = useAppSelector(selectIsAdmin) && codeCount === 1;
 
-  if (!month && declineCount === 0) {
+  if (!month && declineCount === 0 && !isOnlyCodeHolder) {
     return null;
   }
   return (
     <RowCard>
+      {isOnlyCodeHolder && (
+        <ListRow
+          icon="qr-code-outline"
+          title={t('home.codes.title')}
+          subtitle={t('home.codes.message')}
+          onPress={() => navigation.navigate('CodeCards', {})}
+        />
+      )}
       {declineCount > 0 && (
         <ListRow
           icon="swap-horizontal"

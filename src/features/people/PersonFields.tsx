@@ -79,6 +79,7 @@ export function PersonFields({
             kind: 'select',
             name: 'publisherSince',
             label: t('people.publisherSince'),
+            hint: t('people.publisherSinceHint'),
             options: listMonths(currentMonth, publisherSince).map(value => ({
               value,
               label: capitalizeText(locale.formatMonth(value)),

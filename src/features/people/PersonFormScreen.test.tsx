@@ -14,6 +14,23 @@ it('adds a person', async () => {
   expect(Object.values(server.tables.people)).toContainEqual(expect.objectContaining({ lastName: 'Żółć' }));
 });
 
+it('expects a new person to report for the previous month', async () => {
+  await renderScreen('PersonForm', {});
+
+  expect(screen.getByRole('button', { name: /^Reports from.*December 2026/ })).toBeOnTheScreen();
+});
+
+it('expects no report from a new person for a locked month', async () => {
+  const lock = { id: 'lock', month: '2026-12', lockedAt: '2027-01-10T09:00:00Z' };
+  await renderScreen(
+    'PersonForm',
+    {},
+    { arrange: (tables, lockedById) => (tables.monthLocks.lock = { ...lock, lockedById }) },
+  );
+
+  expect(screen.getByRole('button', { name: /^Reports from.*January 2027/ })).toBeOnTheScreen();
+});
+
 it('shows an error beside a missing name', async () => {
   await renderScreen('PersonForm', {});
 

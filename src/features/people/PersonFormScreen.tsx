@@ -7,12 +7,12 @@ import { FormScreen } from '../../components/form/FormScreen';
 import { showToast } from '../../components/toast';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
-import { getMonth } from '../../lib/dates';
 import { generateId } from '../../lib/ids';
 import { getFullName } from '../../lib/names';
 import { normalizeText } from '../../lib/search';
 import { useAppSelector, useHasRight, useSubmitFormMutation, useSubmitMutation } from '../../store/hooks';
 import { selectTables, selectToday } from '../../store/selectors';
+import { getFirstReportMonth } from '../reports/months';
 import { createPerson, updatePerson } from './mutations';
 import { PersonFields } from './PersonFields';
 import { buildPersonEdits, getFormValues, type PersonFormValues } from './personForm';
@@ -28,8 +28,8 @@ export function PersonFormScreen({ route }: StaticScreenProps<{ personId?: strin
   const tables = useAppSelector(selectTables);
   const members = useAppSelector(state => selectMembers(state, locale));
   const member = findMember(tables, personId);
-  const currentMonth = getMonth(useAppSelector(selectToday));
-  const form = useForm({ defaultValues: getFormValues(member, members, currentMonth) });
+  const firstReportMonth = getFirstReportMonth(tables, useAppSelector(selectToday));
+  const form = useForm({ defaultValues: getFormValues(member, members, firstReportMonth) });
 
   async function confirmNewName(name: string): Promise<boolean> {
     const isTaken = members.some(other => normalizeText(getFullName(other)) === normalizeText(name));

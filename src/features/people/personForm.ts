@@ -21,7 +21,7 @@ export function listRelatives(members: Member[], member: Member): Member[] {
 export function getFormValues(
   member: Member | undefined,
   members: Member[],
-  currentMonth: string,
+  firstReportMonth: string,
 ): PersonFormValues {
   return {
     firstName: member?.firstName ?? '',
@@ -29,7 +29,7 @@ export function getFormValues(
     gender: member?.gender ?? null,
     groupId: member?.groupId ?? null,
     standing: member ? getStanding(member) : 'publisher',
-    publisherSince: member?.publisherSince ?? currentMonth,
+    publisherSince: member?.publisherSince ?? firstReportMonth,
     relativeId: (member && listRelatives(members, member)[0]?.id) ?? null,
     phone: member?.phone ?? '',
     email: member?.email ?? '',

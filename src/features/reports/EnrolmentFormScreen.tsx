@@ -22,11 +22,16 @@ import { DEFAULT_MONTHLY_GOALS, doRangesOverlap, listEnrolments, PIONEER_CATEGOR
 
 type EnrolmentInput = Schemas['EnrolmentInput'];
 
+type EnrolmentFormParams = {
+  personId: string;
+  enrolmentId?: string;
+  /** The month that a new enrolment starts with. The default is the current month. */
+  month?: string;
+};
+
 const FUTURE_MONTH_COUNT = 6;
 
-export function EnrolmentFormScreen({
-  route,
-}: StaticScreenProps<{ personId: string; enrolmentId?: string }>): ReactElement {
+export function EnrolmentFormScreen({ route }: StaticScreenProps<EnrolmentFormParams>): ReactElement {
   const { personId, enrolmentId } = route.params;
   const locale = useLocale();
   const { t } = locale;
@@ -36,8 +41,8 @@ export function EnrolmentFormScreen({
   const currentMonth = getMonth(useAppSelector(selectToday));
   const {
     category = 'auxiliary',
-    startMonth = currentMonth,
-    endMonth = currentMonth,
+    startMonth = route.params.month ?? currentMonth,
+    endMonth = startMonth,
     monthlyGoal = DEFAULT_MONTHLY_GOALS.auxiliary,
   } = findRecord(tables.pioneerEnrolments, enrolmentId) ?? {};
   const form = useForm<EnrolmentInput>({

@@ -42,6 +42,7 @@ export function RecordCardScreen({
   const source = useReportTables(listServiceYearMonths(serviceYear)[0]);
   const { tables } = source;
   const rows = listCardRows(tables, personId, serviceYear);
+  const category = getReportCategory(tables, personId, currentMonth);
   const totalHours = sumCardHours(rows);
 
   if (!isOwnCard && !hasRight) {
@@ -58,7 +59,7 @@ export function RecordCardScreen({
       onPress: canEnter ? () => navigation.navigate('ReportForm', { personId, month }) : undefined,
     };
     return report || (month < currentMonth && isReportExpected(tables, personId, month)) ? (
-      <ReportRow key={month} {...rowProps} report={report} />
+      <ReportRow key={month} {...rowProps} report={report} impliedCategory={category} />
     ) : (
       <ListRow key={month} {...rowProps} titleColor="textMuted" />
     );
@@ -67,7 +68,7 @@ export function RecordCardScreen({
   return (
     <Screen
       title={getPersonName(tables.people, personId, locale)}
-      subtitle={`${t('reports.card.title')} · ${t(`reports.category.${getReportCategory(tables, personId, currentMonth)}`)}`}
+      subtitle={`${t('reports.card.title')} · ${t(`reports.category.${category}`)}`}
       actions={
         <IconButton
           icon="print-outline"

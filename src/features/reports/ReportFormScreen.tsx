@@ -114,6 +114,14 @@ function ReportEntry({
         />
       )}
       <ReportFields form={form} category={category} question={t('reports.form.sharedInMinistry')} />
+      {category === 'publisher' && (
+        <Button
+          variant="text"
+          icon="ribbon-outline"
+          label={t('reports.entry.enrol')}
+          onPress={() => navigation.navigate('EnrolmentForm', { personId, month })}
+        />
+      )}
       {nextPerson && (
         <Button
           variant="text"

@@ -8,13 +8,19 @@ import { useIsWaiting, useTable } from '../../store/hooks';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { describeReport, STATE_COLORS } from './describeReport';
 import { getReportState } from './reporters';
-import type { ServiceReport } from './types';
+import type { ReportCategory, ServiceReport } from './types';
 
 interface ReportRowProps extends Pick<ListRowProps, 'title' | 'onPress'> {
   report: ServiceReport | undefined;
+  /** The category that the row does not repeat. */
+  impliedCategory?: ReportCategory;
 }
 
-export function ReportRow({ report, ...rowProps }: ReportRowProps): ReactElement {
+export function ReportRow({
+  report,
+  impliedCategory = 'publisher',
+  ...rowProps
+}: ReportRowProps): ReactElement {
   const locale = useLocale();
   const people = useTable('people');
   const isWaiting = useIsWaiting(report?.id);
@@ -22,7 +28,7 @@ export function ReportRow({ report, ...rowProps }: ReportRowProps): ReactElement
   return (
     <ListRow
       {...rowProps}
-      subtitle={report && describeReport(report, people, locale)}
+      subtitle={report && describeReport(report, people, locale, impliedCategory)}
       trailing={
         isWaiting ? (
           <WaitingBadge recordId={report?.id} />

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 
 import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
-import { ChipBar } from '../../components/ChipBar';
+import { Row } from '../../components/Stack';
 import { useLocale } from '../../i18n';
 import { addMonths } from '../../lib/dates';
 import { HistoryState } from './HistoryState';
@@ -22,7 +22,7 @@ export function TrendCard({ month }: { month: string }): ReactElement {
   }
   return (
     <Card>
-      <ChipBar>
+      <Row wrap gap="xs">
         {TREND_METRICS.map(value => (
           <Chip
             key={value}
@@ -31,7 +31,7 @@ export function TrendCard({ month }: { month: string }): ReactElement {
             onPress={() => setMetric(value)}
           />
         ))}
-      </ChipBar>
+      </Row>
       <MonthBarChart bars={bars} />
     </Card>
   );

@@ -6,7 +6,7 @@ import type { ColorName } from '../../theme';
 import { getPersonName } from '../people/selectors';
 import { getPioneerHours } from './pioneers';
 import type { ReportState } from './reporters';
-import type { ReportInput, ServiceReport } from './types';
+import type { ReportCategory, ReportInput, ServiceReport } from './types';
 
 export const STATE_COLORS: Record<ReportState, ColorName> = {
   participated: 'success',
@@ -51,11 +51,16 @@ export function describeOrigin(report: ServiceReport, people: Tables['people'], 
     : '';
 }
 
-/** The figures on one line and the circumstances on the next, without the state and the comment. */
-export function describeReport(report: ServiceReport, people: Tables['people'], locale: Locale): string {
+/** The figures on one line and the circumstances on the next. Leaves out a category equal to `impliedCategory`. */
+export function describeReport(
+  report: ServiceReport,
+  people: Tables['people'],
+  locale: Locale,
+  impliedCategory: ReportCategory,
+): string {
   const { hours, creditHours } = getPioneerHours(report);
   const circumstances = joinDetails([
-    report.category !== 'publisher' && locale.t(`reports.category.${report.category}`),
+    report.category !== impliedCategory && locale.t(`reports.category.${report.category}`),
     describeLateness(report, locale),
     describeOrigin(report, people, locale),
   ]);

@@ -38,6 +38,15 @@ describe('MonthReports', () => {
 });
 
 describe('ReportForm', () => {
+  it('asks for hours once the person is enrolled as a pioneer from the form', async () => {
+    await renderScreen('ReportForm', { personId: elderId, month: '2026-12' });
+
+    await pressButton('Hours to enter? Enrol as a pioneer');
+    await pressButton('Save');
+
+    expect(screen.getByLabelText('Hours')).toBeOnTheScreen();
+  });
+
   it('files a report for a locked month as late', async () => {
     const { server } = await renderScreen(
       'ReportForm',

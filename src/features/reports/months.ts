@@ -28,6 +28,12 @@ export function isMonthOpen(tables: Tables, month: string, today: string): boole
   return listReportMonths(today).includes(month) && !findLock(tables, month);
 }
 
+/** The month of a newly added publisher's first report: the previous month, until it is locked. */
+export function getFirstReportMonth(tables: Tables, today: string): string {
+  const [previousMonth, currentMonth] = listReportMonths(today);
+  return findLock(tables, previousMonth) ? currentMonth : previousMonth;
+}
+
 /** The month whose totals would include a report for `month` that is filed now. */
 export function getCountedMonth(tables: Tables, month: string): string {
   return findLock(tables, month) ? getCountedMonth(tables, addMonths(month, 1)) : month;
