@@ -1,4 +1,3 @@
-import { ENUM_VALUES } from '../src/api/metadata';
 import { buildReportsCsv, listExportedReports } from '../src/features/reports/reportsCsv';
 import type { ServiceReport } from '../src/features/reports/types';
 import { getLocale } from '../src/i18n';
@@ -23,7 +22,7 @@ async function exportMonth(phone: Phone): Promise<string> {
   return (await readNextExport(phone)).content;
 }
 
-for (const language of ENUM_VALUES.Language) {
+for (const language of ['en', 'de', 'es', 'fr'] as const) {
   test(`an exported CSV in "${language}" imports as the same reports`, async ({ seed, openPhone }) => {
     let reports: ServiceReport[] = [];
     const { logins, tables } = await seed(({ tables: seededTables, elderId }) => {
