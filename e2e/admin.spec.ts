@@ -104,3 +104,16 @@ test('the codes of a deleted congregation no longer sign in', async ({ seed, ope
 
   await expect(phone.getText('These codes don’t match')).toBeVisible();
 });
+
+test('a demo visitor sees an audit log and the two-step settings', async ({ openPhone }) => {
+  const phone = await openPhone();
+  await phone.press('Try demo');
+  await phone.openTab('More');
+  await phone.press('Administration');
+
+  await phone.press('Audit log');
+  await expect(phone.getText('Month locked')).toBeVisible();
+  await phone.press('Back');
+  await phone.press('Two-step verification');
+  await expect(phone.getText('9 unused codes left')).toBeVisible();
+});

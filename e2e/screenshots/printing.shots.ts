@@ -3,7 +3,7 @@ import { test } from '../support/screenshots';
 test('printing', async ({ seed, openPhone, t, capture }) => {
   const phone = await openPhone((await seed()).logins.admin);
   await phone.openTab(t('common.tabs.Schedules'));
-  await phone.press(t('common.share'));
+  await phone.press(t('common.print'));
   await capture(phone, 'printing-week');
 
   await phone.press(t('printing.periods.range'), 'tab');

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useContext } from 'react';
+import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -34,6 +34,8 @@ export interface ScreenProps {
   /** Leaves scrolling to its child, such as a `VirtualList`. */
   hasList?: boolean;
   canRefresh?: boolean;
+  /** The content scrolls back to the top when this changes. */
+  scrollKey?: string;
   children?: ReactNode;
 }
 
@@ -51,6 +53,7 @@ export function Screen(props: ScreenProps): ReactElement {
     addButton,
     hasList,
     canRefresh = true,
+    scrollKey,
     children,
   } = props;
   const { t } = useLocale();
@@ -66,6 +69,11 @@ export function Screen(props: ScreenProps): ReactElement {
   // Large text would leave no room for the content under a fixed toolbar.
   const isToolbarFixed = !useIsLargeText() || hasList;
   const isHeadingFixed = hasList || (isToolbarFixed && Boolean(toolbar));
+
+  const scrollView = useRef<ScrollView>(null);
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [scrollKey]);
 
   const heading = title ? (
     <Row gap="none" style={styles.heading}>
@@ -123,6 +131,7 @@ export function Screen(props: ScreenProps): ReactElement {
             <BottomSpaceContext value={bottomSpace}>{children}</BottomSpaceContext>
           ) : (
             <ScrollView
+              ref={scrollView}
               keyboardShouldPersistTaps="handled"
               refreshControl={canRefresh ? refreshControl : undefined}
               contentContainerStyle={[styles.content, { paddingBottom: bottomSpace }]}

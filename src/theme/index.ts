@@ -27,6 +27,11 @@ export function useIsLargeText(): boolean {
   return useWindowDimensions().fontScale * useContext(TextScaleContext) >= 1.4;
 }
 
+/** True on the smallest phones, which are less than 360 points wide. */
+export function useIsNarrow(): boolean {
+  return useWindowDimensions().width < 360;
+}
+
 /** Returns a hook that gives the style sheet for the current theme. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,

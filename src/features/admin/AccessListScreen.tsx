@@ -47,12 +47,15 @@ export function AccessListScreen(): ReactElement {
     <Screen
       title={t('admin.access.title')}
       footer={
-        <Button
-          icon="add"
-          label={t('admin.access.add')}
-          isDisabled={publishers.length === 0}
-          onPress={() => setIsPickingPerson(true)}
-        />
+        publishers.length > 0 ? (
+          <Button icon="add" label={t('admin.access.add')} onPress={() => setIsPickingPerson(true)} />
+        ) : (
+          <Button
+            icon="person-add-outline"
+            label={t('people.add')}
+            onPress={() => navigation.navigate('PersonForm', {})}
+          />
+        )
       }
     >
       <SectionLabel label={t('admin.access.admins')} />

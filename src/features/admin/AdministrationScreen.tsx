@@ -3,8 +3,10 @@ import { type ReactElement, useState } from 'react';
 
 import { RowCard } from '../../components/Card';
 import { SectionLabel } from '../../components/Headings';
+import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { useCopyText } from '../../components/useCopyText';
 import { useLocale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
 import { useAppSelector } from '../../store/hooks';
@@ -17,9 +19,13 @@ export function AdministrationScreen(): ReactElement {
   const locale = useLocale();
   const { t, formatWeekday } = locale;
   const navigation = useNavigation();
-  const { id, name, midweekDay, midweekTime, weekendDay, weekendTime } = useAppSelector(selectCongregation);
+  const { id, name, code, midweekDay, midweekTime, weekendDay, weekendTime } =
+    useAppSelector(selectCongregation);
   const viewerId = useAppSelector(selectViewerId);
-  const people = useAppSelector(state => selectSortedPeople(state, locale));
+  const otherPeople = useAppSelector(state => selectSortedPeople(state, locale)).filter(
+    person => person.id !== viewerId,
+  );
+  const copyText = useCopyText();
   const [isPickingPerson, setIsPickingPerson] = useState(false);
   const meetingTimes = `${formatWeekday(midweekDay)} ${midweekTime} · ${formatWeekday(weekendDay)} ${weekendTime}`;
 
@@ -33,6 +39,15 @@ export function AdministrationScreen(): ReactElement {
           trailing={<WaitingBadge recordId={id} />}
           onPress={() => navigation.navigate('CongregationForm')}
         />
+        {code && (
+          <ListRow
+            icon="keypad-outline"
+            title={t('people.code.congregation')}
+            subtitle={code}
+            accessory={<Icon name="copy-outline" />}
+            onPress={() => copyText(code)}
+          />
+        )}
         <ListRow
           icon="key-outline"
           title={t('admin.access.title')}
@@ -65,12 +80,14 @@ export function AdministrationScreen(): ReactElement {
           subtitle={t('admin.export.subtitle')}
           onPress={() => navigation.navigate('ExportData')}
         />
-        <ListRow
-          icon="person-remove-outline"
-          title={t('admin.erase.pick')}
-          subtitle={t('admin.erase.subtitle')}
-          onPress={() => setIsPickingPerson(true)}
-        />
+        {otherPeople.length > 0 && (
+          <ListRow
+            icon="person-remove-outline"
+            title={t('admin.erase.pick')}
+            subtitle={t('admin.erase.subtitle')}
+            onPress={() => setIsPickingPerson(true)}
+          />
+        )}
         <ListRow
           icon="trash-outline"
           iconColor="primaryText"
@@ -82,7 +99,7 @@ export function AdministrationScreen(): ReactElement {
       {isPickingPerson && (
         <PersonSheet
           title={t('admin.erase.pick')}
-          people={people.filter(person => person.id !== viewerId)}
+          people={otherPeople}
           onClose={() => setIsPickingPerson(false)}
         />
       )}

@@ -41,6 +41,14 @@ it('hides Administration from a publisher', async () => {
   expect(screen.getByText('You don’t have access')).toBeOnTheScreen();
 });
 
+it('shows the congregation code', async () => {
+  await renderScreen('Administration', undefined, {
+    arrange: draft => (getCongregation(draft).code = 'R7VK2M'),
+  });
+
+  expect(screen.getByText('R7VK2M')).toBeOnTheScreen();
+});
+
 it('renames the congregation', async () => {
   const { server } = await renderScreen('Administration');
   await pressButton(/^Congregation details/);

@@ -10,7 +10,7 @@ import { Screen } from '../../components/Screen';
 import { useLocale } from '../../i18n';
 import { getFullName } from '../../lib/names';
 import { useAppSelector, useHasRight } from '../../store/hooks';
-import { selectCongregation, selectIsAdmin, selectViewer } from '../../store/selectors';
+import { selectCongregation, selectIsAdmin, selectIsElder, selectViewer } from '../../store/selectors';
 import { selectUnreadNoticeCount } from '../notices/selectors';
 
 export function MoreScreen(): ReactElement {
@@ -20,6 +20,8 @@ export function MoreScreen(): ReactElement {
   const congregation = useAppSelector(selectCongregation);
   const unreadCount = useAppSelector(selectUnreadNoticeCount);
   const canManagePeople = useHasRight('people');
+  const canPlan = useHasRight('schedules');
+  const isElder = useAppSelector(selectIsElder);
   const isAdmin = useAppSelector(selectIsAdmin);
   return (
     <Screen isRoot title={t('common.tabs.More')}>
@@ -44,20 +46,36 @@ export function MoreScreen(): ReactElement {
           onPress={() => navigation.navigate('Absences', {})}
         />
       </RowCard>
-      {canManagePeople && (
+      {isElder && (
         <>
           <SectionLabel label={t('common.forElders')} />
           <RowCard>
+            {canPlan && (
+              <ListRow
+                icon="calendar-number-outline"
+                title={t('planning.planner.title')}
+                onPress={() => navigation.navigate('Planner')}
+              />
+            )}
             <ListRow
-              icon="people-outline"
-              title={t('people.title')}
-              onPress={() => navigation.navigate('People')}
+              icon="mic-outline"
+              title={t('schedules.talks.title')}
+              onPress={() => navigation.navigate('PublicTalks')}
             />
-            <ListRow
-              icon="albums-outline"
-              title={t('groups.title')}
-              onPress={() => navigation.navigate('Groups')}
-            />
+            {canManagePeople && (
+              <ListRow
+                icon="people-outline"
+                title={t('people.title')}
+                onPress={() => navigation.navigate('People')}
+              />
+            )}
+            {canManagePeople && (
+              <ListRow
+                icon="albums-outline"
+                title={t('groups.title')}
+                onPress={() => navigation.navigate('Groups')}
+              />
+            )}
             {isAdmin && (
               <ListRow
                 icon="shield-checkmark-outline"

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { Eligibility, Schemas } from '../../api/types';
@@ -24,12 +25,14 @@ function listPresetChanges(members: Member[]): Change[] {
   });
 }
 
-export function BulkEligibilityScreen(): ReactElement {
+export function BulkEligibilityScreen({
+  route,
+}: StaticScreenProps<{ eligibility?: Eligibility } | undefined>): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const submitMutation = useSubmitMutation();
   const members = useAppSelector(state => selectActiveMembers(state, locale));
-  const [eligibility, setEligibility] = useState<Eligibility>('bible_reading');
+  const [eligibility, setEligibility] = useState<Eligibility>(route.params?.eligibility ?? 'bible_reading');
   const presetChanges = listPresetChanges(members);
   const listEligibleIds = (value: Eligibility): string[] =>
     members.filter(member => member.eligibility.includes(value)).map(member => member.id);

@@ -51,6 +51,28 @@ it.each([
   expect(getReaderId(server.tables)).toBe(expectedId);
 });
 
+it('opens the eligibility of the part that is being filled', async () => {
+  await renderDraft();
+  await pressButton(/^Spiritual Gems|^1. Spiritual Gems/);
+  await pressButton(/^Busy/);
+  expect(screen.getByText('Nobody is eligible')).toBeOnTheScreen();
+
+  await pressButton('Choose who is eligible');
+
+  expect(screen.getByRole('button', { name: /^Eligible for.*Spiritual Gems/ })).toBeOnTheScreen();
+});
+
+it('warns before publishing a double booking', async () => {
+  await renderDraft();
+  await pressButton(/Assign someone/);
+  await pressButton(/Has Spiritual Gems at this meeting/);
+  await pressButton('Assign anyway');
+
+  await pressButton('Save and publish');
+
+  expect(screen.getByText(/2 assignments are for someone who is away or booked twice/)).toBeOnTheScreen();
+});
+
 it('still offers to undo auto-assign after its result is closed', async () => {
   const { server } = await renderDraft();
   await pressButton('Auto-assign');

@@ -15,6 +15,8 @@ import { getPersonName } from '../people/selectors';
 import { type Assignment, getAssignmentTitle } from './assignment';
 import { CandidateRow } from './CandidateRow';
 import { describeConflict } from './candidateTexts';
+import { EligibilityButton } from './EligibilityButton';
+import { NoCandidates } from './NoCandidates';
 import { type Candidate, rankCandidates, suggestCandidate } from './ranking';
 import type { Roster } from './Roster';
 
@@ -118,17 +120,16 @@ export function CandidateSheet({
             onPress={() => selectCandidate(candidate)}
           />
         )}
+        footer={
+          ranking.length > 0 && (
+            <EligibilityButton variant="text" eligibility={assignment.eligibility} onLeave={onClose} />
+          )
+        }
         emptyState={
           ranking.length > 0 ? (
             <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />
           ) : (
-            <EmptyState
-              icon="people-outline"
-              title={t('planning.openReasons.nobodyEligible')}
-              message={t('planning.picker.emptyHint', {
-                eligibility: t(`people.eligibility.${assignment.eligibility}`),
-              })}
-            />
+            <NoCandidates roster={roster} assignment={assignment} onLeave={onClose} />
           )
         }
       />

@@ -3,14 +3,15 @@ import { type ReactElement, useState } from 'react';
 import { ENUM_VALUES } from '../../api/metadata';
 import type { MeetingKind } from '../../api/types';
 import { Button } from '../../components/Button';
-import { ChipsField } from '../../components/form/PickerFields';
+import { ChipsField, SelectField } from '../../components/form/PickerFields';
 import { Sheet } from '../../components/Sheet';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import { useAppSelector, useHasRight } from '../../store/hooks';
 import { selectTables, selectToday } from '../../store/selectors';
+import { listClassroomOptions } from '../schedules/meetingSettings';
 import { type Plan, planDuties, planMeetings } from './plan';
-import { selectFirstUnpublishedWeek } from './plannerMonth';
+import { selectFirstUnpublishedWeek, selectLatestClassroomCount } from './plannerMonth';
 import { listSpanWeeks, WeekRangeFields } from './WeekRangeFields';
 
 /** The fewest weeks that cover any two months. */
@@ -36,6 +37,7 @@ export function PlanSheet({ onAutoAssign, onCreate, onClose }: PlanSheetProps): 
   ];
   const [span, setSpan] = useState({ firstWeekStart, weekCount: DEFAULT_WEEK_COUNT });
   const [contents, setContents] = useState(options.map(({ value }) => value));
+  const [classroomCount, setClassroomCount] = useState(useAppSelector(selectLatestClassroomCount));
   const isEmpty = contents.length === 0;
 
   function submitPlan(onSubmit: (plan: Plan) => void): void {
@@ -43,7 +45,7 @@ export function PlanSheet({ onAutoAssign, onCreate, onClose }: PlanSheetProps): 
     const kinds = ENUM_VALUES.MeetingKind.filter(kind => contents.includes(kind));
     onClose();
     onSubmit({
-      ...planMeetings(tables, weekStarts, kinds, today),
+      ...planMeetings(tables, weekStarts, kinds, today, classroomCount),
       // Cleaning has no draft, so assigning it here would notify people before the review.
       ...(contents.includes('duties') &&
         planDuties(tables, weekStarts, today, duty => duty.type !== 'cleaning')),
@@ -78,6 +80,14 @@ export function PlanSheet({ onAutoAssign, onCreate, onClose }: PlanSheetProps): 
         value={contents}
         onChange={setContents}
       />
+      {contents.includes('midweek') && (
+        <SelectField
+          label={t('planning.planner.classrooms')}
+          options={listClassroomOptions(t)}
+          value={classroomCount}
+          onChange={setClassroomCount}
+        />
+      )}
       <Text variant="secondary" color="textMuted">
         {t('planning.planner.planHint')}
       </Text>

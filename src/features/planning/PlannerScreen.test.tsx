@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { Tables } from '../../sync/tables';
 import { getTestCongregation, pressButton, pressControl, renderScreen } from '../../testing/renderScreen';
 import { listAssignments } from './assignment';
+import { addAbsence } from './testing/workloads';
 
 function countFilled(tables: Tables): number {
   return listAssignments(tables).filter(({ personId }) => personId).length;
@@ -45,6 +46,47 @@ it('creates only the chosen kinds of meeting', async () => {
     date.startsWith('2027-03'),
   );
   expect(new Set(marchMeetings.map(({ kind }) => kind))).toEqual(new Set(['weekend']));
+});
+
+it('gives new midweek meetings the classrooms of the latest one', async () => {
+  const { server } = await renderScreen('Planner', undefined, {
+    arrange: tables =>
+      Object.values(tables.meetings)
+        .filter(({ date }) => date === '2027-02-11')
+        .forEach(meeting => (meeting.classroomCount = 1)),
+  });
+
+  await pressButton('Plan weeks');
+  await pressButton('Create without assigning');
+
+  const marchAssignments = listAssignments(server.tables).filter(({ dates }) => dates[0] === '2027-03-04');
+  expect(marchAssignments.filter(({ eligibility }) => eligibility === 'counselor')).toHaveLength(1);
+});
+
+it('names a missing eligibility once for all weeks', async () => {
+  await renderScreen('Planner', undefined, {
+    arrange: tables =>
+      Object.values(tables.profiles).forEach(
+        profile => (profile.eligibility = profile.eligibility.filter(value => value !== 'following_up')),
+      ),
+  });
+
+  await runAutoAssign();
+
+  expect(screen.getByText('Nobody is eligible for this assignment')).toBeOnTheScreen();
+  expect(screen.queryByText('Still open')).not.toBeOnTheScreen();
+});
+
+it('opens the meeting of an assignment that stayed open', async () => {
+  await renderScreen('Planner', undefined, {
+    arrange: tables =>
+      Object.keys(tables.people).forEach(id => addAbsence(tables, id, '2027-02-11', '2027-02-11')),
+  });
+  await runAutoAssign();
+
+  await pressButton('Bible Reading');
+
+  expect(screen.getByText('8–14 February')).toBeOnTheScreen();
 });
 
 it('says why auto-assign chose each person', async () => {

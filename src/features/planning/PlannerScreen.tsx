@@ -36,6 +36,7 @@ function Planner(): ReactElement {
   const [run, setRun] = useLastRun();
   const summaries = useAppSelector(state => selectMonthSummaries(state, month));
   const runDrafts = listDrafts(tables, run?.meetingIds ?? []);
+  const filledCount = run ? countOutcomes(run.proposal).filledCount : 0;
   const monthDrafts = listDrafts(
     tables,
     summaries.map(({ meeting }) => meeting.id),
@@ -113,11 +114,11 @@ function Planner(): ReactElement {
         </ButtonRow>
       }
     >
-      {run && runDrafts.length > 0 && (
+      {filledCount > 0 && runDrafts.length > 0 && (
         <Banner
           icon="sparkles-outline"
           color="accent"
-          message={t('planning.auto.filled', { count: countOutcomes(run.proposal).filledCount })}
+          message={t('planning.auto.filled', { count: filledCount })}
           action={{ label: t('planning.planner.review'), onPress: () => setSheet('review') }}
         />
       )}

@@ -18,6 +18,7 @@ import { filterByQuery } from '../../lib/search';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsElder, selectToday } from '../../store/selectors';
 import { selectActivePeople } from '../people/selectors';
+import { EligibilityButton } from './EligibilityButton';
 import { selectRoster } from './selectors';
 import { listWorkloads } from './workload';
 import { WorkloadRow } from './WorkloadRow';
@@ -106,7 +107,9 @@ export function WorkloadScreen(): ReactElement {
               icon="people-outline"
               title={t(`planning.workload.empty.${emptyKey}.title`)}
               message={t(`planning.workload.empty.${emptyKey}.message`)}
-            />
+            >
+              {emptyKey === 'nobody' && <EligibilityButton eligibility={eligibility ?? undefined} />}
+            </EmptyState>
           )
         }
       />

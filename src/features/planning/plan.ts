@@ -4,6 +4,7 @@ import { getCongregation } from '../../store/selectors';
 import type { Tables } from '../../sync/tables';
 import { createOccurrenceLister } from '../duties/dutyDates';
 import { buildMissingDuties } from '../duties/templates';
+import { applySettings } from '../schedules/meetingSettings';
 import { buildMeetingFromTemplate, type MeetingWithParts } from '../schedules/templates';
 import type { AutoAssignScope } from './autoAssign';
 
@@ -33,16 +34,21 @@ export function listRangeMeetings(
   );
 }
 
-/** Plans the meetings that are on `today` or later. */
+/** Plans the meetings that are on `today` or later. New midweek meetings get `classroomCount` classrooms. */
 export function planMeetings(
   tables: Tables,
   weekStarts: string[],
   kinds: MeetingKind[],
   today: string,
+  classroomCount = 0,
 ): Plan {
   const entries = listRangeMeetings(tables, weekStarts, kinds).filter(({ meeting }) => meeting.date >= today);
   return {
-    newMeetings: entries.flatMap(({ template }) => template ?? []),
+    newMeetings: entries
+      .flatMap(({ template }) => template ?? [])
+      .map(template =>
+        template.meeting.kind === 'midweek' ? applySettings(template, { classroomCount }) : template,
+      ),
     meetingIds: entries.map(({ meeting }) => meeting.id),
   };
 }

@@ -4,18 +4,36 @@ import { addDays, getFirstDay, getLastDay, getMonth, getWeekStart, listWeekStart
 import type { RootState } from '../../store/store';
 import { createAppSelector, selectTables, selectToday } from '../../store/selectors';
 import type { Tables } from '../../sync/tables';
+import { selectSortedMeetings } from '../schedules/selectors';
 import { listMeetingAssignments } from './assignment';
 import { listRangeMeetings } from './plan';
+import type { Conflict } from './rules';
 import { selectConflicts } from './selectors';
 
-export interface MeetingSummary {
+interface AssignmentCounts {
+  totalCount: number;
+  openCount: number;
+  /** The assignments whose person is away or double-booked. */
+  conflictCount: number;
+}
+
+export interface MeetingSummary extends AssignmentCounts {
   /** The template's, if `status` is "notStarted". */
   meeting: Meeting;
   status: Meeting['status'] | 'notStarted';
-  totalCount: number;
-  openCount: number;
-  /** The assignees who are away or double-booked. */
-  conflictCount: number;
+}
+
+export function countAssignments(
+  meetings: Meeting[],
+  tables: Tables,
+  conflicts: Map<string, Conflict>,
+): AssignmentCounts {
+  const assignments = meetings.flatMap(meeting => listMeetingAssignments(meeting, tables.parts));
+  return {
+    totalCount: assignments.length,
+    openCount: assignments.filter(({ personId }) => personId === null).length,
+    conflictCount: assignments.filter(({ key }) => conflicts.has(key)).length,
+  };
 }
 
 export const selectMonthSummaries = createAppSelector(
@@ -23,16 +41,11 @@ export const selectMonthSummaries = createAppSelector(
   (tables, conflicts, month): MeetingSummary[] =>
     listRangeMeetings(tables, listWeekStarts(getFirstDay(month), getLastDay(month)), ENUM_VALUES.MeetingKind)
       .filter(({ meeting }) => getMonth(meeting.date) === month)
-      .map(({ meeting, template }) => {
-        const assignments = listMeetingAssignments(meeting, tables.parts);
-        return {
-          meeting,
-          status: template ? 'notStarted' : meeting.status,
-          totalCount: assignments.length,
-          openCount: assignments.filter(({ personId }) => personId === null).length,
-          conflictCount: assignments.filter(({ key }) => conflicts.has(key)).length,
-        };
-      }),
+      .map(({ meeting, template }) => ({
+        meeting,
+        status: template ? 'notStarted' : meeting.status,
+        ...countAssignments([meeting], tables, conflicts),
+      })),
 );
 
 /** The first week with an upcoming meeting that is missing or a draft. */
@@ -47,6 +60,13 @@ export const selectFirstUnpublishedWeek = createAppSelector([selectTables, selec
   }
   return weekStart;
 });
+
+/** The classrooms of the latest regular midweek meeting, which new ones keep by default. */
+export const selectLatestClassroomCount = createAppSelector(
+  [selectSortedMeetings],
+  meetings =>
+    meetings.filter(({ kind, type }) => kind === 'midweek' && type === 'regular').at(-1)?.classroomCount ?? 0,
+);
 
 export function listDrafts(tables: Tables, meetingIds: string[]): Meeting[] {
   return meetingIds.flatMap(id => tables.meetings[id] ?? []).filter(({ status }) => status === 'draft');

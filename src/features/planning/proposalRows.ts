@@ -1,12 +1,13 @@
+import type { Eligibility, MeetingKind } from '../../api/types';
 import type { ListSection } from '../../components/VirtualList';
 import type { Locale } from '../../i18n';
 import { groupBy, sortBy } from '../../lib/collections';
 import { addDays } from '../../lib/dates';
-import type { Tables } from '../../sync/tables';
+import { findRecord, type Tables } from '../../sync/tables';
 import { describeGroupWait, type GroupDecision } from '../duties/cleaningRotation';
 import { getDutyName } from '../duties/dutyTypes';
 import { getPersonName } from '../people/selectors';
-import { getAssignmentTitle } from './assignment';
+import { type Assignment, getAssignmentTitle } from './assignment';
 import type { Decision } from './autoAssign';
 import { describeLastUse } from './candidateTexts';
 import type { Proposal } from './proposal';
@@ -20,6 +21,8 @@ export interface ProposalRow {
   /** Absent if the assignment stays open. */
   assigneeName?: string;
   reason: string;
+  /** The schedule that holds the assignment. */
+  schedule?: { weekStart: string; tab: MeetingKind | 'duties' };
 }
 
 function getDutySection(
@@ -31,6 +34,14 @@ function getDutySection(
     sectionKey: `${weekEnd} duties`,
     sectionLabel: `${t('duties.title')} · ${formatDateRange(weekStart, weekEnd)}`,
   };
+}
+
+function findSchedule({ source }: Assignment, tables: Tables): ProposalRow['schedule'] {
+  if (source.kind === 'duty') {
+    return { weekStart: source.duty.weekStart, tab: 'duties' };
+  }
+  const meeting = findRecord(tables.meetings, source.part.meetingId);
+  return meeting && { weekStart: meeting.weekStart, tab: meeting.kind };
 }
 
 function buildDecisionRow(
@@ -48,7 +59,11 @@ function buildDecisionRow(
       : { sectionKey: dates[0], sectionLabel: formatDate(dates[0], 'weekdayDayMonth') }),
   };
   if (!suggestion) {
-    return { ...row, reason: t(`planning.openReasons.${openReason}`) };
+    return {
+      ...row,
+      reason: t(`planning.openReasons.${openReason}`),
+      schedule: findSchedule(assignment, tables),
+    };
   }
   return {
     ...row,
@@ -69,15 +84,29 @@ function buildGroupRow(decision: GroupDecision, locale: Locale): ProposalRow {
   };
 }
 
-/** What stays open comes first, then a section for each meeting and for each week's duties. */
+/** Lists each eligibility for which assignments stayed open because nobody has it. */
+export function listMissingEligibilities({ decisions }: Proposal): Eligibility[] {
+  const unfilled = decisions.filter(({ openReason }) => openReason === 'nobodyEligible');
+  return [...new Set(unfilled.map(({ assignment }) => assignment.eligibility))];
+}
+
+/**
+ * What stays open comes first, then a section for each meeting and for each week's duties. It omits
+ * what `listMissingEligibilities` explains, which would otherwise repeat for every week.
+ */
 export function buildProposalSections(
   proposal: Proposal,
   tables: Tables,
   locale: Locale,
 ): ListSection<ProposalRow>[] {
+  const missingEligibilities = listMissingEligibilities(proposal);
+  const decisions = proposal.decisions.filter(({ assignment, openReason }) => {
+    const cause = openReason === 'needsStudent' ? assignment.partner : assignment;
+    return !cause || !missingEligibilities.includes(cause.eligibility);
+  });
   const rows = sortBy(
     [
-      ...proposal.decisions.map(decision => buildDecisionRow(decision, tables, locale)),
+      ...decisions.map(decision => buildDecisionRow(decision, tables, locale)),
       ...proposal.groupDecisions.map(decision => buildGroupRow(decision, locale)),
     ],
     row => row.sectionKey,

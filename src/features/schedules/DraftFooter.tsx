@@ -6,23 +6,27 @@ import { useConfirm } from '../../components/confirm';
 import { showToast } from '../../components/toast';
 import { useLocale } from '../../i18n';
 import { useSubmitMutation } from '../../store/hooks';
+import { useIsNarrow } from '../../theme';
 import { AutoAssignButton } from '../planning/AutoAssignButton';
-import { type Agenda, countOpenPositions, isMeetingHeld } from './agenda';
+import { usePublishWarnings } from '../planning/usePublishWarnings';
+import { type Agenda, isMeetingHeld } from './agenda';
 import { publishMeetings } from './mutations';
 
 export function DraftFooter({ agenda }: { agenda: Agenda }): ReactElement {
   const { t } = useLocale();
   const confirm = useConfirm();
   const submitMutation = useSubmitMutation();
+  const listWarnings = usePublishWarnings();
+  const isNarrow = useIsNarrow();
   const meetingIds = [agenda.meeting.id];
 
   async function publishMeeting(): Promise<void> {
-    const count = countOpenPositions(agenda);
+    const warnings = listWarnings([agenda.meeting]);
     const isConfirmed =
-      count === 0 ||
+      warnings.length === 0 ||
       (await confirm({
-        title: t('schedules.publish.openTitle', { count }),
-        message: t('schedules.publish.openMessage'),
+        title: t('schedules.publish.warningTitle'),
+        message: [...warnings, t('schedules.publish.warningMessage')].join('\n\n'),
         confirmLabel: t('schedules.publish.anyway'),
       }));
     if (isConfirmed && (await submitMutation(publishMeetings, { meetingIds }))) {
@@ -32,8 +36,8 @@ export function DraftFooter({ agenda }: { agenda: Agenda }): ReactElement {
 
   return (
     <ButtonRow>
-      {isMeetingHeld(agenda.meeting) && <AutoAssignButton meetingIds={meetingIds} />}
-      <Button label={t('schedules.publish.action')} onPress={publishMeeting} />
+      {isMeetingHeld(agenda.meeting) && <AutoAssignButton meetingIds={meetingIds} isCompact={isNarrow} />}
+      <Button isCompact={isNarrow} label={t('schedules.publish.action')} onPress={publishMeeting} />
     </ButtonRow>
   );
 }

@@ -44,8 +44,17 @@ it('marks both meetings of an unplanned week as an assembly', async () => {
   expect(meetings.map(({ type }) => type)).toEqual(['assembly', 'assembly']);
 });
 
+it('requires the name of the circuit overseer, who gives the public talk', async () => {
+  await chooseType(CURRENT_WEEK, 'Circuit overseer’s visit');
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
+});
+
 it('restores the study and its people when a circuit visit is undone', async () => {
   const server = await chooseType(CURRENT_WEEK, 'Circuit overseer’s visit');
+  await typeInto('Circuit overseer’s name', 'Thomas Whitfield');
 
   await pressButton('Save');
   await pressButton('Undo');

@@ -14,12 +14,17 @@ import { joinDetails } from '../../lib/text';
 import { useAppSelector, useHasRight } from '../../store/hooks';
 import { isMeetingHeld } from './agenda';
 import { pickChanges } from './edits';
-import { applySettings, getSettings, isWeekWideType, type MeetingSettings } from './meetingSettings';
+import {
+  applySettings,
+  getSettings,
+  isWeekWideType,
+  listClassroomOptions,
+  type MeetingSettings,
+} from './meetingSettings';
 import { selectMeetingOrTemplate } from './selectors';
 import { useMeetingChange } from './useMeetingChange';
 
 const RULES = FIELD_RULES.NewMeeting;
-const CLASSROOM_COUNTS = [0, 1, 2];
 
 interface SettingsForm extends MeetingSettings {
   includesOtherMeeting: boolean;
@@ -112,8 +117,9 @@ export function MeetingSettingsScreen({
             kind: 'text',
             name: 'overseerName',
             label: t('schedules.settings.overseer'),
-            rules: FIELD_RULES.PartInput.speakerExternal,
-            input: { autoCapitalize: 'words', placeholder: t('common.optional') },
+            // Without a name the public talk would stay open, and auto-assign would give it to a local speaker.
+            rules: { ...FIELD_RULES.PartInput.speakerExternal, isRequired: true },
+            input: { autoCapitalize: 'words' },
           },
           !isHeld && {
             kind: 'text',
@@ -144,13 +150,7 @@ export function MeetingSettingsScreen({
               name: 'classroomCount',
               label: t('schedules.settings.classrooms'),
               hint: t('schedules.settings.classroomsHint'),
-              options: CLASSROOM_COUNTS.map(count => ({
-                value: count,
-                label:
-                  count === 0
-                    ? t('schedules.settings.noClassroom')
-                    : t('schedules.settings.classroomCount', { count }),
-              })),
+              options: listClassroomOptions(t),
             },
         ]}
       />

@@ -31,6 +31,15 @@ it('turns an unrecognized line into a part', async () => {
   expect(getPart(readResult(), 'living_part').title).toBe('Newcomers, a quarter of an hour');
 });
 
+it('collapses many unrecognized lines until they are requested', async () => {
+  await previewText('1. Comfort (10 min.)\nWhy?\nHow?\nWhen?\nWho?');
+  expect(screen.queryByText('Why?')).not.toBeOnTheScreen();
+
+  await pressButton('Show 4 lines');
+
+  expect(screen.getByText('Why?')).toBeOnTheScreen();
+});
+
 it('names the parts that the programme removes', async () => {
   await previewText('4. Following Up (4 min.)');
 

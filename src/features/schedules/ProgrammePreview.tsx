@@ -7,7 +7,6 @@ import { Banner } from '../../components/Banner';
 import { RowCard } from '../../components/Card';
 import { FormFields } from '../../components/form/FormFields';
 import { SectionTitle } from '../../components/Headings';
-import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
@@ -21,6 +20,7 @@ import { parsePartLine, type Programme, type ProgrammePart } from './programmePa
 import { ProgrammePartSheet } from './ProgrammePartSheet';
 import { SECTION_STYLES } from './sections';
 import type { MeetingWithParts } from './templates';
+import { UnrecognizedLines } from './UnrecognizedLines';
 
 const SONG_NAMES = ['opening', 'middle', 'closing'] as const;
 
@@ -105,7 +105,8 @@ export function ProgrammePreview({ form, current }: ProgrammePreviewProps): Reac
     <>
       {unrecognizedLines.length > 0 && (
         <Banner
-          icon="help-circle"
+          icon="information-circle"
+          color="accent"
           message={t('schedules.paste.unrecognizedCount', { count: unrecognizedLines.length })}
         />
       )}
@@ -153,21 +154,7 @@ export function ProgrammePreview({ form, current }: ProgrammePreviewProps): Reac
         />
       )}
       {unrecognizedLines.length > 0 && (
-        <>
-          <SectionTitle title={t('schedules.paste.unrecognized')} />
-          <RowCard>
-            {unrecognizedLines.map((line, lineIndex) => (
-              <ListRow
-                key={lineIndex}
-                title={line}
-                titleColor="textMuted"
-                aria-label={`${t('schedules.part.add')}: ${line}`}
-                accessory={<Icon name="add-circle-outline" />}
-                onPress={() => setSelection({ lineIndex })}
-              />
-            ))}
-          </RowCard>
-        </>
+        <UnrecognizedLines lines={unrecognizedLines} onSelect={lineIndex => setSelection({ lineIndex })} />
       )}
       {selection && renderSheet(selection)}
     </>

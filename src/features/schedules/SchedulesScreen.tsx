@@ -1,6 +1,5 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import type { MeetingKind } from '../../api/types';
 import { IconButton } from '../../components/IconButton';
@@ -10,6 +9,7 @@ import { useLocale } from '../../i18n';
 import { addDays, getWeekStart } from '../../lib/dates';
 import { useAppSelector, useHasRight, useTable } from '../../store/hooks';
 import { selectIsElder, selectToday } from '../../store/selectors';
+import { useIsNarrow } from '../../theme';
 import { DutiesWeek } from '../duties/DutiesWeek';
 import { DutyExportSheet } from '../duties/DutyExportSheet';
 import { ScheduleExportSheet } from '../printing/ScheduleExportSheet';
@@ -21,8 +21,6 @@ import { selectMeeting } from './selectors';
 import { SwipeArea } from './SwipeArea';
 import { UnplannedMeeting } from './UnplannedMeeting';
 import { WeekSwitcher } from './WeekSwitcher';
-
-const MIN_WIDTH_FOR_THREE_BUTTONS = 360;
 
 type Tab = MeetingKind | 'duties';
 
@@ -42,7 +40,7 @@ export function SchedulesScreen({ route }: StaticScreenProps<SchedulesParams | u
   const agenda = useMemo(() => meeting && buildAgenda(meeting, parts), [meeting, parts]);
   const isElder = useAppSelector(selectIsElder);
   // A third button would break the heading on a narrow phone, and the print sheet also shares.
-  const hasShareButton = useWindowDimensions().width >= MIN_WIDTH_FOR_THREE_BUTTONS || !isElder;
+  const hasShareButton = !useIsNarrow() || !isElder;
   const canEdit = useHasRight('schedules');
   const [sheet, setSheet] = useState<'print' | 'share' | 'menu'>();
   const exportAction = sheet === 'menu' ? undefined : sheet;
@@ -60,6 +58,7 @@ export function SchedulesScreen({ route }: StaticScreenProps<SchedulesParams | u
   return (
     <Screen
       isRoot
+      scrollKey={tab}
       title={t('common.tabs.Schedules')}
       actions={
         <>

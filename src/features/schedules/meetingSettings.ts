@@ -1,14 +1,25 @@
 /** What a meeting's type and classrooms do to its parts. */
 import type { Meeting, Part, PartType } from '../../api/types';
+import type { Option } from '../../components/OptionSheet';
+import type { Translate } from '../../i18n';
 import { deriveId } from '../../lib/ids';
 import { isMeetingHeld } from './agenda';
 import { PART_TYPES } from './partTypes';
 import { buildPart, getMeetingValues, type MeetingValues, type MeetingWithParts } from './templates';
 
 const CIRCUIT_VISIT_STUDY_MINUTES = 30;
+const CLASSROOM_COUNTS = [0, 1, 2];
 
 export interface MeetingSettings extends MeetingValues {
   overseerName: string;
+}
+
+export function listClassroomOptions(t: Translate): Option<number>[] {
+  return CLASSROOM_COUNTS.map(count => ({
+    value: count,
+    label:
+      count === 0 ? t('schedules.settings.noClassroom') : t('schedules.settings.classroomCount', { count }),
+  }));
 }
 
 function findCircuitTalk(parts: Part[]): Part | undefined {
