@@ -110,8 +110,9 @@ test('a late report is counted in the next open month', async ({ seed, openPhone
 
 test('a record card fetches a service year that is not synced', async ({ seed, openPhone }) => {
   const { logins } = await seed(({ tables, publisherId }) => {
-    const report = Object.values(tables.serviceReports).find(({ personId }) => personId === publisherId)!;
-    Object.assign(report, { month: '2024-10', countedMonth: '2024-10', comment: 'An old report' });
+    Object.values(tables.serviceReports).find(
+      ({ personId, month }) => personId === publisherId && month === '2025-02',
+    )!.comment = 'An old report';
   });
   const phone = await openReports(await openPhone(logins.publisher));
   await phone.press('My card');

@@ -40,9 +40,10 @@ class PeopleImport:
         self.genders = detect_genders(records)
         self.groups_by_key = {build_key(group.name): group for group in context.list_rows(Group)}
         self.new_groups: list[Group] = []
-        self.plans_by_name_key: dict[str, PlannedPerson] = {}
+        self.plans: list[PlannedPerson] = []
+        self.plans_by_name_key: dict[str, list[PlannedPerson]] = defaultdict(list)
         self.rows = [self.plan_row(record) for record in records]
-        self.new_count = sum(plan.is_new for plan in self.plans_by_name_key.values())
+        self.new_count = sum(plan.is_new for plan in self.plans)
         check_person_limit(context, added_count=self.new_count)
         check_group_limit(len(self.groups_by_key))
 
@@ -59,9 +60,11 @@ class PeopleImport:
 
     def plan_person(self, record: Record) -> PlannedPerson:
         entry = parse_person_entry(record, self.genders)
-        name_key = build_name_key(entry.first_name, entry.last_name)
-        if earlier_plan := self.plans_by_name_key.get(name_key):
-            raise SkippedRowError(SkipReason.DUPLICATE_ROW, value=str(earlier_plan.row_number))
+        same_name_plans = self.plans_by_name_key[build_name_key(entry.first_name, entry.last_name)]
+        for earlier_plan in same_name_plans:
+            # A stored person can match only one row, so only new people can share a name.
+            if not earlier_plan.is_new or entry.has_same_details(earlier_plan.entry):
+                raise SkippedRowError(SkipReason.DUPLICATE_ROW, value=str(earlier_plan.row_number))
         match = self.directory.find_person(entry.first_name, entry.last_name)
         if match and not match.active:
             raise SkippedRowError(SkipReason.DEACTIVATED)
@@ -76,8 +79,10 @@ class PeopleImport:
             if person.group_id
             else self.plan_group(entry.group_name)
         )
-        self.plans_by_name_key[name_key] = PlannedPerson(record.number, entry, person, match is None, group)
-        return self.plans_by_name_key[name_key]
+        plan = PlannedPerson(record.number, entry, person, match is None, group)
+        same_name_plans.append(plan)
+        self.plans.append(plan)
+        return plan
 
     def plan_group(self, name: str) -> Group | None:
         key = build_key(name)
@@ -89,7 +94,7 @@ class PeopleImport:
     def assign_household_ids(self) -> dict[str, UUID]:
         """Give each household of several people an id: one that a member already has, or a new one."""
         households = defaultdict(list)
-        for plan in self.plans_by_name_key.values():
+        for plan in self.plans:
             households[plan.entry.household_key].append(plan.person.household_id)
         return {
             key: next(filter(None, ids), None) or uuid4()
@@ -134,7 +139,7 @@ class PeopleImport:
         household_ids = self.assign_household_ids()
         for group in self.new_groups:
             write.save_row(group)
-        for plan in self.plans_by_name_key.values():
+        for plan in self.plans:
             self.save_person(write, plan, household_ids.get(plan.entry.household_key))
             self.save_group_office(write, plan)
             self.save_enrolment(write, plan)

@@ -37,6 +37,10 @@ class PersonEntry:
     # "overseer_id" or "assistant_id".
     group_office: str | None
 
+    def has_same_details(self, other: "PersonEntry") -> bool:
+        """Compare every field but the name."""
+        return replace(self, first_name=other.first_name, last_name=other.last_name) == other
+
 
 def detect_genders(records: list[Record]) -> dict[str, Gender]:
     """Return the gender spellings of a file. Beside "H" for "hombre", "M" is "mujer" and not "male"."""

@@ -4,6 +4,7 @@ from lampstand.imports.records import split_full_name
 from lampstand.people.models import Group, Person, Role
 from lampstand.reports.models import PioneerEnrolment
 from tests.imports.support import build_body, get_preview, import_file, list_outcomes
+from tests.reports.builders import lock_month
 
 SPREADSHEET = """Hillside list;;;;
 Last name;First name;Gender;Group;Pioneer
@@ -137,6 +138,39 @@ def test_unknown_value_skips_the_row_and_names_the_cell(elder):
 
 def test_repeated_name_is_skipped(elder):
     assert list_outcomes(get_preview(elder, "Name\nTom Vogel\ntom  vogel\n")) == ["new", "duplicate_row"]
+
+
+FATHER_AND_SON = "Name,Privilege\nTom Vogel,Elder\nTom Vogel,Publisher\n"
+
+
+def test_rows_with_one_name_and_different_details_are_two_people(elder):
+    assert list_outcomes(get_preview(elder, FATHER_AND_SON)) == ["new", "new"]
+
+
+def test_people_with_one_name_are_not_imported_twice(elder):
+    import_file(elder, FATHER_AND_SON)
+
+    assert list_outcomes(get_preview(elder, FATHER_AND_SON)) == ["ambiguous_name", "ambiguous_name"]
+
+
+def test_existing_person_matches_only_the_first_row_with_their_name(congregation, elder):
+    congregation.add_person(first_name="Tom", last_name="Vogel")
+
+    assert list_outcomes(get_preview(elder, FATHER_AND_SON)) == ["matched", "duplicate_row"]
+
+
+def test_first_report_is_due_for_the_previous_month(congregation, elder):
+    import_file(elder, "Name\nTom Vogel\n")
+
+    assert get_people(congregation)["Tom"].publisher_since == "2026-12"
+
+
+def test_no_report_is_due_for_a_locked_month(congregation, elder):
+    lock_month(elder, "2026-12").raise_for_status()
+
+    import_file(elder, "Name\nTom Vogel\n")
+
+    assert get_people(congregation)["Tom"].publisher_since == "2027-01"
 
 
 def test_name_of_two_existing_people_is_skipped(congregation, elder):

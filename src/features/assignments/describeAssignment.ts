@@ -8,7 +8,7 @@ import { getPositionPersonId } from '../schedules/positions';
 import type { TargetType } from './declines';
 import type { Assignment, AssignmentTables } from './personAssignments';
 
-export interface AssignmentText {
+interface AssignmentText {
   /** "Spiritual Gems", "Attendant" or "Public witnessing". */
   title: string;
   /** "19:16", or "10:00–12:00" for a shift. */

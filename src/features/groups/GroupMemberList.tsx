@@ -1,3 +1,4 @@
+import { joinDetails } from '../../lib/text';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Group, Person } from '../../api/types';
@@ -40,9 +41,7 @@ export function GroupMemberList({ group, members, header, onSelect }: GroupMembe
           <ListRow
             leading={<Avatar name={getFullName(member)} />}
             title={getFullName(member)}
-            subtitle={[office && t(`groups.${office}`), isViewer && t('common.you')]
-              .filter(Boolean)
-              .join(' · ')}
+            subtitle={joinDetails([office && t(`groups.${office}`), isViewer && t('common.you')])}
             isHighlighted={isViewer}
             trailing={<WaitingBadge recordId={member.id} />}
             onPress={onSelect && (() => onSelect(member.id))}

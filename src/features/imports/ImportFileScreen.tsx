@@ -39,11 +39,17 @@ export function ImportFileScreen({ route }: StaticScreenProps<{ kind: ImportKind
   }
   if (!draft) {
     return (
-      <Screen title={t(`imports.${kind}.title`)} canRefresh={false}>
+      <Screen
+        title={t(`imports.${kind}.title`)}
+        canRefresh={false}
+        footer={<Button label={t('imports.chooseFile')} isLoading={isBusy} onPress={chooseFile} />}
+      >
         {errorBanner}
-        <EmptyState icon="document-attach" title={t('imports.intro')} message={t(`imports.${kind}.message`)}>
-          <Button label={t('imports.chooseFile')} isLoading={isBusy} onPress={chooseFile} />
-        </EmptyState>
+        <EmptyState
+          icon="document-attach"
+          title={t('imports.intro')}
+          message={t(`imports.${kind}.message`)}
+        />
         <Text variant="secondary" color="textMuted" align="center">
           {t('imports.introHint')}
         </Text>

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../lib/text';
 import { ENUM_VALUES } from '../../api/metadata';
 import type { Eligibility, Schemas } from '../../api/types';
 import type { Locale } from '../../i18n';
@@ -5,7 +6,7 @@ import { capitalizeText } from '../../i18n/format';
 import type { ImportPreview } from './useFileImport';
 
 export type ColumnField = ImportPreview['availableFields'][number];
-export type ImportRow = Schemas['ImportRow'];
+type ImportRow = Schemas['ImportRow'];
 
 function isEligibility(field: ColumnField): field is Eligibility {
   return (ENUM_VALUES.Eligibility as readonly string[]).includes(field);
@@ -28,14 +29,12 @@ export function getRowTitle({ firstName, lastName }: ImportRow, { t }: Locale): 
 
 export function getRowDetails({ number, groupName, month, category }: ImportRow, locale: Locale): string {
   const { t } = locale;
-  return [
+  return joinDetails([
     t('imports.rowNumber', { number }),
     groupName,
     month && capitalizeText(locale.formatMonth(month)),
     category && t(`reports.category.${category}`),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
 export function getSkipReason({ reason, field, value }: ImportRow, locale: Locale): string | undefined {

@@ -13,7 +13,7 @@ const MAX_SCHEDULED_COUNT = 25;
 
 export const REMINDER_ID_PREFIX = 'reminder/';
 
-export interface Delivery {
+interface Delivery {
   feed: NotificationFeed;
   /** When `feed` came from the server, by this phone's clock. */
   fetchedAt: number;

@@ -10,7 +10,7 @@ export const selectNotificationSettings = ({ sync, viewerId }: RootState): Notif
   sync.tables.notificationSettings[viewerId] ?? DEFAULT_SETTINGS;
 
 // The demo's tables hold the records of both of its viewers, so these filter by `personId`.
-export const selectNotifications = createAppSelector(
+const selectNotifications = createAppSelector(
   [state => state.sync.tables.notifications, selectViewerId],
   (notifications, viewerId) => Object.values(notifications).filter(({ personId }) => personId === viewerId),
 );

@@ -7,7 +7,7 @@ export type NotificationSettings = Schemas['NotificationSettingsInput'];
 export type Reminder = Schemas['ReminderRecord'];
 
 /** Each type has some of these; `NotificationType` on the server lists which. */
-export interface NotificationParameters {
+interface NotificationParameters {
   targetType: Schemas['TargetType'];
   targetId: string;
   date: string;

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../lib/text';
 import { create as createQrCode } from 'qrcode';
 
 import type { Person } from '../../api/types';
@@ -25,7 +26,7 @@ const STYLES = `
 .card .hint { clear: both; padding-top: 3pt; font-size: 7.5pt; line-height: 9.5pt }
 .cards::after { display: block; clear: both; content: "" }`;
 
-export interface CodeCard {
+interface CodeCard {
   person: Person;
   personalCode: string;
 }
@@ -52,9 +53,7 @@ function renderCard(
 ): Html {
   const name = getFullName(person);
   const congregationCode = congregation.code ?? '';
-  const origin = [congregation.name, findRecord(tables.groups, person.groupId)?.name]
-    .filter(Boolean)
-    .join(' · ');
+  const origin = joinDetails([congregation.name, findRecord(tables.groups, person.groupId)?.name]);
   return html`<div class="card">
     <div class="name ${name.length > LONG_NAME_LENGTH && 'long'}">${name}</div>
     <div class="origin muted">${origin}</div>

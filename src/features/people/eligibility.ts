@@ -44,7 +44,7 @@ const ELDER: Eligibility[] = [
 /** What people are usually used for: a starting point that elders then adjust. */
 export const ELIGIBILITY_PRESETS = { sister: STUDENT, brother: BROTHER, servant: SERVANT, elder: ELDER };
 
-export type PresetName = keyof typeof ELIGIBILITY_PRESETS;
+type PresetName = keyof typeof ELIGIBILITY_PRESETS;
 
 export const PRESET_NAMES = Object.keys(ELIGIBILITY_PRESETS) as PresetName[];
 

@@ -1,3 +1,4 @@
+import { joinDetails } from '../../lib/text';
 import { type ReactElement, useState } from 'react';
 
 import { Chip } from '../../components/Chip';
@@ -37,12 +38,10 @@ export function useMemberFilter(members: Member[]): MemberFilter {
 
   function describeMember(member: Member): string {
     const standing = getStanding(member);
-    return [
+    return joinDetails([
       findRecord(groups, member.groupId)?.name,
       standing !== 'publisher' && t(`people.standings.${standing}`),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
   }
 
   return {

@@ -30,6 +30,8 @@ type ReportFormParams = {
   month: string;
   /** If given, saving a missing report moves on to the next missing one of these people. */
   groupKey?: string;
+  /** The person whose report was saved just before this one opened. */
+  savedName?: string;
 };
 
 /** An elder enters or corrects another person's report. */
@@ -53,6 +55,7 @@ function ReportEntry({
   personId,
   month,
   groupKey,
+  savedName,
 }: ReportFormParams & { tables: Tables }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
@@ -68,17 +71,21 @@ function ReportEntry({
       ? findNextMissingPerson(listReporters(tables, month, filterByGroup(people, groupKey)), personId)
       : undefined;
 
-  function showNextPerson(): void {
-    navigation.dispatch(CommonActions.setParams({ personId: nextPerson?.id }));
+  function showNextPerson({ isSaved }: { isSaved: boolean }): void {
+    navigation.dispatch(
+      CommonActions.setParams({ personId: nextPerson?.id, savedName: isSaved ? name : undefined }),
+    );
   }
 
   async function saveAndContinue(values: ReportFormValues): Promise<boolean> {
     if (!(await saveReport(values))) {
       return false;
     }
-    showToast(t('reports.entry.saved', { name }));
     if (nextPerson) {
-      showNextPerson();
+      // A toast would cover the next person's name.
+      showNextPerson({ isSaved: true });
+    } else {
+      showToast(t('reports.entry.saved', { name }));
     }
     return !nextPerson;
   }
@@ -90,7 +97,7 @@ function ReportEntry({
       confirmLabel: t('common.discard.confirm'),
     };
     if (!form.formState.isDirty || (await confirm(question))) {
-      showNextPerson();
+      showNextPerson({ isSaved: false });
     }
   }
 
@@ -105,6 +112,13 @@ function ReportEntry({
       submitLabel={t(nextPerson ? 'reports.entry.saveAndNext' : 'common.save')}
       onSubmit={saveAndContinue}
     >
+      {savedName ? (
+        <Banner
+          icon="checkmark-circle"
+          color="success"
+          message={t('reports.entry.saved', { name: savedName })}
+        />
+      ) : null}
       {isLate && (
         <Banner
           icon="time-outline"

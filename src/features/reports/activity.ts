@@ -8,7 +8,7 @@ export const ACTIVITY_MONTH_COUNT = 6;
 
 export type ActivityStatus = 'active' | 'irregular' | 'inactive';
 
-export interface Activity {
+interface Activity {
   person: Person;
   status: ActivityStatus;
   participatedMonthCount: number;

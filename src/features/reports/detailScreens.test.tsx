@@ -30,6 +30,16 @@ describe('MonthReports', () => {
     expect(countMissing()).toBe(expectedCount);
   });
 
+  it('confirms the saved report above the next form', async () => {
+    await renderScreen('MonthReports', { month: '2026-12', groupKey: ALL_GROUPS });
+
+    await pressButton('Enter missing reports');
+    await pressControl('radio', 'Yes');
+    await pressButton('Save and next');
+
+    expect(screen.getByText('Saved for Joy Adeyemi')).toBeOnTheScreen();
+  });
+
   it('is closed to publishers', async () => {
     await renderScreen('MonthReports', { month: '2026-12', groupKey: ALL_GROUPS }, { viewer: 'publisher' });
 

@@ -79,6 +79,7 @@ export function ShiftRow({ shift }: { shift: Shift }): ReactElement {
       </Touchable>
       <View style={isLargeText ? styles.stackedAction : styles.action}>
         {status === 'withdrawalClosed' && <Badge icon="checkmark" label={t('shifts.signedUp')} />}
+        {status === 'started' && <Badge color="textMuted" label={t('shifts.closed')} />}
         <SignupButton shift={shift} isCompact />
       </View>
     </View>

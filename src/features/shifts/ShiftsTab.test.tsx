@@ -15,6 +15,12 @@ it('disables sign-up when the slot is full', async () => {
   expect(screen.getByRole('button', { name: 'Full: 07:30–09:30, Central Station' })).toBeDisabled();
 });
 
+it('says that sign-up is closed for a shift that has started', async () => {
+  await renderScreen('Ministry', { date: '2027-01-05' });
+
+  expect(screen.getByText('Sign-up closed')).toBeVisible();
+});
+
 it('signs the viewer up', async () => {
   await renderScreen('Ministry', { date: '2027-01-15' }, { viewer: 'publisher' });
 

@@ -13,6 +13,7 @@ import { useLocale } from '../../i18n';
 import { useAppSelector, useHasRight } from '../../store/hooks';
 import { selectViewerId } from '../../store/selectors';
 import { FilterChips } from './FilterChips';
+import { RefusedDrawings } from './RefusedDrawings';
 import { selectTerritoryItems } from './selectors';
 import { TerritoriesMenu } from './TerritoriesMenu';
 import { filterItems, type ListFilter, type ListOrder, orderItems, searchItems } from './territoryList';
@@ -123,7 +124,12 @@ export function AllTerritoriesTab({ toolbar, filter, onChangeFilter }: AllTerrit
       }
     >
       <VirtualList
-        header={hasItems && header}
+        header={
+          <>
+            <RefusedDrawings />
+            {hasItems && header}
+          </>
+        }
         sections={[{ items: orderItems(matches, order) }]}
         getKey={item => item.id}
         renderItem={item => (

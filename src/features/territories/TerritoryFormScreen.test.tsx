@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { AppError } from '../../api/errors';
 import type { Position } from '../../lib/geometry';
 import { getTestCongregation, pressButton, renderScreen, typeInto } from '../../testing/renderScreen';
 import { buildRectangle, findTerritory, getMapProps } from '../../testing/territories';
@@ -42,6 +43,29 @@ it('refuses a number that is in use', async () => {
   await submitTerritory(' 14', buildRectangle());
 
   expect(screen.getByText('There already is a territory 14.')).toBeOnTheScreen();
+});
+
+it('reopens a drawing that the server refused, and replaces the refused edit', async () => {
+  const error = new AppError('territory_number_taken', 'Number 70 is in use.', {
+    status: 409,
+    details: { otherNumber: '70' },
+  });
+  const { server, workspace } = await renderScreen(
+    'Ministry',
+    { tab: 'territories' },
+    {
+      wrapApi: api => ({ sendMutation: jest.fn(api.sendMutation).mockRejectedValueOnce(error) }),
+    },
+  );
+  await pressButton('Add territory');
+  await submitTerritory('70', buildRectangle());
+
+  await pressButton('Correct');
+  await submitTerritory('71', []);
+
+  const { polygon } = server.tables.territoryGeometries[findTerritory(server.tables, '71').id];
+  expect(polygon.coordinates).toEqual([closeRing(buildRectangle())]);
+  expect(workspace.store.getState().sync.mutations).toEqual([]);
 });
 
 it('undoes the move of a vertex', async () => {

@@ -9,12 +9,13 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
 import type { Position } from '../../lib/geometry';
 import { generateId } from '../../lib/ids';
-import { useAppSelector, useHasRight, useSubmitFormMutation } from '../../store/hooks';
+import { useAppSelector, useHasRight, useSubmitFormMutation, useWorkspace } from '../../store/hooks';
 import { selectTables } from '../../store/selectors';
 import { findRecord } from '../../sync/tables';
 import { closeRing, findBoundaryFault } from './boundary';
 import { BoundaryField } from './BoundaryField';
 import { createTerritory, updateTerritory } from './mutations';
+import { selectRefusedDrawings } from './selectors';
 
 const RULES = FIELD_RULES.TerritoryInput;
 
@@ -24,19 +25,32 @@ interface FormValues {
   vertices: Position[];
 }
 
-export function TerritoryFormScreen({ route }: StaticScreenProps<{ territoryId?: string }>): ReactElement {
-  const { territoryId } = route.params;
+type TerritoryFormParams = {
+  territoryId?: string;
+  /** A refused save, whose values the form opens with and which a new save replaces. */
+  mutationId?: string;
+};
+
+export function TerritoryFormScreen({ route }: StaticScreenProps<TerritoryFormParams>): ReactElement {
+  const { territoryId, mutationId } = route.params;
+  const { engine } = useWorkspace();
   const { t } = useLocale();
   const canManage = useHasRight('territories');
   const submitMutation = useSubmitFormMutation();
   const tables = useAppSelector(selectTables);
   const territory = findRecord(tables.territories, territoryId);
-  const ring = findRecord(tables.territoryGeometries, territoryId)?.polygon.coordinates[0] ?? [];
+  const refusedPayload = useAppSelector(selectRefusedDrawings).find(
+    drawing => drawing.mutationId === mutationId,
+  )?.payload;
+  const initialValues = refusedPayload?.values ?? {
+    ...territory,
+    ...findRecord(tables.territoryGeometries, territoryId),
+  };
   const form = useForm<FormValues>({
     defaultValues: {
-      number: territory?.number ?? '',
-      name: territory?.name ?? '',
-      vertices: ring.slice(0, -1),
+      number: initialValues.number ?? '',
+      name: initialValues.name ?? '',
+      vertices: initialValues.polygon?.coordinates[0].slice(0, -1) ?? [],
     },
   });
 
@@ -53,12 +67,16 @@ export function TerritoryFormScreen({ route }: StaticScreenProps<{ territoryId?:
     return fault && t(`territories.errors.${fault.code}`, { otherNumber: fault.otherNumber });
   }
 
-  function saveTerritory({ number, name, vertices }: FormValues): Promise<boolean> {
+  async function saveTerritory({ number, name, vertices }: FormValues): Promise<boolean> {
     const polygon = { type: 'Polygon' as const, coordinates: [closeRing(vertices)] };
-    return submitMutation(territoryId ? updateTerritory : createTerritory, {
-      id: territoryId ?? generateId(),
+    const isSaved = await submitMutation(territoryId ? updateTerritory : createTerritory, {
+      id: territoryId ?? refusedPayload?.id ?? generateId(),
       values: { number: number.trim(), name: name.trim(), polygon },
     });
+    if (isSaved && mutationId) {
+      await engine.discard(mutationId);
+    }
+    return isSaved;
   }
 
   if (!canManage || (territoryId && !territory)) {

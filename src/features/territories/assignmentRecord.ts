@@ -6,7 +6,7 @@ import { sortByNumber } from './territoryList';
 import type { Territory, TerritoryEvent } from './types';
 
 /** The time for which one person held a territory. */
-export interface AssignmentPeriod {
+interface AssignmentPeriod {
   personId: string;
   assignedAt: string;
   workedDates: string[];

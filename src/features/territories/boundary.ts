@@ -12,7 +12,7 @@ const MAX_OVERLAP_RATIO = 0.05;
 const RATIO_TOLERANCE = 1e-9;
 const MIN_AREA_SQUARE_METERS = 1;
 
-export interface BoundaryFault {
+interface BoundaryFault {
   code:
     'territory_open' | 'territory_self_intersecting' | 'territory_too_many_vertices' | 'territory_overlap';
   otherNumber?: string;

@@ -17,7 +17,9 @@ export function buildMapPolygons(
     const ring = geometries[id]?.polygon.coordinates[0];
     const accessibilityLabel = `${t('territories.numbered', { number })}: ${t(`territories.statuses.${status}`)}`;
     const color = STATUS_COLORS[status];
-    return ring ? [{ id, ring, bounds: getBounds(ring), color, label: number, accessibilityLabel }] : [];
+    // Red and green alone cannot be told apart with a colour vision deficiency.
+    const label = status === 'overdue' ? `${number}!` : number;
+    return ring ? [{ id, ring, bounds: getBounds(ring), color, label, accessibilityLabel }] : [];
   });
 }
 

@@ -5,7 +5,7 @@ import { deleteRecords, updateRecord } from '../../sync/tables';
 import { getPersonName } from '../people/selectors';
 import { applyEvent, type NewEvent } from './history';
 
-interface TerritoryPayload {
+export interface TerritoryPayload {
   id: string;
   values: Schemas['TerritoryInput'];
 }
