@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { AppProviders } from './AppProviders';
 import { SessionProvider } from './features/auth/SessionProvider';
+import { AppErrorBoundary } from './navigation/errorBoundaries';
 import { SessionSwitch } from './navigation/SessionSwitch';
 import type { PlatformAdapters } from './platform/types';
 
@@ -9,7 +10,9 @@ export function App({ platform }: { platform: PlatformAdapters }): ReactElement 
   return (
     <AppProviders platform={platform}>
       <SessionProvider>
-        <SessionSwitch />
+        <AppErrorBoundary>
+          <SessionSwitch />
+        </AppErrorBoundary>
       </SessionProvider>
     </AppProviders>
   );

@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import { type ColorName, createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { ScalingTouchable, Touchable } from './Touchable';
 
 type ButtonVariant = 'primary' | 'outline' | 'text' | 'danger';
 
@@ -34,8 +34,10 @@ export function Button(props: ButtonProps): ReactElement {
   const { colors } = useTheme();
   const color = isDisabled ? 'textMuted' : LABEL_COLORS[variant];
   const hasFrame = variant === 'primary' || variant === 'outline';
+  // Compact buttons repeat in the rows of long lists.
+  const Base = isCompact ? Touchable : ScalingTouchable;
   return (
-    <Touchable
+    <Base
       aria-label={props.accessibilityLabel ?? label}
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
@@ -61,7 +63,7 @@ export function Button(props: ButtonProps): ReactElement {
       >
         {label}
       </Text>
-    </Touchable>
+    </Base>
   );
 }
 

@@ -2,7 +2,7 @@ import { Children, Fragment, isValidElement, type ReactElement, type ReactNode }
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createStyles, RADIUS, SPACING } from '../theme';
-import { Touchable } from './Touchable';
+import { ScalingTouchable } from './Touchable';
 
 interface CardProps {
   children: ReactNode;
@@ -15,9 +15,9 @@ export function Card({ children, onPress, style }: CardProps): ReactElement {
   const styles = useStyles();
   const cardStyle = [styles.card, styles.padded, style];
   return onPress ? (
-    <Touchable onPress={onPress} style={cardStyle}>
+    <ScalingTouchable onPress={onPress} style={cardStyle}>
       {children}
-    </Touchable>
+    </ScalingTouchable>
   ) : (
     <View style={cardStyle}>{children}</View>
   );

@@ -78,7 +78,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     </>
   );
   return onPress ? (
-    <Touchable onPress={() => onPress()} style={rowStyle} {...touchableProps}>
+    <Touchable onPress={() => onPress()} style={rowStyle} pressedStyle={styles.pressed} {...touchableProps}>
       {content}
     </Touchable>
   ) : (
@@ -96,6 +96,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: 10,
   },
   highlighted: { backgroundColor: tintColor(colors.accent) },
+  pressed: { backgroundColor: colors.surfaceRaised },
   text: { flex: 1 },
   trailing: { maxWidth: '45%', alignItems: 'flex-end' },
   stackedTrailing: { alignItems: 'flex-start', marginTop: SPACING.xs },

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { useLocale } from '../i18n';
 import { capitalizeText } from '../i18n/format';
 import { SPACING } from '../theme';
+import { useTransitionOnChange } from './contentTransition';
 import { IconButton } from './IconButton';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
@@ -27,13 +28,20 @@ export function PeriodSwitcher({
   children,
 }: PeriodSwitcherProps): ReactElement {
   const { t } = useLocale();
+  const setDirection = useTransitionOnChange(title);
+
+  function stepPeriod(step: -1 | 1): void {
+    setDirection(step);
+    onStep(step);
+  }
+
   return (
     <Row gap="none" style={styles.row}>
       <IconButton
         icon="chevron-back"
         label={t(`common.previous.${unit}`)}
         isDisabled={isFirst}
-        onPress={() => onStep(-1)}
+        onPress={() => stepPeriod(-1)}
       />
       <Stack fill gap="none" align="center">
         <Text variant="title" role="heading" align="center" aria-live="polite">
@@ -45,7 +53,7 @@ export function PeriodSwitcher({
         icon="chevron-forward"
         label={t(`common.next.${unit}`)}
         isDisabled={isLast}
-        onPress={() => onStep(1)}
+        onPress={() => stepPeriod(1)}
       />
     </Row>
   );

@@ -1,17 +1,19 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useContext, useEffect, useRef } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { type ReactElement, type ReactNode, useContext } from 'react';
+import { Animated, KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '../i18n';
 import { createStyles, MAX_CONTENT_WIDTH, MIN_TOUCH_SIZE, RADIUS, SPACING, useIsLargeText } from '../theme';
+import { ContentTransitionContext, useContentTransition } from './contentTransition';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { InputScrollView } from './InputScrollView';
 import { BottomSpaceContext, ScreenChromeContext, useRefreshControl } from './screenContext';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
+import { ScalingTouchable } from './Touchable';
 
 const ADD_BUTTON_SIZE = 56;
 
@@ -62,6 +64,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const { banners } = useContext(ScreenChromeContext);
   const refreshControl = useRefreshControl();
+  const transition = useContentTransition();
   // The tab bar, where there is one, already clears the home indicator.
   const bottomInset = useContext(BottomTabBarHeightContext) === undefined ? insets.bottom : 0;
   const floatingInset = footer ? 0 : bottomInset;
@@ -69,11 +72,6 @@ export function Screen(props: ScreenProps): ReactElement {
   // Large text would leave no room for the content under a fixed toolbar.
   const isToolbarFixed = !useIsLargeText() || hasList;
   const isHeadingFixed = hasList || (isToolbarFixed && Boolean(toolbar));
-
-  const scrollView = useRef<ScrollView>(null);
-  useEffect(() => {
-    scrollView.current?.scrollTo({ y: 0, animated: false });
-  }, [scrollKey]);
 
   const heading = title ? (
     <Row gap="none" style={styles.heading}>
@@ -101,7 +99,8 @@ export function Screen(props: ScreenProps): ReactElement {
   ) : null;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.page}>
+    // The offset lets the keyboard cover the space that is kept free for the home indicator.
+    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottomInset} style={styles.page}>
       <View
         style={[
           styles.column,
@@ -123,32 +122,33 @@ export function Screen(props: ScreenProps): ReactElement {
         {isHeadingFixed && (
           <Stack gap="sm" style={styles.fixedHeader}>
             {heading}
-            {toolbar}
+            <ContentTransitionContext value={transition.startTransition}>{toolbar}</ContentTransitionContext>
           </Stack>
         )}
         <View style={styles.body}>
-          {hasList ? (
-            <BottomSpaceContext value={bottomSpace}>{children}</BottomSpaceContext>
-          ) : (
-            <ScrollView
-              ref={scrollView}
-              keyboardShouldPersistTaps="handled"
-              refreshControl={canRefresh ? refreshControl : undefined}
-              contentContainerStyle={[styles.content, { paddingBottom: bottomSpace }]}
-            >
-              {!isHeadingFixed && heading}
-              {!isHeadingFixed && toolbar}
-              {children}
-            </ScrollView>
-          )}
+          <Animated.View style={[styles.body, transition.style]}>
+            {hasList ? (
+              <BottomSpaceContext value={bottomSpace}>{children}</BottomSpaceContext>
+            ) : (
+              <InputScrollView
+                scrollKey={scrollKey}
+                refreshControl={canRefresh ? refreshControl : undefined}
+                contentContainerStyle={[styles.content, { paddingBottom: bottomSpace }]}
+              >
+                {!isHeadingFixed && heading}
+                {!isHeadingFixed && toolbar}
+                {children}
+              </InputScrollView>
+            )}
+          </Animated.View>
           {addButton && (
-            <Touchable
+            <ScalingTouchable
               aria-label={addButton.label}
               onPress={() => addButton.onPress()}
               style={[styles.addButton, { bottom: floatingInset + SPACING.lg }]}
             >
               <Icon name="add" color="background" size={30} />
-            </Touchable>
+            </ScalingTouchable>
           )}
         </View>
         {footer ? (
@@ -162,7 +162,7 @@ export function Screen(props: ScreenProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  page: { flex: 1, alignItems: 'center', backgroundColor: colors.background },
+  page: { flex: 1, overflow: 'hidden', alignItems: 'center', backgroundColor: colors.background },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH },
   heading: { minHeight: MIN_TOUCH_SIZE },
   topBar: { paddingHorizontal: SPACING.xs },

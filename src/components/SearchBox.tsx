@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { TextInput, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useLocale } from '../i18n';
-import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from '../theme';
+import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
-import { useFontProps } from './Text';
+import { Input } from './Input';
 
 interface SearchBoxProps {
   label: string;
@@ -15,23 +15,21 @@ interface SearchBoxProps {
 
 export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElement {
   const { t } = useLocale();
-  const { colors } = useTheme();
   const styles = useStyles();
-  const font = useFontProps('body', 1.5);
   return (
     <View style={styles.box}>
       <Icon name="search-outline" color="textMuted" size={18} />
-      <TextInput
-        {...font}
+      <Input
+        variant="body"
+        maxScale={1.5}
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={colors.textMuted}
         value={value}
         onChangeText={onChange}
         autoCorrect={false}
         returnKeyType="search"
-        style={[font.style, styles.input]}
+        style={styles.input}
       />
       {value !== '' && (
         <IconButton
@@ -54,5 +52,5 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceRaised,
   },
-  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE, color: colors.text },
+  input: { flex: 1, minWidth: 0, minHeight: MIN_TOUCH_SIZE },
 }));

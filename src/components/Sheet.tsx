@@ -1,30 +1,38 @@
-import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
 import {
+  type ReactElement,
+  type ReactNode,
+  type RefObject,
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+} from 'react';
+import {
+  AccessibilityInfo,
   Animated,
   BackHandler,
-  Easing,
   Keyboard,
   KeyboardAvoidingView,
-  PanResponder,
   Platform,
   Pressable,
-  ScrollView,
   StyleSheet,
-  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLocale } from '../i18n';
 import { createStyles, MAX_CONTENT_WIDTH, RADIUS, SPACING } from '../theme';
+import { ErrorBoundary } from './ErrorBoundary';
 import { IconButton } from './IconButton';
-import { Overlay } from './Overlay';
+import { InputScrollView } from './InputScrollView';
+import { DURATIONS_MS } from './motion';
+import { Overlay, useIsOverlayOpen } from './Overlay';
+import { RenderFailure } from './RenderFailure';
 import { Row, Stack } from './Stack';
 import { Text } from './Text';
-import { useReducedMotion } from './useReducedMotion';
-
-const SLIDE_DURATION_MS = 220;
-const DISMISS_DISTANCE = 80;
+import { useSheetMotion } from './useSheetMotion';
 
 export interface SheetProps {
   title: string;
@@ -39,6 +47,9 @@ export interface SheetProps {
 
 /** A panel that slides up, open while it is mounted. */
 export function Sheet(props: SheetProps): ReactElement {
+  useCloseRequests(props.onClose);
+  // This runs before the panel mounts, so an input in it can still take the focus.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
   return (
     <Overlay>
       <SheetPanel {...props} />
@@ -46,82 +57,77 @@ export function Sheet(props: SheetProps): ReactElement {
   );
 }
 
-function SheetPanel({ title, subtitle, onClose, footer, hasList, children }: SheetProps): ReactElement {
-  const { t } = useLocale();
-  const styles = useStyles();
-  const insets = useSafeAreaInsets();
-  const { height } = useWindowDimensions();
-  const duration = useReducedMotion() ? 0 : SLIDE_DURATION_MS;
-  const [offset] = useState(() => new Animated.Value(duration ? height : 0));
+/** Calls `onClose` for Android's back button, and when a notification or link opens another screen. */
+function useCloseRequests(onClose: () => void): void {
+  const navigation = useContext(NavigationContext);
+  const closeSheet = useEffectEvent(onClose);
 
-  function slideTo(toValue: number, onEnd?: () => void): void {
-    Animated.timing(offset, {
-      toValue,
-      duration,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    }).start(onEnd);
-  }
+  useEffect(() => navigation?.addListener('blur', () => closeSheet()), [navigation]);
 
-  function dismiss(): void {
-    slideTo(height, () => onClose());
-  }
-
-  useEffect(() => {
-    Keyboard.dismiss();
-    Animated.timing(offset, {
-      toValue: 0,
-      duration,
-      easing: Easing.out(Easing.cubic),
-      useNativeDriver: true,
-    }).start();
-  }, [offset, duration]);
-
+  // The newest listener runs first. Subscribing only once keeps that the top sheet's.
   useEffect(() => {
     if (Platform.OS !== 'android') {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      dismiss();
+      closeSheet();
       return true;
     });
     return () => subscription.remove();
-  });
+  }, []);
+}
 
-  const dragResponder = PanResponder.create({
-    onMoveShouldSetPanResponder: (_event, { dy }) => dy > SPACING.sm,
-    onPanResponderMove: (_event, { dy }) => offset.setValue(Math.max(dy, 0)),
-    onPanResponderRelease: (_event, { dy }) => (dy > DISMISS_DISTANCE ? dismiss() : slideTo(0)),
-  });
+/** Returns the ref of the view that a screen reader moves to, once the sheet has slid in. */
+function useInitialFocus(): RefObject<View | null> {
+  const view = useRef<View>(null);
+  useEffect(() => {
+    const timer = setTimeout(() => {
+      if (view.current && (Platform.OS === 'ios' || Platform.OS === 'android')) {
+        AccessibilityInfo.sendAccessibilityEvent(view.current, 'focus');
+      }
+    }, DURATIONS_MS.enter);
+    return () => clearTimeout(timer);
+  }, []);
+  return view;
+}
+
+function SheetPanel({ title, subtitle, onClose, footer, hasList, children }: SheetProps): ReactElement {
+  const { t } = useLocale();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOpen = useIsOverlayOpen();
+  const { offset, scrimOpacity, panHandlers, savePanelHeight } = useSheetMotion(isOpen, onClose);
+  const titleView = useInitialFocus();
+
+  function renderScrollingContent(content: ReactNode): ReactElement {
+    return <InputScrollView contentContainerStyle={styles.content}>{content}</InputScrollView>;
+  }
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.container, { paddingTop: insets.top + SPACING.xxl }]}
     >
-      <Animated.View
-        style={[
-          styles.scrim,
-          { opacity: offset.interpolate({ inputRange: [0, height], outputRange: [1, 0] }) },
-        ]}
-      >
-        <Pressable aria-hidden onPress={dismiss} style={StyleSheet.absoluteFill} />
+      <Animated.View style={[styles.scrim, { opacity: scrimOpacity }]}>
+        <Pressable aria-hidden onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <Animated.View
         role="dialog"
-        aria-modal
+        aria-modal={isOpen}
         aria-label={title}
-        onAccessibilityEscape={dismiss}
+        onAccessibilityEscape={() => onClose()}
+        onLayout={savePanelHeight}
         style={[
           styles.panel,
           hasList && styles.fullHeight,
           { paddingBottom: insets.bottom, transform: [{ translateY: offset }] },
         ]}
       >
-        <View {...dragResponder.panHandlers}>
+        <View collapsable={false} {...panHandlers}>
           <View style={styles.handle} />
           <Row gap="xs" style={styles.header}>
-            <Stack fill gap="none">
+            <View ref={titleView} accessible style={styles.title}>
               <Text variant="title" role="heading">
                 {title}
               </Text>
@@ -130,22 +136,21 @@ function SheetPanel({ title, subtitle, onClose, footer, hasList, children }: She
                   {subtitle}
                 </Text>
               ) : null}
-            </Stack>
-            <IconButton icon="close" color="textMuted" label={t('common.close')} onPress={dismiss} />
+            </View>
+            <IconButton icon="close" color="textMuted" label={t('common.close')} onPress={onClose} />
           </Row>
         </View>
-        {hasList ? (
-          children
-        ) : (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
-        )}
-        {footer ? (
-          <Stack gap="sm" style={styles.footer}>
-            {footer}
-          </Stack>
-        ) : null}
+        {/* A closing sheet may refer to a record that its action has just deleted. */}
+        <ErrorBoundary
+          renderFallback={retry => isOpen && renderScrollingContent(<RenderFailure onRetry={retry} />)}
+        >
+          {hasList ? children : renderScrollingContent(children)}
+          {footer ? (
+            <Stack gap="sm" style={styles.footer}>
+              {footer}
+            </Stack>
+          ) : null}
+        </ErrorBoundary>
       </Animated.View>
     </KeyboardAvoidingView>
   );
@@ -173,6 +178,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: 2,
     backgroundColor: colors.textMuted,
   },
+  title: { flex: 1 },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, paddingTop: SPACING.xs },

@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useContext } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Platform, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../theme';
 import { RowCardCell } from './Card';
@@ -67,7 +67,10 @@ export function VirtualList<Item>({
       refreshControl={useRefreshControl()}
       initialNumToRender={12}
       windowSize={7}
+      // Android clips by default, which detaches a focused search box or a map in the header.
+      removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"
+      keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
       contentContainerStyle={[styles.content, { paddingBottom: bottomSpace }]}
     />
   );

@@ -1,4 +1,13 @@
-import { createContext, type ReactElement, type ReactNode, useCallback, useState } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  type ContextType,
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useContext,
+  useState,
+} from 'react';
 
 import { useLocale } from '../i18n';
 import { useRequiredContext } from '../lib/useRequiredContext';
@@ -15,12 +24,19 @@ interface Question {
 
 type Confirm = (question: Question) => Promise<boolean>;
 
-const ConfirmContext = createContext<Confirm | null>(null);
+interface ScreenQuestion extends Question {
+  /** Of the asking screen, so that the sheet closes when that screen loses focus. */
+  navigation: ContextType<typeof NavigationContext>;
+}
+
+type AskQuestion = (question: ScreenQuestion) => Promise<boolean>;
+
+const ConfirmContext = createContext<AskQuestion | null>(null);
 
 export function ConfirmProvider({ children }: { children: ReactNode }): ReactElement {
   const { t } = useLocale();
-  const [question, setQuestion] = useState<Question & { resolve: (isConfirmed: boolean) => void }>();
-  const confirm = useCallback<Confirm>(
+  const [question, setQuestion] = useState<ScreenQuestion & { resolve: (isConfirmed: boolean) => void }>();
+  const askQuestion = useCallback<AskQuestion>(
     asked => new Promise(resolve => setQuestion({ ...asked, resolve })),
     [],
   );
@@ -31,25 +47,27 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
   }
 
   return (
-    <ConfirmContext value={confirm}>
+    <ConfirmContext value={askQuestion}>
       {children}
       {question && (
-        <Sheet
-          title={question.title}
-          onClose={() => submitAnswer(false)}
-          footer={
-            <>
-              <Button label={question.confirmLabel} onPress={() => submitAnswer(true)} />
-              <Button
-                variant="text"
-                label={question.cancelLabel ?? t('common.cancel')}
-                onPress={() => submitAnswer(false)}
-              />
-            </>
-          }
-        >
-          <Text color="textMuted">{question.message}</Text>
-        </Sheet>
+        <NavigationContext value={question.navigation}>
+          <Sheet
+            title={question.title}
+            onClose={() => submitAnswer(false)}
+            footer={
+              <>
+                <Button label={question.confirmLabel} onPress={() => submitAnswer(true)} />
+                <Button
+                  variant="text"
+                  label={question.cancelLabel ?? t('common.cancel')}
+                  onPress={() => submitAnswer(false)}
+                />
+              </>
+            }
+          >
+            <Text color="textMuted">{question.message}</Text>
+          </Sheet>
+        </NavigationContext>
       )}
     </ConfirmContext>
   );
@@ -57,5 +75,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
 /** Returns a function that asks a question in a sheet and resolves to whether the user agreed. */
 export function useConfirm(): Confirm {
-  return useRequiredContext(ConfirmContext, 'ConfirmProvider');
+  const askQuestion = useRequiredContext(ConfirmContext, 'ConfirmProvider');
+  const navigation = useContext(NavigationContext);
+  return useCallback(question => askQuestion({ ...question, navigation }), [askQuestion, navigation]);
 }

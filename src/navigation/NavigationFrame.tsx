@@ -1,5 +1,12 @@
-import { DarkTheme, DefaultTheme, type InitialState, NavigationContainer } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import {
+  DarkTheme,
+  DefaultTheme,
+  type InitialState,
+  NavigationContainer,
+  type NavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { type ReactElement, type ReactNode, type Ref, useMemo } from 'react';
 
 import { ConfirmProvider } from '../components/confirm';
 import { OverlayHost } from '../components/Overlay';
@@ -8,9 +15,11 @@ import { useTheme } from '../theme';
 /** The themed navigation container, with the layer in which sheets open. */
 export function NavigationFrame({
   initialState,
+  ref,
   children,
 }: {
   initialState?: InitialState;
+  ref?: Ref<NavigationContainerRef<ParamListBase>>;
   children: ReactNode;
 }): ReactElement {
   const { isDark, colors } = useTheme();
@@ -24,7 +33,7 @@ export function NavigationFrame({
   }, [isDark, colors]);
 
   return (
-    <NavigationContainer theme={theme} initialState={initialState}>
+    <NavigationContainer ref={ref} theme={theme} initialState={initialState}>
       <OverlayHost>
         <ConfirmProvider>{children}</ConfirmProvider>
       </OverlayHost>

@@ -1,15 +1,24 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactElement } from 'react';
 
-import { useReducedMotion } from '../components/useReducedMotion';
+import { useReducedMotion } from '../components/motion';
+import { ScreenErrorBoundary } from './errorBoundaries';
 
 const Stack = createNativeStackNavigator();
+
+function renderScreenLayout({ children }: { children: ReactElement }): ReactElement {
+  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
+}
 
 /** A stack of `screens` that starts on the first. Screens draw their own headings. */
 export function StackNavigator({ screens }: { screens: Record<string, ComponentType<never>> }): ReactElement {
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation }}>
+    <Stack.Navigator
+      // From iOS 26 on, a swipe anywhere would go back, and compete with panning a map or dragging a corner.
+      screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
+      screenLayout={renderScreenLayout}
+    >
       {Object.entries(screens).map(([name, component]) => (
         <Stack.Screen key={name} name={name} component={component as ComponentType} />
       ))}

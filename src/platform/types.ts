@@ -49,6 +49,8 @@ export interface DeviceAdapters {
   /** Resolves to null if the user cancels. */
   pickFile: () => Promise<PickedFile | null>;
   copyText: (text: string) => void;
+  /** Sets the theme of system dialogs, keyboards and share sheets. Null follows the system. */
+  setColorScheme: (scheme: 'light' | 'dark' | null) => void;
   getDeviceSettings: () => DeviceSettings;
   /** Returns the function that unsubscribes. */
   subscribeToConnectivity: (listener: () => void) => () => void;

@@ -58,6 +58,9 @@ export const deviceStandIns: DeviceAdapters = {
   DateTimePicker,
   pickFile,
   copyText: text => void navigator.clipboard.writeText(text),
+  setColorScheme(scheme) {
+    document.documentElement.style.colorScheme = scheme ?? 'light dark';
+  },
   getDeviceSettings: () => ({
     languages: navigator.languages.map(tag => new Intl.Locale(tag).language),
     region: new Intl.Locale(navigator.language).region ?? 'DE',

@@ -1,8 +1,8 @@
 import { type ReactElement, type Ref, useState } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { StyleSheet, type TextInput, type TextInputProps } from 'react-native';
 
-import { createStyles, MIN_TOUCH_SIZE, SPACING, useTheme } from '../../theme';
-import { useFontProps } from '../Text';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { Input } from '../Input';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
 export type InputOptions = Pick<
@@ -27,22 +27,16 @@ export function TextField({
   error,
   ...options
 }: FieldProps<string> & InputOptions): ReactElement {
-  const styles = useStyles();
-  const { colors, isDark } = useTheme();
-  const font = useFontProps('input');
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame label={label} hint={hint} error={error} isFocused={isFocused}>
-      <TextInput
-        {...font}
+      <Input
         aria-label={label}
         value={value}
         onChangeText={onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
-        placeholderTextColor={colors.textMuted}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
-        style={[font.style, styles.input, options.multiline && styles.multiline]}
+        style={[styles.input, options.multiline && styles.multiline]}
         {...options}
       />
     </FieldFrame>
@@ -74,7 +68,7 @@ export function NumberField({
   return <TextField keyboardType="number-pad" value={text} onChange={changeText} {...props} />;
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  input: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0, paddingVertical: SPACING.sm, color: colors.text },
-  multiline: { minHeight: 104, textAlignVertical: 'top' },
-}));
+const styles = StyleSheet.create({
+  input: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 0, paddingVertical: SPACING.sm },
+  multiline: { minHeight: 104 },
+});

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { Controller, useController, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { FIELD_RULES } from '../../api/metadata';
 import { RowCard } from '../../components/Card';
 import { FieldError } from '../../components/form/FieldFrame';
 import { checkRules } from '../../components/form/rules';
-import { useFontProps } from '../../components/Text';
+import { Input } from '../../components/Input';
 import { useLocale } from '../../i18n';
-import { SPACING, useTheme } from '../../theme';
+import { SPACING } from '../../theme';
 import { ParticipationChoice } from './ParticipationChoice';
 import { StepperRow } from './StepperRow';
 import type { ReportCategory } from './types';
@@ -78,8 +78,6 @@ export function ReportFields({ form, category, question }: ReportFieldsProps): R
 
 function CommentRow({ form }: Pick<ReportFieldsProps, 'form'>): ReactElement {
   const { t } = useLocale();
-  const { colors, isDark } = useTheme();
-  const font = useFontProps('body');
   const { field, fieldState } = useController({
     control: form.control,
     name: 'comment',
@@ -87,16 +85,14 @@ function CommentRow({ form }: Pick<ReportFieldsProps, 'form'>): ReactElement {
   });
   return (
     <View style={styles.comment}>
-      <TextInput
-        {...font}
+      <Input
+        variant="body"
         multiline
         aria-label={t('reports.form.comment')}
         placeholder={t('reports.form.comment')}
-        placeholderTextColor={colors.textMuted}
-        keyboardAppearance={isDark ? 'dark' : 'light'}
         value={field.value}
         onChangeText={field.onChange}
-        style={[font.style, styles.input, { color: colors.text }]}
+        style={styles.input}
       />
       {fieldState.error?.message ? <FieldError message={fieldState.error.message} /> : null}
     </View>
@@ -105,5 +101,5 @@ function CommentRow({ form }: Pick<ReportFieldsProps, 'form'>): ReactElement {
 
 const styles = StyleSheet.create({
   comment: { paddingHorizontal: 14, paddingVertical: SPACING.xs },
-  input: { minHeight: 48, paddingHorizontal: 0, paddingTop: SPACING.md, textAlignVertical: 'top' },
+  input: { minHeight: 48, paddingHorizontal: 0, paddingTop: SPACING.md },
 });

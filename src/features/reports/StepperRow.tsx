@@ -1,14 +1,15 @@
 import { type ReactElement, type Ref } from 'react';
-import { TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { type FieldProps, FieldError } from '../../components/form/FieldFrame';
 import { parseWholeNumber } from '../../components/form/TextField';
 import { Icon } from '../../components/Icon';
+import { Input } from '../../components/Input';
 import { Row, Stack } from '../../components/Stack';
-import { Text, useFontProps } from '../../components/Text';
+import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useLocale } from '../../i18n';
-import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useIsLargeText, useTheme } from '../../theme';
+import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useIsLargeText } from '../../theme';
 
 const MAX_DIGIT_COUNT = 4;
 
@@ -29,8 +30,6 @@ export function StepperRow({
 }: StepperRowProps): ReactElement {
   const { t } = useLocale();
   const styles = useStyles();
-  const { colors, isDark } = useTheme();
-  const font = useFontProps('figure');
   const isLargeText = useIsLargeText();
   const number = value ?? 0;
 
@@ -64,25 +63,18 @@ export function StepperRow({
         </Stack>
         <Row gap="xs">
           {renderStepButton('decrease', Math.min(Math.max(number - 1, 0), maximum))}
-          <TextInput
-            {...font}
+          <Input
+            variant="figure"
             ref={ref}
             aria-label={label}
             value={String(value ?? '')}
             placeholder="0"
-            placeholderTextColor={colors.textMuted}
             onChangeText={text => onChange(parseWholeNumber(text.replace(/\D/g, '')))}
             maxLength={MAX_DIGIT_COUNT}
             keyboardType="number-pad"
             returnKeyType="done"
-            keyboardAppearance={isDark ? 'dark' : 'light'}
             selectTextOnFocus
-            style={[
-              font.style,
-              styles.input,
-              isLargeText && styles.wideInput,
-              Boolean(error) && styles.invalid,
-            ]}
+            style={[styles.input, isLargeText && styles.wideInput, Boolean(error) && styles.invalid]}
           />
           {renderStepButton('increase', Math.min(number + 1, maximum))}
         </Row>
@@ -104,7 +96,7 @@ const useStyles = createStyles(({ colors }) => ({
     borderRadius: RADIUS.control,
     backgroundColor: colors.surfaceRaised,
   },
-  input: { width: 60, minHeight: MIN_TOUCH_SIZE, padding: 0, textAlign: 'center', color: colors.text },
+  input: { width: 60, minHeight: MIN_TOUCH_SIZE, padding: 0, textAlign: 'center' },
   wideInput: { width: 104 },
   invalid: { color: colors.primaryText },
 }));

@@ -1,11 +1,11 @@
 import { type ReactElement, type ReactNode, useMemo, useState } from 'react';
 import { Animated, PanResponder, StyleSheet } from 'react-native';
 
+import { animateTo, DURATIONS_MS } from '../../components/motion';
 import { SPACING } from '../../theme';
 
 const START_DISTANCE = 16;
 const SWIPE_DISTANCE = 56;
-const RETURN_DURATION_MS = 160;
 
 interface SwipeAreaProps {
   /** `step` is 1 for a swipe to the left. It must keep its identity during a gesture. */
@@ -18,7 +18,7 @@ export function SwipeArea({ onSwipe, children }: SwipeAreaProps): ReactElement {
   const [offset] = useState(() => new Animated.Value(0));
   const responder = useMemo(() => {
     function slideBack(): void {
-      Animated.timing(offset, { toValue: 0, duration: RETURN_DURATION_MS, useNativeDriver: true }).start();
+      animateTo(offset, 0, DURATIONS_MS.transition);
     }
     return PanResponder.create({
       onMoveShouldSetPanResponder: (_event, { dx, dy }) =>

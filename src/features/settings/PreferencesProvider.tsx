@@ -22,6 +22,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
   const applyPreferences = useCallback(
     (applied: Preferences) => {
       void i18n.changeLanguage(resolveLanguage(platform, applied));
+      platform.setColorScheme(applied.theme ?? null);
       setPreferences(applied);
     },
     [platform],

@@ -2,6 +2,7 @@ import { API_URL } from '@env';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
+import { Appearance } from 'react-native';
 import { getCountry, getLocales, getTimeZone } from 'react-native-localize';
 
 import type { DeviceAdapters } from '../types';
@@ -17,6 +18,7 @@ export const deviceAdapters: DeviceAdapters = {
   DateTimePicker,
   pickFile,
   copyText: text => Clipboard.setString(text),
+  setColorScheme: scheme => Appearance.setColorScheme(scheme ?? 'unspecified'),
   getDeviceSettings: () => ({
     languages: getLocales().map(locale => locale.languageCode),
     region: getCountry(),

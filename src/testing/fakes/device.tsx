@@ -17,6 +17,7 @@ export function createFakeDeviceAdapters(): DeviceAdapters {
     DateTimePicker: ({ onSelect }) => <TextInput aria-label="Picker" onChangeText={onSelect} />,
     pickFile: jest.fn(async () => null),
     copyText: jest.fn(),
+    setColorScheme: jest.fn(),
     getDeviceSettings: () => ({ languages: ['en'], region: 'DE', timeZone: 'Europe/Berlin' }),
     subscribeToConnectivity: () => () => undefined,
   };
