@@ -2,6 +2,7 @@ from uuid import UUID
 
 from sqlmodel import Session, col, select
 
+from lampstand.errors import NotFoundError
 from lampstand.notifications.models import Notification, NotificationSettings, Reminder
 from lampstand.notifications.schemas import (
     MAX_NOTIFICATION_COUNT,
@@ -28,15 +29,13 @@ def list_reminder_records(database: Session, person_id: UUID) -> list[ReminderRe
 
 
 def mark_notifications_read(write: RequestWrite, *, notification_ids: list[UUID]) -> None:
-    """Ignore ids that are not the caller's, since an offline phone can name a deleted notification."""
-    notifications = write.list_rows(
-        Notification,
-        Notification.person_id == write.person.id,
-        col(Notification.id).in_(notification_ids),
-        col(Notification.read_at).is_(None),
-    )
-    for notification in notifications:
-        write.save_row(notification, {"read_at": write.now})
+    """Ignore unused ids and those of other members, since an offline phone can name a deleted one."""
+    query = select(Notification).where(col(Notification.id).in_(notification_ids))
+    for notification in write.database.exec(query).all():
+        if notification.congregation_id != write.congregation.id:
+            raise NotFoundError(Notification.__name__, notification.id)
+        if notification.person_id == write.person.id and notification.read_at is None:
+            write.save_row(notification, {"read_at": write.now})
 
 
 def save_settings(write: RequestWrite, *, values: NotificationSettingsInput) -> None:

@@ -23,5 +23,13 @@ def test_pages_hold_each_entry_of_one_instant_once(congregation, admin):
     assert len({entry["id"] for entry in first_page["entries"] + second_page["entries"]}) == 60
 
 
+def test_page_after_an_entry_of_another_congregation_is_a_404(admin, other_congregation):
+    entry = other_congregation.add_row(
+        AuditEntry, action=AuditAction.CODE_ISSUED, created_at=datetime.now(UTC)
+    )
+
+    assert admin.get("/audit-entries", before=entry.id).status_code == 404
+
+
 def test_elder_cannot_read_the_log(elder):
     assert elder.get("/audit-entries").status_code == 403

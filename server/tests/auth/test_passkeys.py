@@ -94,6 +94,14 @@ def test_admin_cannot_remove_the_passkey_of_another(congregation, authenticator)
     assert other_admin.delete(f"/auth/passkeys/{congregation.list_rows(Passkey)[0].id}").status_code == 404
 
 
+def test_admin_of_another_congregation_cannot_remove_a_passkey(
+    congregation, other_congregation, authenticator
+):
+    outsider = other_congregation.sign_in(other_congregation.add_person(role=Role.ADMIN))
+
+    assert outsider.delete(f"/auth/passkeys/{congregation.list_rows(Passkey)[0].id}").status_code == 404
+
+
 def test_registration_requires_the_second_step(pending_admin):
     assert get_error_code(register_passkey(pending_admin, Authenticator())) == (401, "mfa_required")
 

@@ -8,7 +8,9 @@ from alembic.script import ScriptDirectory
 from lampstand.migration import create_alembic_config, migrate_database
 from tests.databases import create_temporary_database
 
-REVISIONS = [script.revision for script in ScriptDirectory.from_config(create_alembic_config("")).walk_revisions()]
+REVISIONS = [
+    script.revision for script in ScriptDirectory.from_config(create_alembic_config("")).walk_revisions()
+]
 
 
 def read_rows(database_url, columns_by_table):

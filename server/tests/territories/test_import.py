@@ -1,9 +1,10 @@
 import json
 from io import BytesIO
-from zipfile import ZipFile
+from zipfile import ZIP_DEFLATED, ZipFile
 
 import pytest
 
+from lampstand.territories.file_formats import MAX_KML_BYTES
 from lampstand.territories.labels import extract_labels
 from tests.territories.builders import add_territory, build_ring, build_upload
 
@@ -48,6 +49,14 @@ def test_kmz_gives_the_same_preview_as_its_kml(elder):
         archive.writestr("doc.kml", KML)
 
     assert preview_import(elder, content.getvalue()) == preview_import(elder, KML)
+
+
+def test_kmz_that_unpacks_past_the_limit_is_refused(elder):
+    content = BytesIO()
+    with ZipFile(content, "w", ZIP_DEFLATED) as archive:
+        archive.writestr("doc.kml", KML.ljust(MAX_KML_BYTES + 1))
+
+    assert preview_import(elder, content.getvalue())["code"] == "body_too_large"
 
 
 def test_kml_number_is_read_from_extended_data(elder):

@@ -1,13 +1,14 @@
 import { buildRequest } from '../../api/request';
 import type { MutationDefinition } from '../../sync/mutation';
-import { updateRecord } from '../../sync/tables';
 import type { NotificationSettings } from './types';
 
 export const markNotificationsRead: MutationDefinition<{ ids: string[] }> = {
   type: 'notifications/markRead',
   buildRequest: body => buildRequest('post', '/notifications/reads', { body }),
   apply(tables, { ids }, { createdAt }) {
-    ids.forEach(id => updateRecord(tables.notifications, id, { readAt: createdAt }));
+    for (const id of ids.filter(candidateId => tables.notifications[candidateId]?.readAt === null)) {
+      tables.notifications[id].readAt = createdAt;
+    }
   },
   getRecordIds: () => [],
   describe: (_payload, { t }) => t('notifications.edits.markRead'),
