@@ -80,8 +80,8 @@ export const PEOPLE_SAMPLES = [
     context => {
       const { id, language, midweekTime, weekendDay, weekendTime } = getCongregationRecord(context);
       const midweekDay = context.random.pickItem([2, 3, 5]);
-const keptValues = { language, midweekTime, weekendDay, weekendTime };
-return { id, values: { ...keptValues, name: 'Riverside East', timeZone: 'Europe/Lisbon', midweekDay } };
+      const keptValues = { language, midweekTime, weekendDay, weekendTime };
+      return { id, values: { ...keptValues, name: 'Riverside East', timeZone: 'Europe/Lisbon', midweekDay } };
     },
     { sideEffects: ['meetings', 'declines'] },
   ),

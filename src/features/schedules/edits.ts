@@ -91,8 +91,10 @@ export function applyMeetingEdit(tables: Tables, meeting: Meeting | undefined, e
   Object.assign(meeting, edit.changes);
   edit.deletedPartIds?.forEach(partId => applyPartDeletion(tables, meeting, partId));
   edit.editedParts?.forEach(edited => applyPartEdit(tables.parts[edited.id], edited));
+  // Repeating a move after the additions would put the moved part before a part that was added ahead of it.
+  const isRepeated = edit.addedParts?.some(({ id }) => id in tables.parts);
   for (const { id, precedingPartIds } of edit.movedParts ?? []) {
-    if (id in tables.parts) {
+    if (id in tables.parts && !isRepeated) {
       meeting.partOrder = placePart(meeting.partOrder, id, precedingPartIds);
     }
   }
