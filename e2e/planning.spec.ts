@@ -52,6 +52,27 @@ test('two months planned offline reach the server', async ({ seed, openPhone }) 
   await expectTwoPublishedMonths(await openPhone(logins.admin));
 });
 
+test('a conflict in one meeting keeps the rest of an offline plan', async ({ seed, openPhone }) => {
+  const { logins } = await seed();
+  const [elder, admin] = [await openPhone(logins.elder), await openPhone(logins.admin)];
+  await elder.synchronize();
+  await elder.setOffline(true);
+  await planAndPublish(elder);
+  await openWeek(admin, 'Midweek', 4);
+  await admin.press('Assign someone: 3. Bible Reading');
+  await admin.press(/Last used/);
+  await admin.synchronize();
+
+  await elder.setOffline(false);
+  await elder.synchronize();
+  await admin.synchronize();
+
+  await expect(elder.getText(/1 edit/)).toBeVisible();
+  await openPlanner(admin);
+  await admin.press('Previous month');
+  await expect(admin.page.getByRole('button', { name: /All assigned/ })).toHaveCount(8);
+});
+
 test('a visitor can plan two months in the demo', async ({ openPhone }) => {
   const visitor = await openPhone();
   await visitor.press('Try demo');

@@ -82,6 +82,22 @@ test('a publisher reads the schedule after a restart without a connection', asyn
   await expect(phone.getText('1. Comfort That Lasts')).toBeVisible();
 });
 
+test('a longer talk moves a later part’s start in My Assignments', async ({ seed, openWeek, openPhone }) => {
+  const { logins } = await seed();
+  const publisher = await openPhone(logins.publisher);
+  await publisher.press('See all');
+  await expect(publisher.getText('19:31')).toBeVisible();
+  const elder = await openWeek(logins.elder, 0);
+
+  await elder.getText('2. Spiritual Gems').click();
+  await elder.fill('Minutes', '17');
+  await elder.press('Save and notify');
+  await elder.synchronize();
+  await publisher.synchronize();
+
+  await expect(publisher.getText('19:38')).toBeVisible();
+});
+
 test('a swipe to the left opens the next week', async ({ seed, openWeek }) => {
   const phone = await openWeek((await seed()).logins.publisher, 0);
 

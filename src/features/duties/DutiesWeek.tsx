@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement, useMemo, useState } from 'react';
 
 import type { Duty } from '../../api/types';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { RowCard } from '../../components/Card';
@@ -46,9 +47,8 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
   const [pickedDutyId, setPickedDutyId] = useState<string>();
   const [isPlanning, setIsPlanning] = useState(false);
   const listOccurrences = useMemo(() => createOccurrenceLister(tables), [tables]);
-  const duties = listWeekDuties(tables.duties, weekStart).filter(
-    duty => canEdit || listOccurrences(duty).length > 0,
-  );
+  const storedDuties = listWeekDuties(tables.duties, weekStart);
+  const duties = storedDuties.filter(duty => listOccurrences(duty).length > 0);
   const isHidden = (duty: Duty): boolean => listOccurrences(duty).some(({ isPublished }) => !isPublished);
 
   function describeDates(duty: Duty): string {
@@ -59,7 +59,7 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
     );
     // A narrow row wraps between dates, not within one.
     const text = dates.map(date => date.replace(/ /g, '\u00a0')).join(' · ');
-    return capitalizeText(text) || t('duties.noMeeting');
+    return capitalizeText(text);
   }
 
   const autoAssignButton = !isPast && (
@@ -74,7 +74,7 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
 
   return (
     <Stack>
-      {duties.length === 0 && (
+      {storedDuties.length === 0 && (
         <EmptyState
           icon="clipboard-outline"
           title={t('duties.empty.title')}
@@ -93,7 +93,7 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
           )}
         </EmptyState>
       )}
-      {canEdit && duties.length > 0 && (
+      {canEdit && storedDuties.length > 0 && (
         <ButtonRow>
           {autoAssignButton}
           <Button
@@ -103,6 +103,9 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
             onPress={() => navigation.navigate('DutyForm', { weekStart })}
           />
         </ButtonRow>
+      )}
+      {duties.length < storedDuties.length && (
+        <Banner icon="calendar-clear-outline" color="accent" message={t('duties.noMeeting')} />
       )}
       {canEdit && duties.some(isHidden) && (
         <Text variant="secondary" color="textMuted">

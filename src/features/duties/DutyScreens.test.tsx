@@ -138,3 +138,16 @@ it('deletes a duty after a confirmation', async () => {
 
   expect(server.tables.duties.duty).toBeUndefined();
 });
+
+it('asks nobody to be assigned in an assembly week', async () => {
+  await renderScreen(
+    'Schedules',
+    { tab: 'duties' },
+    {
+      arrange: tables => Object.values(tables.meetings).forEach(meeting => (meeting.type = 'assembly')),
+    },
+  );
+
+  expect(screen.getByText('There are no duties at a meeting that is not held.')).toBeOnTheScreen();
+  expect(screen.queryByText('Microphones')).not.toBeOnTheScreen();
+});

@@ -5,7 +5,7 @@ import { countDaysBetween } from '../../lib/dates';
 import type { Tables } from '../../sync/tables';
 import { isDutyOpen } from './dutyTypes';
 
-export interface GroupCandidate {
+interface GroupCandidate {
   group: Group;
   /** The group's closest other cleaning, earlier or later. */
   closestDate?: string;

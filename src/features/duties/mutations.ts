@@ -31,7 +31,7 @@ export const createDuties: MutationDefinition<{ duties: Duty[] }> = {
     locale.t('duties.edits.create', { count: duties.length, duty: describeDuty(duties[0], locale) }),
 };
 
-/** Fills or opens any number of duties, all or none: one tap, an auto-assignment, or its undo. */
+/** Fills or opens duties of one week, all or none: one tap, an auto-assignment, or its undo. */
 export const assignDuties: MutationDefinition<Schemas['DutyAssignments']> = {
   type: 'duties/assignDuties',
   buildRequest: body => buildRequest('post', '/duties/assignments', { body }),

@@ -5,6 +5,7 @@ import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { type Translate, useLocale } from '../../i18n';
+import { joinDetails } from '../../lib/text';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useIsWaiting } from '../../store/hooks';
 import { isMeetingHeld } from '../schedules/agenda';
@@ -17,12 +18,12 @@ function describeProgress({ meeting, status, totalCount, openCount }: MeetingSum
   if (status === 'notStarted') {
     return t('planning.planner.notStarted');
   }
-  if (!isMeetingHeld(meeting)) {
-    return meeting.noMeetingReason || t(`schedules.meetingTypes.${meeting.type}`);
-  }
-  return openCount > 0
-    ? t('planning.planner.openCount', { count: openCount, totalCount })
-    : t('planning.planner.allAssigned');
+  const typeName = meeting.type !== 'regular' && t(`schedules.meetingTypes.${meeting.type}`);
+  const progress =
+    openCount > 0
+      ? t('planning.planner.openCount', { count: openCount, totalCount })
+      : t('planning.planner.allAssigned');
+  return joinDetails([typeName, isMeetingHeld(meeting) ? progress : meeting.noMeetingReason]);
 }
 
 export function MeetingSummaryRow({ summary }: { summary: MeetingSummary }): ReactElement {

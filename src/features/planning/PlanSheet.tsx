@@ -90,6 +90,7 @@ export function PlanSheet({ onAutoAssign, onCreate, onClose }: PlanSheetProps): 
       )}
       <Text variant="secondary" color="textMuted">
         {t('planning.planner.planHint')}
+        {contents.includes('duties') && ` ${t('planning.planner.cleaningHint')}`}
       </Text>
     </Sheet>
   );

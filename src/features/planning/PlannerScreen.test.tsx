@@ -143,6 +143,14 @@ it('flags a meeting whose assignees are away', async () => {
   expect(screen.getByText('1 away or double-booked')).toBeOnTheScreen();
 });
 
+it('omits past meetings that nobody planned', async () => {
+  await renderScreen('Planner', undefined, {
+    arrange: tables => Object.assign(tables, { meetings: {}, parts: {} }),
+  });
+
+  expect(screen.getByText('0 of 6 meetings published')).toBeOnTheScreen();
+});
+
 it('denies a publisher', async () => {
   await renderScreen('Planner', undefined, { viewer: 'publisher' });
 

@@ -5,6 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { RowCard } from '../../components/Card';
+import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
 import { PeriodSwitcher } from '../../components/PeriodSwitcher';
 import { Screen } from '../../components/Screen';
@@ -122,6 +123,7 @@ function Planner(): ReactElement {
           action={{ label: t('planning.planner.review'), onPress: () => setSheet('review') }}
         />
       )}
+      {summaries.length === 0 && <EmptyState icon="calendar" title={t('planning.planner.emptyMonth')} />}
       {Array.from(
         groupBy(summaries, ({ meeting }) => meeting.weekStart),
         ([weekStart, weekSummaries]) => (

@@ -8,7 +8,7 @@ import { selectToday } from '../../store/selectors';
 
 const MAX_WEEK_COUNT = 26;
 
-export interface WeekSpan {
+interface WeekSpan {
   firstWeekStart: string;
   weekCount: number;
 }

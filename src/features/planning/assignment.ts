@@ -10,8 +10,7 @@ import { listPositions, type Position } from '../schedules/positions';
 
 const EPOCH_MONDAY = '2001-01-01';
 
-export type AssignmentSource =
-  { kind: 'part'; part: Part; position: Position } | { kind: 'duty'; duty: Duty };
+type AssignmentSource = { kind: 'part'; part: Part; position: Position } | { kind: 'duty'; duty: Duty };
 
 /** One person's position in a part, or one duty. It is open while `personId` is null. */
 export interface Assignment {

@@ -130,6 +130,17 @@ it('moves an earlier choice to fill an assignment that only that person can take
   ]);
 });
 
+it('leaves a duty open rather than a part', () => {
+  const tables = createCongregationTables();
+  addPerson(tables, 'brother', { eligibility: ['bible_reading', 'sound'] });
+  addPerson(tables, 'away', { eligibility: ['bible_reading'] });
+  addAbsence(tables, 'away', '2027-01-01', '2027-01-31');
+
+  const filled = listFilled(autoAssign(tables, addWeeks(tables, 1, { hasDuties: true })));
+
+  expect(filled.map(({ eligibility }) => eligibility)).toEqual(['bible_reading']);
+});
+
 it.each([2, 3, 30])('leaves open only what no matching can fill, for 30 people from seed %i', seed => {
   const tables = createRandomCongregation(30, seed);
   const scope = addWeeks(tables, 26, { kinds: ['midweek', 'weekend'], hasDuties: true });

@@ -9,8 +9,7 @@ export interface AutoAssignScope {
   dutyIds?: string[];
 }
 
-export type OpenReason =
-  'nobodyEligible' | 'noPartner' | 'needsStudent' | 'allAway' | 'allBusy' | 'allAwayOrBusy';
+type OpenReason = 'nobodyEligible' | 'noPartner' | 'needsStudent' | 'allAway' | 'allBusy' | 'allAwayOrBusy';
 
 /** What auto-assign decided for one open assignment. */
 export type Decision =
@@ -22,14 +21,25 @@ function getStudent(assignment: Assignment): Assignment | undefined {
   return assignment.eligibility === 'assistant' ? assignment.partner : undefined;
 }
 
-/** Week by week, fewest eligible people first. Prayers come last, since they combine with anything. */
+/**
+ * A lower value is filled first, so a shortage leaves a duty open rather than a part. Demonstrations rank
+ * with the duties, since the assistant rule keeps a pair from being freed. Prayers combine with anything.
+ */
+function getPriority({ source, eligibility, isStudentPart, partner }: Assignment): number {
+  if (eligibility === 'prayer') {
+    return 2;
+  }
+  return source.kind === 'duty' || (isStudentPart && partner) ? 1 : 0;
+}
+
+/** Week by week, then by priority, then fewest eligible people first. */
 function sortByDifficulty(roster: Roster, assignments: Assignment[]): Assignment[] {
   const countEligible = (assignment: Assignment): number =>
     roster.listEligible((getStudent(assignment) ?? assignment).eligibility).length;
   return [...assignments].sort(
     (first, second) =>
       first.weekIndex - second.weekIndex ||
-      Number(first.eligibility === 'prayer') - Number(second.eligibility === 'prayer') ||
+      getPriority(first) - getPriority(second) ||
       countEligible(first) - countEligible(second) ||
       // The keys of a student and their assistant are adjacent, in that order.
       (first.key < second.key ? -1 : 1),
@@ -61,8 +71,7 @@ class AutoAssigner {
       return;
     }
     const ranking = rankCandidates(this.roster, assignment, this.range);
-    const suggestion =
-      suggestCandidate(this.roster, assignment, ranking) ?? this.freeCandidate(assignment, ranking);
+    const suggestion = this.findSuggestion(assignment, ranking, new Set());
     if (suggestion) {
       this.accept(assignment, suggestion);
     } else {
@@ -78,17 +87,33 @@ class AutoAssigner {
     this.decisions.set(assignment, { assignment, suggestion });
   }
 
-  /** Frees a candidate who is busy with an earlier decision of this run, by giving that to someone else. */
-  private freeCandidate(assignment: Assignment, ranking: Candidate[]): Suggestion | undefined {
+  /**
+   * Returns a free candidate. If there is none, it searches for an augmenting path: it frees a candidate
+   * by giving their earlier decision of this run to someone else, who may have to be freed in turn.
+   */
+  private findSuggestion(
+    assignment: Assignment,
+    ranking: Candidate[],
+    visitedIds: Set<string>,
+  ): Suggestion | undefined {
+    const suggestion = suggestCandidate(this.roster, assignment, ranking);
+    if (suggestion) {
+      return suggestion;
+    }
     for (const candidate of ranking) {
       const { conflict, profile } = candidate;
-      if (conflict?.type !== 'busy' || !this.decisions.has(conflict.assignment)) {
+      if (
+        conflict?.type !== 'busy' ||
+        !this.decisions.has(conflict.assignment) ||
+        visitedIds.has(profile.id)
+      ) {
         continue;
       }
+      visitedIds.add(profile.id);
       const others = rankCandidates(this.roster, conflict.assignment, this.range).filter(
-        other => other.profile !== profile,
+        other => !visitedIds.has(other.profile.id),
       );
-      const replacement = suggestCandidate(this.roster, conflict.assignment, others);
+      const replacement = this.findSuggestion(conflict.assignment, others, visitedIds);
       if (replacement) {
         this.accept(conflict.assignment, replacement);
         if (!findConflict(this.roster, assignment, profile.id)) {

@@ -36,11 +36,14 @@ export function countAssignments(
   };
 }
 
+/** Omits past meetings that nobody planned. */
 export const selectMonthSummaries = createAppSelector(
-  [selectTables, selectConflicts, (_state: RootState, month: string) => month],
-  (tables, conflicts, month): MeetingSummary[] =>
+  [selectTables, selectConflicts, selectToday, (_state: RootState, month: string) => month],
+  (tables, conflicts, today, month): MeetingSummary[] =>
     listRangeMeetings(tables, listWeekStarts(getFirstDay(month), getLastDay(month)), ENUM_VALUES.MeetingKind)
-      .filter(({ meeting }) => getMonth(meeting.date) === month)
+      .filter(
+        ({ meeting, template }) => getMonth(meeting.date) === month && (!template || meeting.date >= today),
+      )
       .map(({ meeting, template }) => ({
         meeting,
         status: template ? 'notStarted' : meeting.status,

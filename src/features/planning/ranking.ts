@@ -114,7 +114,7 @@ export function rankCandidates(
     );
 }
 
-export type Criterion =
+type Criterion =
   | 'partnerAvailable'
   | 'freeAtMeeting'
   | 'rested'

@@ -1,5 +1,6 @@
 import { showToast } from '../../components/toast';
 import { useLocale } from '../../i18n';
+import { groupBy } from '../../lib/collections';
 import { useSubmitMutation, useWorkspace } from '../../store/hooks';
 import { selectTables } from '../../store/selectors';
 import { assignDuties, createDuties } from '../duties/mutations';
@@ -27,11 +28,18 @@ export function useAutoAssign(): AutoAssignActions {
     );
   }
 
+  /** The server refuses a mutation as a whole, so one for each meeting or week confines a conflict to it. */
   async function submitChanges({ positions, duties }: Changes): Promise<boolean> {
-    return (
-      (positions.length === 0 || (await submitMutation(assignPositions, { assignments: positions }))) &&
-      (duties.length === 0 || (await submitMutation(assignDuties, { assignments: duties })))
-    );
+    const tables = selectTables(store.getState());
+    const positionsByMeeting = groupBy(positions, ({ partId }) => tables.parts[partId].meetingId);
+    const dutiesByWeek = groupBy(duties, ({ dutyId }) => tables.duties[dutyId].weekStart);
+    const results = await Promise.all([
+      ...Array.from(positionsByMeeting.values(), assignments =>
+        submitMutation(assignPositions, { assignments }),
+      ),
+      ...Array.from(dutiesByWeek.values(), assignments => submitMutation(assignDuties, { assignments })),
+    ]);
+    return results.every(Boolean);
   }
 
   return {

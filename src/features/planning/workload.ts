@@ -6,7 +6,7 @@ import type { Roster } from './Roster';
 
 const NAMED_KIND_COUNT = 3;
 
-export interface WorkloadFilter {
+interface WorkloadFilter {
   fromDate: string;
   toDate: string;
   /** Null counts every part and duty. */

@@ -2,7 +2,7 @@ import type { Meeting, Part } from '../../api/types';
 import { generateId } from '../../lib/ids';
 import { buildPart, type MeetingWithParts } from './templates';
 
-export type PartContent = Pick<Part, 'type'> & Partial<Pick<Part, 'title' | 'minutes' | 'songNumber'>>;
+type PartContent = Pick<Part, 'type'> & Partial<Pick<Part, 'title' | 'minutes' | 'songNumber'>>;
 
 /** Returns one part for each of `contents`. It takes the id and people of an unused `existing` part of its type. */
 export function reuseParts(meeting: Meeting, existing: Part[], contents: PartContent[]): Part[] {

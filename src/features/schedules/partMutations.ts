@@ -40,7 +40,7 @@ export const deletePart: MutationDefinition<{ id: string; meetingId: string }> =
   describeCurrent: ({ id }, locale, tables) => describeCurrentPart(id, locale, tables),
 };
 
-/** Fills or opens any number of positions, all or none: one tap, an auto-assignment, or its undo. */
+/** Fills or opens positions of one meeting, all or none: one tap, an auto-assignment, or its undo. */
 export const assignPositions: MutationDefinition<{ assignments: Schemas['PositionAssignment'][] }> = {
   type: 'schedules/assignPositions',
   buildRequest: ({ assignments }) =>
@@ -62,6 +62,7 @@ export const assignPositions: MutationDefinition<{ assignments: Schemas['Positio
   describe: ({ assignments }, locale, tables) =>
     locale.t('schedules.edits.assign', {
       count: assignments.length,
+      meeting: describeMeeting(tables.meetings[tables.parts[assignments[0]?.partId]?.meetingId], locale),
       part: describePart(tables.parts[assignments[0]?.partId], locale, tables),
       values: describePartEdit({ changes: {}, positions: assignments.slice(0, 1) }, locale, tables),
     }),

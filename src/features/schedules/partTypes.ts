@@ -10,7 +10,7 @@ export interface PartRole {
   eligibility: Eligibility;
 }
 
-export interface PartTypeInfo {
+interface PartTypeInfo {
   /** Absent if the type occurs in both meetings. */
   meetingKind?: MeetingKind;
   /** Absent if the part takes the section of its neighbours. */

@@ -6,7 +6,7 @@ import { hasOutline } from './partForm';
 
 export type Talk = Schemas['TalkRecord'];
 
-export interface Visitor {
+interface Visitor {
   name: string;
   congregation: string;
 }
