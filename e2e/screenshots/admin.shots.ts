@@ -21,6 +21,7 @@ test('administration', async ({ seed, openPhone, t, capture }) => {
   const phone = await openPhone(admin);
   await addVirtualAuthenticator(phone);
   await phone.openTab(t('common.tabs.More'));
+  await capture(phone, 'more');
   await phone.press(t('admin.title'));
   await capture(phone, 'admin');
 

@@ -31,6 +31,25 @@ test('planner', async ({ seed, openPhone, t, capture }) => {
   await capture(phone, 'absence-form');
 });
 
+test('planning while nobody is eligible', async ({ seed, openPhone, t, capture }) => {
+  const { logins } = await seed(({ tables }) =>
+    Object.values(tables.profiles).forEach(profile => (profile.eligibility = [])),
+  );
+  const phone = await openPhone(logins.admin);
+  await openWeek(phone, t('schedules.kinds.midweek'), 5, t);
+  await phone.press(t('schedules.unplanned.useTemplate'));
+  await phone.press(t('schedules.assignSomeone'));
+  await capture(phone, 'picker-empty');
+  await closeSheet(phone, t('common.close'));
+
+  await phone.press(t('planning.auto.title'));
+  await capture(phone, 'planner-nobody-eligible');
+  await closeSheet(phone, t('common.close'));
+
+  await phone.press(t('schedules.publish.action'));
+  await capture(phone, 'schedules-publish-warning');
+});
+
 test('duties', async ({ seed, openPhone, t, capture }) => {
   const { logins } = await seed();
   const phone = await openPhone(logins.admin);

@@ -75,7 +75,7 @@ def edit_meeting(write: RequestWrite, meeting_id: UUID, edit: MeetingEdit) -> No
             parts.edit_part(write, meeting, get_meeting_part(write, meeting, edited.id), edited)
         for moved in edit.moved_parts:
             part = get_meeting_part(write, meeting, moved.id)
-            parts.place_part(write, meeting, part.id, moved.preceding_part_ids)
+            parts.insert_part_id(write, meeting, part.id, moved.preceding_part_ids)
             notify_of_move(write, meeting, part)
         for added in edit.added_parts:
             parts.add_part(write, meeting, added)

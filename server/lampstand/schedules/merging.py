@@ -23,7 +23,7 @@ def check_deletion_conflict(write: RequestWrite, row: MergeableRow) -> None:
         check_field_conflict(write, row, field_name)
 
 
-def claim_field(write: RequestWrite, row: MergeableRow, field_name: str) -> None:
+def record_field_edit(write: RequestWrite, row: MergeableRow, field_name: str) -> None:
     """Record that `write` changes the field, unless that is a conflict."""
     check_field_conflict(write, row, field_name)
     edit = {"version": write.congregation.version + 1, "device_id": write.device_id}
@@ -34,7 +34,7 @@ def merge_fields(write: RequestWrite, row: MergeableRow, values: Mapping[str, An
     """Apply the `values` that differ from those of `row`, and return their field names."""
     changes = {name: value for name, value in values.items() if getattr(row, name) != value}
     for field_name in changes:
-        claim_field(write, row, field_name)
+        record_field_edit(write, row, field_name)
     if changes:
         write.save_row(row, changes)
     return set(changes)

@@ -33,7 +33,9 @@ def build_part(meeting: Meeting, values: PartInput) -> Part:
     )
 
 
-def place_part(write: RequestWrite, meeting: Meeting, part_id: UUID, preceding_part_ids: list[UUID]) -> None:
+def insert_part_id(
+    write: RequestWrite, meeting: Meeting, part_id: UUID, preceding_part_ids: list[UUID]
+) -> None:
     """Position a part relative to its neighbours, so that concurrent moves and additions all apply."""
     order = [other_id for other_id in meeting.part_order if other_id != part_id]
     anchor_ids = [other_id for other_id in preceding_part_ids if other_id in order]
@@ -48,7 +50,7 @@ def add_part(write: RequestWrite, meeting: Meeting, values: AddedPart) -> None:
     part = build_part(meeting, values)
     write.create_row(part)
     check_positions(write, meeting, part, merge_positions(write, part, values.positions))
-    place_part(write, meeting, part.id, values.preceding_part_ids)
+    insert_part_id(write, meeting, part.id, values.preceding_part_ids)
 
 
 def edit_part(write: RequestWrite, meeting: Meeting, part: Part, edit: PartEdit) -> None:

@@ -11,7 +11,7 @@ from lampstand.errors import ApiError
 from lampstand.people.eligibility import get_eligible_person
 from lampstand.people.models import Eligibility, Person
 from lampstand.schedules.inputs import PositionField, PositionInput
-from lampstand.schedules.merging import claim_field
+from lampstand.schedules.merging import record_field_edit
 from lampstand.schedules.models import Meeting, MeetingType, Part, PartType
 from lampstand.schedules.part_types import PART_RULES, PartRules
 from lampstand.sync.write import RequestWrite, Write
@@ -57,7 +57,7 @@ def merge_positions(write: RequestWrite, part: Part, inputs: Iterable[PositionIn
     for values in inputs:
         position = Position(values.room, values.field)
         if get_person_id(part, position) != values.person_id:
-            claim_field(write, part, f"{position.room}.{position.field}")
+            record_field_edit(write, part, f"{position.room}.{position.field}")
             set_person_id(write, part, position, values.person_id)
             changed_positions.append(position)
     return changed_positions

@@ -3,7 +3,7 @@ import { groupBy, sortBy } from '../../lib/collections';
 import { addMinutes } from '../../lib/dates';
 import { findRecord, type Tables } from '../../sync/tables';
 import { buildAgenda, isMeetingHeld, listMeetingParts } from '../schedules/agenda';
-import { listPositions, type Position } from '../schedules/positions';
+import { getPositionId, listPositions, type Position } from '../schedules/positions';
 
 export { describeAssignment } from './describeAssignment';
 
@@ -54,7 +54,7 @@ function listPartAssignments(tables: AssignmentTables, personId: string, meeting
         // A chairman, a counselor and an outgoing speaker are occupied for the whole meeting.
         const startTime = position.role.name === 'chairman' ? undefined : item?.startTime;
         return {
-          key: `${part.id}:${position.room}:${position.field}`,
+          key: getPositionId(part.id, position),
           targetType: 'part',
           targetId: part.id,
           date: meeting.date,

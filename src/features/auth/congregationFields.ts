@@ -11,12 +11,12 @@ export type CongregationInput = Schemas['CongregationInput'];
 type Field = FieldDefinition<CongregationInput>;
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-const PLACE_ZONE_PATTERN = /^(Africa|America|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+const GEOGRAPHIC_ZONE_PATTERN = /^(Africa|America|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
 
 export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
 
 function listTimeZoneOptions(initialTimeZone: string): Option<string>[] {
-  const names = moment.tz.names().filter(name => PLACE_ZONE_PATTERN.test(name));
+  const names = moment.tz.names().filter(name => GEOGRAPHIC_ZONE_PATTERN.test(name));
   return [...new Set([initialTimeZone, ...names])].map(value => ({
     value,
     label: value.replace(/_/g, ' ').split('/').reverse().join(', '),

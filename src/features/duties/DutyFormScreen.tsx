@@ -9,11 +9,11 @@ import { FormFields } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
-import { capitalizeText } from '../../i18n/format';
 import { addDays } from '../../lib/dates';
 import { generateId } from '../../lib/ids';
 import { useHasRight, useSubmitFormMutation, useTable } from '../../store/hooks';
 import { findRecord } from '../../sync/tables';
+import { listDayOptions } from '../schedules/dayOptions';
 import { DUTY_TYPES, type DutyTiming, type DutyType, getDutyName } from './dutyTypes';
 import { createDuties, deleteDuty, rescheduleDuty } from './mutations';
 import { getDefaultTiming } from './templates';
@@ -38,12 +38,12 @@ function getTiming({ type, meetingKinds, date, time }: DutyValues): DutyTiming {
 }
 
 function DutyForm({ weekStart, duty }: { weekStart: string; duty?: Duty }): ReactElement {
-  const { t, formatDate, formatDateRange } = useLocale();
+  const locale = useLocale();
+  const { t, formatDateRange } = locale;
   const confirm = useConfirm();
   const submitMutation = useSubmitFormMutation();
   const form = useForm({ defaultValues: getInitialValues(weekStart, duty) });
   const isCleaning = useWatch({ control: form.control, name: 'type' }) === 'cleaning';
-  const weekDates = Array.from({ length: 7 }, (_, offset) => addDays(weekStart, offset));
 
   function saveDuty(values: DutyValues): Promise<boolean> {
     const timing = getTiming(values);
@@ -69,7 +69,7 @@ function DutyForm({ weekStart, duty }: { weekStart: string; duty?: Duty }): Reac
     <FormScreen
       form={form}
       title={duty ? getDutyName(duty.type, t) : t('duties.add')}
-      subtitle={formatDateRange(weekStart, weekDates[6])}
+      subtitle={formatDateRange(weekStart, addDays(weekStart, 6))}
       onSubmit={saveDuty}
       deleteAction={duty && { label: t('duties.delete'), onDelete: () => confirmDeletion(duty) }}
     >
@@ -95,10 +95,7 @@ function DutyForm({ weekStart, duty }: { weekStart: string; duty?: Duty }): Reac
             kind: 'select',
             name: 'date',
             label: t('duties.day'),
-            options: weekDates.map(value => ({
-              value,
-              label: capitalizeText(formatDate(value, 'weekdayDayMonth')),
-            })),
+            options: listDayOptions(weekStart, locale),
           },
           isCleaning && { kind: 'time', name: 'time', label: t('duties.time') },
         ]}

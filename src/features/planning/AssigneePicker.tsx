@@ -3,7 +3,7 @@ import { type ReactElement, useMemo } from 'react';
 import type { Meeting, Part } from '../../api/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables } from '../../store/selectors';
-import type { PositionKey } from '../schedules/positions';
+import { getPositionId, type PositionKey } from '../schedules/positions';
 import { listPartAssignments } from './assignment';
 import { CandidateSheet } from './CandidateSheet';
 import { Roster } from './Roster';
@@ -25,7 +25,7 @@ export function PartAssigneePicker({
   ...sheetProps
 }: PartAssigneePickerProps): ReactElement | null {
   const tables = useAppSelector(selectTables);
-  const { room, field } = position;
+  const positionId = getPositionId(part.id, position);
   const { roster, assignment } = useMemo(() => {
     const partOrder = [...new Set([...meeting.partOrder, part.id])];
     return {
@@ -34,11 +34,8 @@ export function PartAssigneePicker({
         meetings: { ...tables.meetings, [meeting.id]: { ...meeting, partOrder } },
         parts: { ...tables.parts, [part.id]: part },
       }),
-      assignment: listPartAssignments(meeting, part).find(
-        ({ source }) =>
-          source.kind === 'part' && source.position.room === room && source.position.field === field,
-      ),
+      assignment: listPartAssignments(meeting, part).find(({ key }) => key === positionId),
     };
-  }, [tables, meeting, part, room, field]);
+  }, [tables, meeting, part, positionId]);
   return assignment ? <CandidateSheet roster={roster} assignment={assignment} {...sheetProps} /> : null;
 }

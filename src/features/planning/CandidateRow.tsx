@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import type { Assignment } from './assignment';
-import { describeCaution, describeConflict, describeLastUse } from './candidateTexts';
+import { describeWarning, describeConflict, describeLastUse } from './candidateTexts';
 import type { Candidate } from './ranking';
 import type { Conflict } from './rules';
 
@@ -39,7 +39,7 @@ export function CandidateRow({
   const locale = useLocale();
   const { conflict, profile } = candidate;
   const isCurrent = profile.id === assignment.personId;
-  const caution = !conflict && describeCaution(assignment, candidate, locale);
+  const warning = !conflict && describeWarning(assignment, candidate, locale);
   return (
     <ListRow
       leading={<Avatar name={name} />}
@@ -58,9 +58,9 @@ export function CandidateRow({
       isHighlighted={isCurrent}
       onPress={onPress}
     >
-      {caution ? (
+      {warning ? (
         <Text variant="secondary" color="warning">
-          {caution}
+          {warning}
         </Text>
       ) : null}
     </ListRow>

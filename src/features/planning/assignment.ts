@@ -6,7 +6,7 @@ import type { Tables } from '../../sync/tables';
 import { createOccurrenceLister, getMeetingKey, type Occurrence } from '../duties/dutyDates';
 import { getPartTitle, getRoomName, isMeetingHeld, listMeetingParts } from '../schedules/agenda';
 import { PART_TYPES } from '../schedules/partTypes';
-import { listPositions, type Position } from '../schedules/positions';
+import { getPositionId, listPositions, type Position } from '../schedules/positions';
 
 const EPOCH_MONDAY = '2001-01-01';
 
@@ -39,7 +39,7 @@ export function listPartAssignments(meeting: Meeting, part: Part): Assignment[] 
   for (const position of listPositions(meeting, part)) {
     const partner = position.field === 'assistantId' ? assignments.at(-1) : undefined;
     const assignment: Assignment = {
-      key: `${part.id}:${position.room}:${position.field}`,
+      key: getPositionId(part.id, position),
       source: { kind: 'part', part, position },
       eligibility: position.role.eligibility,
       personId: position.personId,

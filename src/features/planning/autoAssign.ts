@@ -2,7 +2,7 @@ import type { Tables } from '../../sync/tables';
 import type { Assignment } from './assignment';
 import { type Candidate, rankCandidates, type Suggestion, suggestCandidate, type WeekRange } from './ranking';
 import { Roster } from './Roster';
-import { findConflict } from './rules';
+import { findConflict, listPermitted } from './rules';
 
 export interface AutoAssignScope {
   meetingIds?: string[];
@@ -116,7 +116,9 @@ class AutoAssigner {
       const replacement = this.findSuggestion(conflict.assignment, others, visitedIds);
       if (replacement) {
         this.accept(conflict.assignment, replacement);
-        if (!findConflict(this.roster, assignment, profile.id)) {
+        // The path may have replaced the partner, which changes who is permitted.
+        const isPermitted = listPermitted(this.roster, assignment).includes(profile);
+        if (isPermitted && !findConflict(this.roster, assignment, profile.id)) {
           return { candidate, reason: 'only' };
         }
       }

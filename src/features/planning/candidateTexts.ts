@@ -32,7 +32,7 @@ export function describeLastUse(
 }
 
 /** Returns what speaks against a free candidate and is not evident from the last use, if anything. */
-export function describeCaution(
+export function describeWarning(
   assignment: Assignment,
   candidate: Candidate,
   { t, formatDate }: Locale,

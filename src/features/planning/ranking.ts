@@ -7,7 +7,7 @@ import { canWorkTogether, type Conflict, findConflict, isAtSameMeeting, listPerm
 /** Workload is counted this far before and after the weeks that are being planned. */
 export const WORKLOAD_MARGIN_WEEKS = 8;
 const PARTNER_ROTATION_WEEKS = 26;
-const STUDENT_REST_WEEKS = 4;
+const STUDENT_INTERVAL_WEEKS = 4;
 /** Stands for "never" in a comparison of waits. */
 const UNLIMITED_WEEKS = Number.MAX_SAFE_INTEGER;
 
@@ -117,7 +117,7 @@ export function rankCandidates(
 type Criterion =
   | 'partnerAvailable'
   | 'freeAtMeeting'
-  | 'rested'
+  | 'noRecentPart'
   | 'newPartner'
   | 'variety'
   | 'fewest'
@@ -136,7 +136,7 @@ function listCriteria(
   assignment: Assignment,
 ): [Criterion, (candidate: Candidate) => number][] {
   const { partner, isStudentPart } = assignment;
-  const getRestDeficit = ({ closest }: Candidate, weekCount: number): number =>
+  const getIntervalDeficit = ({ closest }: Candidate, weekCount: number): number =>
     isStudentPart ? Math.max(weekCount - countWeeksApart(assignment, closest), 0) : 0;
   const freePartners =
     partner?.personId === null &&
@@ -148,13 +148,13 @@ function listCriteria(
         Number(freePartners && !freePartners.some(other => canWorkTogether(assignment, profile, other))) || 0,
     ],
     ['freeAtMeeting', ({ isAtMeeting }) => Number(isAtMeeting)],
-    ['rested', candidate => getRestDeficit(candidate, 2)],
+    ['noRecentPart', candidate => getIntervalDeficit(candidate, 2)],
     ['newPartner', ({ hasRecentPartner }) => Number(hasRecentPartner)],
-    // A reading or a student talk goes round everyone in turn; demonstrations then even out the totals.
+    // A reading or a student talk rotates through everyone; demonstrations then even out the totals.
     ['longestWait', ({ lastUse }) => (isStudentPart && !partner ? -countWeeksApart(assignment, lastUse) : 0)],
     ['variety', ({ lastUse }) => Number(countWeeksApart(assignment, lastUse) <= 1)],
     ['fewest', ({ sameKindCount }) => sameKindCount],
-    ['rested', candidate => getRestDeficit(candidate, STUDENT_REST_WEEKS)],
+    ['noRecentPart', candidate => getIntervalDeficit(candidate, STUDENT_INTERVAL_WEEKS)],
     ['roleTurn', ({ roleSurplus }) => Math.sign(roleSurplus)],
   ];
 }

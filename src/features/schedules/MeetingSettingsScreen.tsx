@@ -8,11 +8,11 @@ import { FormFields } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
-import { capitalizeText } from '../../i18n/format';
 import { addDays } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
 import { useAppSelector, useHasRight } from '../../store/hooks';
 import { isMeetingHeld } from './agenda';
+import { listDayOptions } from './dayOptions';
 import { pickChanges } from './edits';
 import {
   applySettings,
@@ -35,7 +35,8 @@ export function MeetingSettingsScreen({
 }: StaticScreenProps<{ weekStart: string; kind: MeetingKind }>): ReactElement {
   const { weekStart, kind } = route.params;
   const otherKind = kind === 'midweek' ? 'weekend' : 'midweek';
-  const { t, formatDate, formatDateRange } = useLocale();
+  const locale = useLocale();
+  const { t, formatDateRange } = locale;
   const changeMeetings = useMeetingChange();
   const current = useAppSelector(state => selectMeetingOrTemplate(state, weekStart, kind));
   const otherType = useAppSelector(
@@ -84,7 +85,6 @@ export function MeetingSettingsScreen({
   if (!useHasRight('schedules')) {
     return <UnavailableScreen reason="forbidden" />;
   }
-  const dates = Array.from({ length: 7 }, (_, index) => addDays(weekStart, index));
   return (
     <FormScreen
       form={form}
@@ -131,10 +131,7 @@ export function MeetingSettingsScreen({
             kind: 'select',
             name: 'date',
             label: t('schedules.settings.day'),
-            options: dates.map(value => ({
-              value,
-              label: capitalizeText(formatDate(value, 'weekdayDayMonth')),
-            })),
+            options: listDayOptions(weekStart, locale),
           },
           isHeld && { kind: 'time', name: 'time', label: t('schedules.settings.time') },
           isHeld &&

@@ -8,21 +8,16 @@ import { useAppSelector, useTable } from '../../store/hooks';
 import { getPersonName } from '../people/selectors';
 import { selectConflicts } from '../planning/selectors';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
-import type { Position } from './positions';
+import { getPositionId, type Position } from './positions';
 
 /** Warns that the position's person has declined, is away, or has a second assignment at the meeting. */
-function PositionWarning({
-  part,
-  position: { personId, room, field },
-}: {
-  part: Part;
-  position: Position;
-}): ReactElement | null {
+function PositionWarning({ part, position }: { part: Part; position: Position }): ReactElement | null {
+  const { personId } = position;
   const locale = useLocale();
   const { t } = locale;
   const name = getPersonName(useTable('people'), personId, locale);
   const conflictType = useAppSelector(
-    state => selectConflicts(state).get(`${part.id}:${room}:${field}`)?.type,
+    state => selectConflicts(state).get(getPositionId(part.id, position))?.type,
   );
   const hasDeclined = Object.values(useTable('declines')).some(
     decline => decline.targetId === part.id && decline.personId === personId,
@@ -42,7 +37,7 @@ export function PartBadges({ part, positions }: { part: Part; positions: Positio
   return (
     <Row wrap gap="xs">
       {positions.map(position => (
-        <PositionWarning key={`${position.room}:${position.field}`} part={part} position={position} />
+        <PositionWarning key={getPositionId(part.id, position)} part={part} position={position} />
       ))}
       <WaitingBadge recordId={part.id} />
     </Row>

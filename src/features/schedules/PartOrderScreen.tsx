@@ -15,7 +15,7 @@ import { useHasRight, useSubmitMutation, useTable } from '../../store/hooks';
 import { findRecord } from '../../sync/tables';
 import { SPACING } from '../../theme';
 import { type AgendaItem, buildAgenda, getAgendaItemTitle, getPartTitle } from './agenda';
-import { placePart } from './edits';
+import { insertPartId } from './edits';
 import { MeetingTotal } from './MeetingTotal';
 import { editMeeting } from './mutations';
 import { PartOrderRow, type RowAction } from './PartOrderRow';
@@ -49,7 +49,7 @@ function PartOrder({ meeting }: { meeting: Meeting }): ReactElement {
       .map(item => item.part.id)
       .filter(id => id !== part.id)
       .slice(0, toIndex);
-    setPendingOrder(placePart(meeting.partOrder, part.id, precedingPartIds));
+    setPendingOrder(insertPartId(meeting.partOrder, part.id, precedingPartIds));
     AccessibilityInfo.announceForAccessibility(
       t('schedules.order.moved', {
         title: getPartTitle(part, t),

@@ -36,15 +36,14 @@ export function WeekSwitcher({ weekStart, agenda, onStep, onReset }: WeekSwitche
   const isCurrentYear = useAppSelector(selectToday).startsWith(year);
   const isDraft = agenda?.meeting.status === 'draft';
   const isLargeText = useIsLargeText();
-  const hasRoomForChairman = !isDraft && !onReset && !isLargeText;
+  const showsChairman = !isDraft && !onReset && !isLargeText;
   const openCount = agenda ? countOpenPositions(agenda) : 0;
 
   function describeMeeting({ meeting, endTime, chairmanId }: Agenda): string {
     if (!isMeetingHeld(meeting)) {
       return t(`schedules.meetingTypes.${meeting.type}`);
     }
-    const name =
-      meeting.kind === 'midweek' && hasRoomForChairman && getPersonName(people, chairmanId, locale);
+    const name = meeting.kind === 'midweek' && showsChairman && getPersonName(people, chairmanId, locale);
     return joinDetails([
       `${capitalizeText(formatDate(meeting.date, 'weekdayShort'))} ${meeting.time}–${endTime}`,
       name && t('schedules.roleAndName', { role: t('schedules.roles.chairman'), name }),

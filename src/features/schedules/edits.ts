@@ -52,7 +52,7 @@ export function buildAddedPart(meeting: Meeting, part: Part, precedingPartIds: s
 }
 
 /** Returns `partOrder` with `partId` after the last of `precedingPartIds` that it holds, or else first. */
-export function placePart(partOrder: string[], partId: string, precedingPartIds: string[]): string[] {
+export function insertPartId(partOrder: string[], partId: string, precedingPartIds: string[]): string[] {
   const order = partOrder.filter(otherId => otherId !== partId);
   const anchorId = precedingPartIds.filter(otherId => order.includes(otherId)).at(-1);
   order.splice(anchorId ? order.indexOf(anchorId) + 1 : 0, 0, partId);
@@ -73,7 +73,7 @@ export function applyAddedPart(tables: Tables, meeting: Meeting | undefined, add
     const part = { ...values, ...people, meetingId: meeting.id, weekStart: meeting.weekStart };
     applyPartEdit(part, { changes: {}, positions });
     tables.parts[part.id] = part;
-    meeting.partOrder = placePart(meeting.partOrder, part.id, precedingPartIds);
+    meeting.partOrder = insertPartId(meeting.partOrder, part.id, precedingPartIds);
   }
 }
 
@@ -95,7 +95,7 @@ export function applyMeetingEdit(tables: Tables, meeting: Meeting | undefined, e
   const isRepeated = edit.addedParts?.some(({ id }) => id in tables.parts);
   for (const { id, precedingPartIds } of edit.movedParts ?? []) {
     if (id in tables.parts && !isRepeated) {
-      meeting.partOrder = placePart(meeting.partOrder, id, precedingPartIds);
+      meeting.partOrder = insertPartId(meeting.partOrder, id, precedingPartIds);
     }
   }
   edit.addedParts?.forEach(added => applyAddedPart(tables, meeting, added));

@@ -5,7 +5,7 @@ import {
   isEmptyEdit,
   type MeetingEdit,
   pickChanges,
-  placePart,
+  insertPartId,
 } from './edits';
 import { getMeetingValues, type MeetingWithParts } from './templates';
 
@@ -16,7 +16,7 @@ function listMoves(currentIds: string[], targetIds: string[]): Schemas['MovedPar
       return [];
     }
     const precedingPartIds = targetIds.slice(0, index);
-    order = placePart(order, id, precedingPartIds);
+    order = insertPartId(order, id, precedingPartIds);
     return [{ id, precedingPartIds }];
   });
 }

@@ -6,7 +6,7 @@ import { listPartAssignments } from '../planning/assignment';
 import { canWorkTogether } from '../planning/rules';
 import { listStoredPositions } from './edits';
 import { PART_TYPES } from './partTypes';
-import { getPositionPersonId, setPositionPersonId } from './positions';
+import { getPositionId, getPositionPersonId, setPositionPersonId } from './positions';
 
 /** The server also accepts 0 minutes, which only the counselor's part has. */
 export const PART_RULES = {
@@ -51,10 +51,7 @@ export function changePartType(meeting: Meeting, part: Part, type: PartType, pro
   const assignments = listPartAssignments(meeting, retyped);
   for (const { room, field, personId } of listStoredPositions(part)) {
     const profile = findRecord(profiles, personId);
-    const assignment = assignments.find(
-      ({ source }) =>
-        source.kind === 'part' && source.position.room === room && source.position.field === field,
-    );
+    const assignment = assignments.find(({ key }) => key === getPositionId(part.id, { room, field }));
     const student =
       field === 'assistantId' &&
       findRecord(profiles, getPositionPersonId(retyped, { room, field: 'assigneeId' }));

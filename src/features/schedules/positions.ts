@@ -12,6 +12,11 @@ export interface Position extends PositionKey {
   personId: string | null;
 }
 
+/** Identifies a position among those of all parts. */
+export function getPositionId(partId: string, { room, field }: PositionKey): string {
+  return `${partId}:${room}:${field}`;
+}
+
 function listRooms(meeting: Meeting, part: Part): number[] {
   const rooms = Array.from({ length: meeting.classroomCount + 1 }, (_, room) => room);
   if (part.type === 'counselor') {
