@@ -1,16 +1,11 @@
 /** Builds both release bundles, compiles them with hermesc, and fails if one holds development code. */
 import assert from 'node:assert/strict';
-import { execFileSync, spawnSync, type SpawnSyncReturns } from 'node:child_process';
-import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { relative } from 'node:path';
 
 import devLogins from '../dev/logins.json';
+import { API_URL, buildBundle, compileBundle, PLATFORMS, runMetro } from './releaseBundle';
 
-type Platform = 'android' | 'ios';
-
-const OUTPUT_DIRECTORY = 'build/bundles';
-const API_URL = 'https://api.lampstand.example';
-const HERMESC_DIRECTORY = process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 const FORBIDDEN_SOURCE =
   /^(dev|e2e|bench|src\/testing|node_modules\/(react-native-web|react-dom))\/|^src\/.*\.test\./;
 const TEST_SECRETS = [
@@ -19,27 +14,6 @@ const TEST_SECRETS = [
     totpSecret ? [personalCode, totpSecret] : [personalCode],
   ),
 ];
-
-function getBundlePath(platform: Platform): string {
-  return `${OUTPUT_DIRECTORY}/${platform}.js`;
-}
-
-function runMetro(platform: Platform, apiUrl: string): SpawnSyncReturns<string> {
-  const bundlePath = getBundlePath(platform);
-  const options = {
-    platform,
-    dev: 'false',
-    // As in Gradle's and Xcode's builds, which leave optimization to hermesc.
-    minify: 'false',
-    'entry-file': 'index.js',
-    'bundle-output': bundlePath,
-    'sourcemap-output': `${bundlePath}.map`,
-    'max-workers': '2',
-  };
-  const args = Object.entries(options).flatMap(([name, value]) => [`--${name}`, value]);
-  const env = { ...process.env, API_URL: apiUrl, GOOGLE_MAPS_API_KEY: 'placeholder' };
-  return spawnSync('node_modules/.bin/react-native', ['bundle', ...args], { env, encoding: 'utf8' });
-}
 
 function checkCleartextIsRefused(): void {
   const { status, stdout, stderr } = runMetro('android', 'http://api.lampstand.example');
@@ -61,21 +35,9 @@ function checkContent(bundlePath: string): void {
   assert(!TEST_SECRETS.some(secret => code.includes(secret)), `${bundlePath} holds a test login.`);
 }
 
-/** Returns the size of the bytecode in bytes. */
-function compileBundle(bundlePath: string): number {
-  const bytecodePath = bundlePath.replace(/\.js$/, '.hbc');
-  const hermesc = `node_modules/hermes-compiler/hermesc/${HERMESC_DIRECTORY}/hermesc`;
-  execFileSync(hermesc, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath]);
-  return statSync(bytecodePath).size;
-}
-
-mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
 checkCleartextIsRefused();
-for (const platform of ['android', 'ios'] as const) {
-  const { status, stdout, stderr } = runMetro(platform, API_URL);
-  assert.equal(status, 0, `Metro failed for ${platform}:\n${stdout}${stderr}`);
-  checkContent(getBundlePath(platform));
-  console.log(
-    `${platform}: ${(compileBundle(getBundlePath(platform)) / 1e6).toFixed(2)} MB of Hermes bytecode`,
-  );
+for (const platform of PLATFORMS) {
+  const bundlePath = buildBundle(platform);
+  checkContent(bundlePath);
+  console.log(`${platform}: ${(compileBundle(bundlePath) / 1e6).toFixed(2)} MB of Hermes bytecode`);
 }
