@@ -18,7 +18,7 @@ import { StackNavigator } from './StackNavigator';
 import { TabNavigator } from './TabNavigator';
 
 // The root stack lists the other screens too, so that a form can open one above itself.
-const ROOT_SCREENS = { Tabs: TabNavigator, ...FORMS, ...SCREENS };
+const ROOT_SCREENS = { Tabs: () => TabNavigator, ...FORMS, ...SCREENS };
 
 export function SignedInApp({
   workspace,

@@ -10,8 +10,11 @@ function renderScreenLayout({ children }: { children: ReactElement }): ReactElem
   return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 }
 
+/** Metro inlines each import at its use, so a getter loads a screen's module when the screen opens. */
+type ScreenGetters = Record<string, () => ComponentType<never>>;
+
 /** A stack of `screens` that starts on the first. Screens draw their own headings. */
-export function StackNavigator({ screens }: { screens: Record<string, ComponentType<never>> }): ReactElement {
+export function StackNavigator({ screens }: { screens: ScreenGetters }): ReactElement {
   const animation = useReducedMotion() ? 'fade' : 'default';
   return (
     <Stack.Navigator
@@ -19,8 +22,8 @@ export function StackNavigator({ screens }: { screens: Record<string, ComponentT
       screenOptions={{ headerShown: false, animation, fullScreenGestureEnabled: false }}
       screenLayout={renderScreenLayout}
     >
-      {Object.entries(screens).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component as ComponentType} />
+      {Object.entries(screens).map(([name, getComponent]) => (
+        <Stack.Screen key={name} name={name} getComponent={getComponent as () => ComponentType} />
       ))}
     </Stack.Navigator>
   );

@@ -9,6 +9,7 @@ import { useLocale } from '../i18n';
 import { SCREENS, TAB_SCREENS } from './screens';
 import { StackNavigator } from './StackNavigator';
 import type { TabName } from './types';
+import { usePreloadedTabCount } from './usePreloadedTabCount';
 
 const TAB_BAR_HEIGHT = 58;
 const TAB_ICONS = {
@@ -21,6 +22,9 @@ const TAB_ICONS = {
 const TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
 
 const Tab = createBottomTabNavigator();
+
+// A constant element lets React skip a tab's stack when the tab navigator renders.
+const TAB_STACKS = TAB_NAMES.map(name => <StackNavigator key={name} screens={{ [name]: TAB_SCREENS[name], ...SCREENS }} />);
 
 function buildTabOptions(name: TabName, label: string): BottomTabNavigationOptions {
   return {
@@ -50,6 +54,7 @@ function buildTabOptions(name: TabName, label: string): BottomTabNavigationOptio
 export function TabNavigator(): ReactElement {
   const { t } = useLocale();
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+  const preloadedTabCount = usePreloadedTabCount(TAB_NAMES.length);
   return (
     <Tab.Navigator
       screenOptions={{
@@ -58,9 +63,9 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: { height },
       }}
     >
-      {TAB_NAMES.map(name => (
-        <Tab.Screen key={name} name={`${name}Tab`} options={buildTabOptions(name, t(`common.tabs.${name}`))}>
-          {() => <StackNavigator screens={{ [name]: TAB_SCREENS[name], ...SCREENS }} />}
+      {TAB_NAMES.map((name, index) => (
+        <Tab.Screen key={name} name={`${name}Tab`} options={{ ...buildTabOptions(name, t(`common.tabs.${name}`)), lazy: index >= preloadedTabCount }}>
+          {() => TAB_STACKS[index]}
         </Tab.Screen>
       ))}
     </Tab.Navigator>

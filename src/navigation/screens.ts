@@ -21,11 +21,11 @@ import * as syncStatus from '../features/syncStatus/routes';
 import * as territories from '../features/territories/routes';
 
 export const TAB_SCREENS = {
-  Home: HomeScreen,
-  Schedules: SchedulesScreen,
-  Ministry: MinistryScreen,
-  Reports: ReportsScreen,
-  More: MoreScreen,
+  Home: () => HomeScreen,
+  Schedules: () => SchedulesScreen,
+  Ministry: () => MinistryScreen,
+  Reports: () => ReportsScreen,
+  More: () => MoreScreen,
 };
 
 /** Screens that open inside the current tab. */

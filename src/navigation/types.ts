@@ -5,7 +5,7 @@ import type { FORMS, SCREENS, TAB_SCREENS } from './screens';
 
 /** A screen declares its parameters in its props, as `StaticScreenProps<Params>`. */
 type ParamsOf<Screens> = {
-  [Name in keyof Screens]: Screens[Name] extends (props: infer Props) => unknown
+  [Name in keyof Screens]: Screens[Name] extends () => (props: infer Props) => unknown
     ? Props extends { route: { params: infer Params } }
       ? Params
       : undefined

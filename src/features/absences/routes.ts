@@ -1,5 +1,5 @@
 import { AbsenceFormScreen } from './AbsenceFormScreen';
 import { AbsencesScreen } from './AbsencesScreen';
 
-export const screens = { Absences: AbsencesScreen };
-export const forms = { AbsenceForm: AbsenceFormScreen };
+export const screens = { Absences: () => AbsencesScreen };
+export const forms = { AbsenceForm: () => AbsenceFormScreen };

@@ -6,9 +6,9 @@ import { WelcomeScreen } from './WelcomeScreen';
 
 /** The screens of a phone on which nobody is signed in. */
 export const signedOutScreens = {
-  Welcome: WelcomeScreen,
-  SignIn: SignInScreen,
-  SecondStep: SecondStepScreen,
-  Enrolment: EnrolmentScreen,
-  CreateCongregation: CreateCongregationScreen,
+  Welcome: () => WelcomeScreen,
+  SignIn: () => SignInScreen,
+  SecondStep: () => SecondStepScreen,
+  Enrolment: () => EnrolmentScreen,
+  CreateCongregation: () => CreateCongregationScreen,
 };

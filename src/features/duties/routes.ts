@@ -1,4 +1,4 @@
 import { DutyFormScreen } from './DutyFormScreen';
 
 export const screens = {};
-export const forms = { DutyForm: DutyFormScreen };
+export const forms = { DutyForm: () => DutyFormScreen };

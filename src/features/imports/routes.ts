@@ -1,4 +1,4 @@
 import { ImportFileScreen } from './ImportFileScreen';
 
-export const screens = { ImportFile: ImportFileScreen };
+export const screens = { ImportFile: () => ImportFileScreen };
 export const forms = {};

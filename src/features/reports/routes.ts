@@ -1,3 +1,4 @@
+import { requireReportsRight } from '../../navigation/screenGuards';
 import { AttendanceFormScreen } from './AttendanceFormScreen';
 import { AttendanceScreen } from './AttendanceScreen';
 import { EnrolmentFormScreen } from './EnrolmentFormScreen';
@@ -7,19 +8,18 @@ import { PioneersScreen } from './PioneersScreen';
 import { PublisherActivityScreen } from './PublisherActivityScreen';
 import { RecordCardScreen } from './RecordCardScreen';
 import { ReportFormScreen } from './ReportFormScreen';
-import { withReportsRight } from './withReportsRight';
 
 export const screens = {
-  Attendance: withReportsRight(AttendanceScreen),
-  MonthReports: withReportsRight(MonthReportsScreen),
-  PioneerEnrolments: withReportsRight(PioneerEnrolmentsScreen),
-  Pioneers: withReportsRight(PioneersScreen),
-  PublisherActivity: withReportsRight(PublisherActivityScreen),
-  RecordCard: RecordCardScreen,
+  Attendance: () => requireReportsRight(AttendanceScreen),
+  MonthReports: () => requireReportsRight(MonthReportsScreen),
+  PioneerEnrolments: () => requireReportsRight(PioneerEnrolmentsScreen),
+  Pioneers: () => requireReportsRight(PioneersScreen),
+  PublisherActivity: () => requireReportsRight(PublisherActivityScreen),
+  RecordCard: () => RecordCardScreen,
 };
 
 export const forms = {
-  AttendanceForm: withReportsRight(AttendanceFormScreen),
-  EnrolmentForm: withReportsRight(EnrolmentFormScreen),
-  ReportForm: withReportsRight(ReportFormScreen),
+  AttendanceForm: () => requireReportsRight(AttendanceFormScreen),
+  EnrolmentForm: () => requireReportsRight(EnrolmentFormScreen),
+  ReportForm: () => requireReportsRight(ReportFormScreen),
 };

@@ -1,5 +1,5 @@
 import { AboutScreen } from './AboutScreen';
 import { SettingsScreen } from './SettingsScreen';
 
-export const screens = { Settings: SettingsScreen, About: AboutScreen };
+export const screens = { Settings: () => SettingsScreen, About: () => AboutScreen };
 export const forms = {};

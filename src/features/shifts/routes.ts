@@ -1,5 +1,5 @@
 import { ShiftFormScreen } from './ShiftFormScreen';
 import { ShiftScreen } from './ShiftScreen';
 
-export const screens = { Shift: ShiftScreen };
-export const forms = { ShiftForm: ShiftFormScreen };
+export const screens = { Shift: () => ShiftScreen };
+export const forms = { ShiftForm: () => ShiftFormScreen };

@@ -1,4 +1,4 @@
 import { UnsentEditsScreen } from './UnsentEditsScreen';
 
-export const screens = { UnsentEdits: UnsentEditsScreen };
+export const screens = { UnsentEdits: () => UnsentEditsScreen };
 export const forms = {};
