@@ -1,5 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { SPACING } from '../theme';
 
@@ -12,21 +13,34 @@ interface StackProps extends ViewProps {
   wrap?: boolean;
 }
 
+/** Memoized, because the renderer skips a style whose identity has not changed. */
+const getLayoutStyle = weakMapMemoize(
+  (
+    flexDirection: 'column' | 'row',
+    gap: StackProps['gap'] = 'md',
+    alignItems: StackProps['align'],
+    justifyContent: StackProps['justify'],
+    fill?: boolean,
+    wrap?: boolean,
+  ): ViewStyle =>
+    StyleSheet.create({
+      layout: {
+        flexDirection,
+        gap: gap === 'none' ? undefined : SPACING[gap],
+        alignItems,
+        justifyContent,
+        flex: fill ? 1 : undefined,
+        flexWrap: wrap ? 'wrap' : undefined,
+      },
+    }).layout,
+);
+
 /** Lays its children out from top to bottom. */
-export function Stack({ gap = 'md', align, justify, fill, wrap, style, ...props }: StackProps): ReactElement {
-  const layout: ViewStyle = {
-    gap: gap === 'none' ? undefined : SPACING[gap],
-    alignItems: align,
-    justifyContent: justify,
-    flex: fill ? 1 : undefined,
-    flexWrap: wrap ? 'wrap' : undefined,
-  };
-  return <View style={[layout, style]} {...props} />;
+export function Stack({ gap, align, justify, fill, wrap, style, ...props }: StackProps): ReactElement {
+  return <View style={[getLayoutStyle('column', gap, align, justify, fill, wrap), style]} {...props} />;
 }
 
-const ROW_STYLE: ViewStyle = { flexDirection: 'row' };
-
 /** Lays its children out side by side, centred vertically. */
-export function Row({ align = 'center', style, ...props }: StackProps): ReactElement {
-  return <Stack align={align} style={[ROW_STYLE, style]} {...props} />;
+export function Row({ gap, align = 'center', justify, fill, wrap, style, ...props }: StackProps): ReactElement {
+  return <View style={[getLayoutStyle('row', gap, align, justify, fill, wrap), style]} {...props} />;
 }

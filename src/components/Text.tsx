@@ -1,5 +1,6 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { type ReactElement, useContext } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 
 import { type ColorName, TextScaleContext, type TextVariant, TYPOGRAPHY, useTheme } from '../theme';
 
@@ -16,20 +17,25 @@ interface FontProps {
   maxFontSizeMultiplier: number;
 }
 
+// Memoized, because the renderer skips a style whose identity has not changed.
+const getFontStyle = weakMapMemoize((variant: TextVariant, scale: number): TextStyle => {
+  const { fontFamily, fontSize, lineHeight } = TYPOGRAPHY[variant];
+  return StyleSheet.create({
+    font: { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale, fontVariant: ['lining-nums'] },
+  }).font;
+});
+const getColorStyle = weakMapMemoize(
+  (color: string, textAlign: TextStyle['textAlign']): TextStyle => StyleSheet.create({ text: { color, textAlign } }).text,
+);
+
 /** The font of `variant` at the user's text size, for `Text` and for text inputs. */
 export function useFontProps(
   variant: TextVariant,
   maxScale: number = TYPOGRAPHY[variant].maxScale,
 ): FontProps {
-  const { fontFamily, fontSize, lineHeight } = TYPOGRAPHY[variant];
   const scale = Math.min(useContext(TextScaleContext), maxScale);
   return {
-    style: {
-      fontFamily,
-      fontSize: fontSize * scale,
-      lineHeight: lineHeight * scale,
-      fontVariant: ['lining-nums'],
-    },
+    style: getFontStyle(variant, scale),
     maxFontSizeMultiplier: maxScale / scale,
   };
 }
@@ -48,7 +54,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={font.maxFontSizeMultiplier}
       android_hyphenationFrequency="normal"
-      style={[font.style, { color: colors[color], textAlign: align }, style]}
+      style={[font.style, getColorStyle(colors[color], align), style]}
       {...props}
     />
   );

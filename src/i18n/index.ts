@@ -1,7 +1,7 @@
 import 'intl-pluralrules';
 
 import { createInstance } from 'i18next';
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
 
 import type { Language } from '../api/types';
 import { createFormatter, type Formatter } from './format';
@@ -48,19 +48,36 @@ void i18n.init({
   interpolation: { escapeValue: false },
 });
 
+/** Rows ask for the same few texts many times, so those without `values` are looked up once. */
+function createTranslator(language: Language): Translate {
+  const translate = i18n.getFixedT(language) as Translate;
+  const cache = new Map<TranslationKey, string>();
+  return (key, values) => {
+    if (values) {
+      return translate(key, values);
+    }
+    const text = cache.get(key) ?? translate(key);
+    cache.set(key, text);
+    return text;
+  };
+}
+
 const locales = new Map<Language, Locale>();
 
 /** Documents use the congregation's language; screens use `useLocale`. */
 export function getLocale(language: Language): Locale {
   const locale = locales.get(language) ?? {
     language,
-    t: i18n.getFixedT(language) as Translate,
+    t: createTranslator(language),
     ...createFormatter(language, RESOURCES[language].common.datePatterns),
   };
   locales.set(language, locale);
   return locale;
 }
 
+/** Filled once at the root, since `useTranslation` is too slow to call in every row. */
+export const LocaleContext = createContext(getLocale('en'));
+
 export function useLocale(): Locale {
-  return getLocale(useTranslation(undefined, { i18n }).i18n.language as Language);
+  return useContext(LocaleContext);
 }

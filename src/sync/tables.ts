@@ -23,7 +23,8 @@ export function rebuildTables(
   const rebuiltTables = names.map(name => {
     const table: Table<{ id: string }> = {};
     partitions.forEach(partition => putRecords(table, partition[name] ?? []));
-    return [name, table];
+    // Immer would otherwise deep-freeze every record; it does not descend into a frozen object.
+    return [name, Object.freeze(table)];
   });
   return names.length > 0 ? { ...tables, ...Object.fromEntries(rebuiltTables) } : tables;
 }

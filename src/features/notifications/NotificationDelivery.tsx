@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef } from 'react';
+import { shallowEqual } from 'react-redux';
 
 import { useLocale } from '../../i18n';
 import { usePlatform } from '../../platform/context';
 import type { PushTap } from '../../platform/push';
-import { useAppSelector, useWorkspace } from '../../store/hooks';
+import { useWorkspace } from '../../store/hooks';
 import { selectTables } from '../../store/selectors';
 import { findRecord } from '../../sync/tables';
 import { registerDevice } from './backgroundDelivery';
@@ -17,13 +18,21 @@ function useDelivery(): void {
   const platform = usePlatform();
   const { store } = useWorkspace();
   const locale = useLocale();
-  const feed = useAppSelector(selectFeed);
-  const fetchedAt = useAppSelector(state => state.sync.syncedAt ?? 0);
   const isRegistered = useRef(false);
 
+  // A store subscription, unlike a selector hook, renders nothing when only the sync time changes.
   useEffect(() => {
+    let deliveredInputs: unknown[] = [];
+
     async function deliverAndRegister(): Promise<void> {
-      await deliverFeed(platform, { feed, fetchedAt, locale, tables: selectTables(store.getState()) });
+      const state = store.getState();
+      const feed = selectFeed(state);
+      const fetchedAt = state.sync.syncedAt ?? 0;
+      if (shallowEqual(deliveredInputs, [feed, fetchedAt])) {
+        return;
+      }
+      deliveredInputs = [feed, fetchedAt];
+      await deliverFeed(platform, { feed, fetchedAt, locale, tables: selectTables(state) });
       if (!isRegistered.current) {
         // Set first, so that overlapping runs cannot register two different tokens.
         isRegistered.current = true;
@@ -31,8 +40,10 @@ function useDelivery(): void {
       }
     }
 
-    deliverAndRegister().catch(() => undefined);
-  }, [platform, store, locale, feed, fetchedAt]);
+    const handleChange = (): void => void deliverAndRegister().catch(() => undefined);
+    handleChange();
+    return store.subscribe(handleChange);
+  }, [platform, store, locale]);
 }
 
 function useTapNavigation(): void {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
@@ -27,15 +27,19 @@ export function MeetingView({ agenda }: { agenda: Agenda }): ReactElement {
   const canEdit = useHasRight('schedules');
   const [picked, setPicked] = useState<PositionKey & { partId: string }>();
   const pickedPart = findRecord(useTable('parts'), picked?.partId);
+  // Memoized, so that opening and closing the picker does not render the rows again.
+  const agendaView = useMemo(() => {
+    const editor: PartEditor = {
+      openPart: part => navigate('PartForm', { meetingId: part.meetingId, partId: part.id }),
+      pickPerson: (part, { room, field }) => setPicked({ partId: part.id, room, field }),
+    };
+    const AgendaView = agenda.meeting.kind === 'midweek' ? MidweekAgenda : WeekendAgenda;
+    return <AgendaView agenda={agenda} editor={canEdit ? editor : undefined} />;
+  }, [agenda, canEdit, navigate]);
 
   if (!isMeetingHeld(meeting)) {
     return <CancelledMeeting agenda={agenda} />;
   }
-  const editor: PartEditor = {
-    openPart: part => navigate('PartForm', { meetingId, partId: part.id }),
-    pickPerson: (part, { room, field }) => setPicked({ partId: part.id, room, field }),
-  };
-  const AgendaView = meeting.kind === 'midweek' ? MidweekAgenda : WeekendAgenda;
   const isOverlong = agenda.totalMinutes > STANDARD_MEETING_MINUTES;
   const needsProgramme =
     meeting.kind === 'midweek' && meeting.status === 'draft' && !agenda.items.some(({ part }) => part.title);
@@ -57,7 +61,7 @@ export function MeetingView({ agenda }: { agenda: Agenda }): ReactElement {
           }}
         />
       )}
-      <AgendaView agenda={agenda} editor={canEdit ? editor : undefined} />
+      {agendaView}
       {canEdit && !isOverlong && <MeetingTotal totalMinutes={agenda.totalMinutes} />}
       {canEdit && (
         <ButtonRow>
@@ -84,7 +88,7 @@ export function MeetingView({ agenda }: { agenda: Agenda }): ReactElement {
           )}
         </ButtonRow>
       )}
-      {picked && pickedPart && (
+      {picked && pickedPart?.meetingId === meetingId && (
         <PartAssigneePicker
           meeting={meeting}
           part={pickedPart}

@@ -8,6 +8,7 @@ import type { PartEditor } from './partEditor';
 import { PartRow } from './PartRow';
 import { groupBySection, SECTION_STYLES } from './sections';
 
+/** Rows hold no state and are keyed by index, so that a change of week reuses their native views. */
 export function MidweekAgenda({ agenda, editor }: { agenda: Agenda; editor?: PartEditor }): ReactElement {
   const { t } = useLocale();
   const { meeting, counselorPart } = agenda;
@@ -15,16 +16,16 @@ export function MidweekAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
     <>
       {meeting.bibleReading ? <SectionLabel icon="book" label={meeting.bibleReading} /> : null}
       {groupBySection(agenda.items).map((items, index) => {
-        const { section, part } = items[0];
+        const { section } = items[0];
         return (
-          <Fragment key={part.id}>
+          <Fragment key={index}>
             {section !== 'opening' && (
               <SectionLabel {...SECTION_STYLES[section]} label={t(`schedules.sections.${section}`)} />
             )}
             <RowCard>
-              {items.map(item => (
+              {items.map((item, rowIndex) => (
                 <PartRow
-                  key={item.part.id}
+                  key={rowIndex}
                   meeting={meeting}
                   part={item.part}
                   title={getAgendaItemTitle(item, t)}

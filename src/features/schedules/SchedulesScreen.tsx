@@ -99,7 +99,7 @@ export function SchedulesScreen({ route }: StaticScreenProps<SchedulesParams | u
       <SwipeArea onSwipe={stepWeek}>
         {!kind && <DutiesWeek weekStart={weekStart} />}
         {kind && !agenda && <UnplannedMeeting weekStart={weekStart} kind={kind} />}
-        {agenda && <MeetingView key={agenda.meeting.id} agenda={agenda} />}
+        {agenda && <MeetingView agenda={agenda} />}
       </SwipeArea>
       {sheet === 'menu' && <ScheduleMenu meeting={canEdit ? meeting : undefined} onClose={closeSheet} />}
       {exportAction && kind && (

@@ -1,8 +1,10 @@
 import { type ReactElement, type ReactNode, useCallback, useEffect, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StatusBar, useColorScheme } from 'react-native';
 
+import type { Language } from '../../api/types';
 import { showErrorToast } from '../../components/toast';
-import { i18n } from '../../i18n';
+import { getLocale, i18n, LocaleContext } from '../../i18n';
 import { usePlatform } from '../../platform/context';
 import { DARK_THEME, LIGHT_THEME, TextScaleContext, ThemeContext } from '../../theme';
 import {
@@ -16,6 +18,7 @@ import {
 /** Applies the stored language, theme and text size. Renders nothing until they are read. */
 export function PreferencesProvider({ children }: { children: ReactNode }): ReactElement | null {
   const platform = usePlatform();
+  const { language } = useTranslation(undefined, { i18n }).i18n;
   const systemTheme = useColorScheme();
   const [preferences, setPreferences] = useState<Preferences>();
 
@@ -55,7 +58,7 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
     <PreferencesContext value={value}>
       <ThemeContext value={theme}>
         <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-        <TextScaleContext value={value.preferences.textScale}>{children}</TextScaleContext>
+        <TextScaleContext value={value.preferences.textScale}><LocaleContext value={getLocale(language as Language)}>{children}</LocaleContext></TextScaleContext>
       </ThemeContext>
     </PreferencesContext>
   );
