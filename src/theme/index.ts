@@ -1,3 +1,4 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
@@ -32,13 +33,12 @@ export function useIsNarrow(): boolean {
   return useWindowDimensions().width < 360;
 }
 
-/** Returns a hook that gives the style sheet for the current theme. */
+/** Returns a hook that gives the style sheet for the current theme, and builds it on first use. */
 export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
   buildStyles: (theme: Theme) => Styles,
 ): () => Styles {
-  const darkStyles = StyleSheet.create(buildStyles(DARK_THEME));
-  const lightStyles = StyleSheet.create(buildStyles(LIGHT_THEME));
+  const getStyles = weakMapMemoize((theme: Theme) => StyleSheet.create(buildStyles(theme)));
   return function useStyles() {
-    return useTheme().isDark ? darkStyles : lightStyles;
+    return getStyles(useTheme());
   };
 }
