@@ -46,4 +46,3 @@ export function compileBundle(bundlePath: string): number {
   execFileSync(hermesc, ['-emit-binary', '-O', '-w', '-output-source-map', '-out', bytecodePath, bundlePath]);
   return statSync(bytecodePath).size;
 }
-

@@ -41,6 +41,14 @@ export function Stack({ gap, align, justify, fill, wrap, style, ...props }: Stac
 }
 
 /** Lays its children out side by side, centred vertically. */
-export function Row({ gap, align = 'center', justify, fill, wrap, style, ...props }: StackProps): ReactElement {
+export function Row({
+  gap,
+  align = 'center',
+  justify,
+  fill,
+  wrap,
+  style,
+  ...props
+}: StackProps): ReactElement {
   return <View style={[getLayoutStyle('row', gap, align, justify, fill, wrap), style]} {...props} />;
 }

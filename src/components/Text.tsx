@@ -1,6 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 import { type ReactElement, useContext } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import {
+  StyleSheet,
+  Text as NativeText,
+  type TextProps as NativeTextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { type ColorName, TextScaleContext, type TextVariant, TYPOGRAPHY, useTheme } from '../theme';
 
@@ -21,11 +26,17 @@ interface FontProps {
 const getFontStyle = weakMapMemoize((variant: TextVariant, scale: number): TextStyle => {
   const { fontFamily, fontSize, lineHeight } = TYPOGRAPHY[variant];
   return StyleSheet.create({
-    font: { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale, fontVariant: ['lining-nums'] },
+    font: {
+      fontFamily,
+      fontSize: fontSize * scale,
+      lineHeight: lineHeight * scale,
+      fontVariant: ['lining-nums'],
+    },
   }).font;
 });
 const getColorStyle = weakMapMemoize(
-  (color: string, textAlign: TextStyle['textAlign']): TextStyle => StyleSheet.create({ text: { color, textAlign } }).text,
+  (color: string, textAlign: TextStyle['textAlign']): TextStyle =>
+    StyleSheet.create({ text: { color, textAlign } }).text,
 );
 
 /** The font of `variant` at the user's text size, for `Text` and for text inputs. */

@@ -24,7 +24,9 @@ const TAB_NAMES = Object.keys(TAB_ICONS) as TabName[];
 const Tab = createBottomTabNavigator();
 
 // A constant element lets React skip a tab's stack when the tab navigator renders.
-const TAB_STACKS = TAB_NAMES.map(name => <StackNavigator key={name} screens={{ [name]: TAB_SCREENS[name], ...SCREENS }} />);
+const TAB_STACKS = TAB_NAMES.map(name => (
+  <StackNavigator key={name} screens={{ [name]: TAB_SCREENS[name], ...SCREENS }} />
+));
 
 function buildTabOptions(name: TabName, label: string): BottomTabNavigationOptions {
   return {
@@ -64,7 +66,11 @@ export function TabNavigator(): ReactElement {
       }}
     >
       {TAB_NAMES.map((name, index) => (
-        <Tab.Screen key={name} name={`${name}Tab`} options={{ ...buildTabOptions(name, t(`common.tabs.${name}`)), lazy: index >= preloadedTabCount }}>
+        <Tab.Screen
+          key={name}
+          name={`${name}Tab`}
+          options={{ ...buildTabOptions(name, t(`common.tabs.${name}`)), lazy: index >= preloadedTabCount }}
+        >
           {() => TAB_STACKS[index]}
         </Tab.Screen>
       ))}

@@ -13,7 +13,11 @@ type ScreenGuard = <Props extends object>(Component: ScreenComponent<Props>) => 
 function createScreenGuard(selectIsAllowed: (state: RootState) => boolean): ScreenGuard {
   const guardScreen: ScreenGuard = Component =>
     function GuardedScreen(props) {
-      return useAppSelector(selectIsAllowed) ? <Component {...props} /> : <UnavailableScreen reason="forbidden" />;
+      return useAppSelector(selectIsAllowed) ? (
+        <Component {...props} />
+      ) : (
+        <UnavailableScreen reason="forbidden" />
+      );
     };
   return weakMapMemoize(guardScreen);
 }

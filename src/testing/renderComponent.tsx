@@ -19,7 +19,7 @@ export async function renderComponent(Subject: () => ReactNode) {
   render(
     <AppProviders platform={createFakePlatform()}>
       <NavigationFrame ref={navigation}>
-        <StackNavigator screens={{ Subject, Other: OtherScreen }} />
+        <StackNavigator screens={{ Subject: () => Subject, Other: () => OtherScreen }} />
       </NavigationFrame>
     </AppProviders>,
   );

@@ -4,5 +4,9 @@ import { PeopleScreen } from './PeopleScreen';
 import { PersonFormScreen } from './PersonFormScreen';
 import { PersonScreen } from './PersonScreen';
 
-export const screens = { People: () => PeopleScreen, Person: () => PersonScreen, BulkEligibility: () => BulkEligibilityScreen };
+export const screens = {
+  People: () => PeopleScreen,
+  Person: () => PersonScreen,
+  BulkEligibility: () => BulkEligibilityScreen,
+};
 export const forms = { PersonForm: () => PersonFormScreen, CodeCards: () => CodeCardsScreen };

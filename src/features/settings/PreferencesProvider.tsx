@@ -58,7 +58,9 @@ export function PreferencesProvider({ children }: { children: ReactNode }): Reac
     <PreferencesContext value={value}>
       <ThemeContext value={theme}>
         <StatusBar barStyle={theme.isDark ? 'light-content' : 'dark-content'} />
-        <TextScaleContext value={value.preferences.textScale}><LocaleContext value={getLocale(language as Language)}>{children}</LocaleContext></TextScaleContext>
+        <TextScaleContext value={value.preferences.textScale}>
+          <LocaleContext value={getLocale(language as Language)}>{children}</LocaleContext>
+        </TextScaleContext>
       </ThemeContext>
     </PreferencesContext>
   );
