@@ -1,10 +1,14 @@
 import { randomBytes } from 'node:crypto';
 
+import { COLLECTION_NAMES } from '../../src/api/metadata';
 import { buildRequest } from '../../src/api/request';
+import type { Schemas } from '../../src/api/types';
 import { filterForPublisher } from '../../src/features/demo/demoCongregation';
-import type { Tables } from '../../src/sync/tables';
+import { getFirstSyncedMonth } from '../../src/features/reports/months';
+import { type Collections, rebuildTables, type Tables } from '../../src/sync/tables';
 import { expect, NOW, type SeededCongregation, test } from '../support/fixtures';
 import { API_URL } from '../support/ports';
+import type { Client } from './support/Client';
 import { openClients } from './support/congregation';
 import { listDifferences } from './support/differences';
 import { ROUTES } from './support/routes';
@@ -54,6 +58,20 @@ function listWithheldTexts({ tables, code, publisherId }: SeededCongregation): R
   };
 }
 
+/** Adds the report months that are too old for a sync, which the demo holds from the start. */
+async function fetchTablesWithHistory({ api, snapshot: { tables } }: Client): Promise<Tables> {
+  const partitions: Collections[] = COLLECTION_NAMES.map(name => ({ [name]: Object.values(tables[name]) }));
+  let before: string | null = getFirstSyncedMonth(NOW.slice(0, 10));
+  while (before) {
+    const page: Schemas['ReportHistoryPage'] = await api.send(
+      buildRequest('get', '/reports', { query: { before } }),
+    );
+    partitions.push(...Object.values(page.months));
+    before = page.nextBefore;
+  }
+  return rebuildTables(tables, partitions, COLLECTION_NAMES);
+}
+
 /** The demo has no server to limit a publisher's schedules to last month and later. */
 function dropOldSchedules(tables: Tables): Tables {
   const keepRecent = <Item extends { weekStart: string }>(
@@ -100,5 +118,5 @@ test("the demo's publisher view equals what the server sends a publisher", async
 
   const demoTables = filterForPublisher(congregation.tables, congregation.publisherId);
 
-  expect(listDifferences(dropOldSchedules(demoTables), publisher.snapshot.tables)).toEqual([]);
+  expect(listDifferences(dropOldSchedules(demoTables), await fetchTablesWithHistory(publisher))).toEqual([]);
 });
