@@ -32,6 +32,11 @@ export function Chip({ label, isSelected, onPress, color, role = 'radio' }: Chip
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center' },
+  target: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    paddingVertical: SPACING.xs,
+    justifyContent: 'center',
+  },
   chip: { paddingHorizontal: SPACING.md, paddingVertical: 7, borderRadius: RADIUS.control, borderWidth: 1 },
 });

@@ -8,7 +8,7 @@ import {
   renderScreen,
   typeInto,
 } from '../../testing/renderScreen';
-import { getPersonId } from '../people/testSupport';
+import { getPersonId } from '../../testing/people';
 
 const [north, oldTown] = Object.values(getTestCongregation().tables.groups);
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { AppError } from '../../api/errors';
 import type { ApiRequest } from '../../api/request';
 import { pressButton, pressControl, renderScreen } from '../../testing/renderScreen';
-import { answerRequests } from '../people/testSupport';
+import { answerRequests } from '../../testing/people';
 import type { ImportPreview } from './useFileImport';
 
 const NAME = { firstName: 'Eva', lastName: 'Vogel', groupName: '', value: '' };

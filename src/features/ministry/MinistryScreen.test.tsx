@@ -18,8 +18,8 @@ describe('for an elder', () => {
     await renderScreen('Ministry', { ...TERRITORIES_TAB, filter: 'overdue' });
 
     expect(getMapProps().polygons.map(({ label, color }) => [label, color])).toEqual([
-      ['14!', 'primaryText'],
-      ['52!', 'primaryText'],
+      ['⚠︎14', 'primaryText'],
+      ['⚠︎52', 'primaryText'],
     ]);
   });
 

@@ -1,6 +1,6 @@
 import { pressButton, pressControl, renderScreen } from '../../testing/renderScreen';
 import { ELIGIBILITY_PRESETS } from './eligibility';
-import { getPersonId } from './testSupport';
+import { getPersonId } from '../../testing/people';
 
 it('makes a ticked person eligible', async () => {
   const { server } = await renderScreen('BulkEligibility');

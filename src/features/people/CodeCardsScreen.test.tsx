@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getTestCongregation, pressButton, renderScreen } from '../../testing/renderScreen';
-import { answerRequests, getPersonId, respondWithCodes } from './testSupport';
+import { answerRequests, getPersonId, respondWithCodes } from '../../testing/people';
 
 const { tables } = getTestCongregation();
 const groupId = tables.people[getPersonId('Chidi Okafor')].groupId!;

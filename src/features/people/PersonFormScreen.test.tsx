@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, renderScreen, typeInto } from '../../testing/renderScreen';
 import { ELIGIBILITY_PRESETS } from './eligibility';
-import { getPersonId } from './testSupport';
+import { getPersonId } from '../../testing/people';
 
 it('adds a person', async () => {
   const { server } = await renderScreen('PersonForm', {});

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, renderScreen } from '../../testing/renderScreen';
-import { answerRequests, getPersonId, respondWithCodes } from './testSupport';
+import { answerRequests, getPersonId, respondWithCodes } from '../../testing/people';
 
 const withoutCode = { personId: getPersonId('Chidi Okafor') };
 const withCode = { personId: getPersonId('Ana Ribeiro') };

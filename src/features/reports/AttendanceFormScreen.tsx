@@ -93,7 +93,6 @@ function AttendanceForm({ tables, date, kind }: AttendanceFormParams & { tables:
             kind: 'number',
             name: 'online',
             label: t('reports.attendance.online'),
-            hint: t('common.optional'),
             rules: RULES.online,
           },
         ]}

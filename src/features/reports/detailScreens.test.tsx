@@ -158,7 +158,7 @@ describe('Attendance', () => {
 
     await pressButton(/Missing/);
     await typeInto('In person', '120');
-    await typeInto('Online', '3');
+    await typeInto('Online (optional)', '3');
     await pressButton('Save');
 
     expect(screen.getByText('120 in person · 3 online')).toBeOnTheScreen();

@@ -42,3 +42,11 @@ it('counts an earlier missing month against the goal', () => {
 it('has no progress for someone enrolled only in another service year', () => {
   expect(computeProgress('2027-09', {})).toBeUndefined();
 });
+
+it('does not count the months before the first expected report against the goal', () => {
+  const tables = buildTables(['A']);
+  tables.profiles.A.publisherSince = '2026-12';
+  putRecords(tables.pioneerEnrolments, [buildEnrolment('A', '2020-09')]);
+
+  expect(computeGoalProgress(tables, 'A', '2026-12', '2027-01-11')?.balanceHours).toBe(0);
+});

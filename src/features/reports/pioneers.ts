@@ -1,6 +1,6 @@
 import { sortBy, sumBy } from '../../lib/collections';
 import { getServiceYear, listServiceYearMonths } from '../../lib/dates';
-import type { Tables } from '../../sync/tables';
+import { findRecord, type Tables } from '../../sync/tables';
 import { listReportMonths } from './months';
 import { findReport } from './reportIndex';
 import type { PioneerCategory, PioneerEnrolment, ReportCategory, ServiceReport } from './types';
@@ -76,10 +76,11 @@ export function computeGoalProgress(
 ): GoalProgress | undefined {
   const enrolments = listEnrolments(tables, personId);
   const [previousMonth] = listReportMonths(today);
+  const publisherSince = findRecord(tables.profiles, personId)?.publisherSince ?? '';
   const entries = listServiceYearMonths(getServiceYear(month)).flatMap(yearMonth => {
     const enrolment = enrolments.find(candidate => includesMonth(candidate, yearMonth));
     const report = findReport(tables, personId, yearMonth);
-    const isDue = report !== undefined || yearMonth < previousMonth;
+    const isDue = report !== undefined || (publisherSince <= yearMonth && yearMonth < previousMonth);
     return enrolment ? [{ enrolment, isDue, hours: report ? computeHoursTowardGoal(report) : 0 }] : [];
   });
   const hours = sumBy(entries, entry => entry.hours);

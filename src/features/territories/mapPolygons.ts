@@ -8,6 +8,9 @@ import type { TerritoryItem } from './territoryList';
 /** Where a congregation without territories starts drawing, until the phone's position is known. */
 const EUROPE: Bounds = { west: -10, south: 36, east: 25, north: 58 };
 
+/** A warning sign in text presentation, for users who cannot distinguish red from green. */
+const OVERDUE_MARK = '\u26a0\ufe0e';
+
 export function buildMapPolygons(
   items: TerritoryItem[],
   geometries: Tables['territoryGeometries'],
@@ -17,8 +20,7 @@ export function buildMapPolygons(
     const ring = geometries[id]?.polygon.coordinates[0];
     const accessibilityLabel = `${t('territories.numbered', { number })}: ${t(`territories.statuses.${status}`)}`;
     const color = STATUS_COLORS[status];
-    // Red and green alone cannot be told apart with a colour vision deficiency.
-    const label = status === 'overdue' ? `${number}!` : number;
+    const label = status === 'overdue' ? OVERDUE_MARK + number : number;
     return ring ? [{ id, ring, bounds: getBounds(ring), color, label, accessibilityLabel }] : [];
   });
 }

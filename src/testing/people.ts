@@ -1,7 +1,7 @@
-import type { ApiClient } from '../../api/client';
-import type { ApiRequest } from '../../api/request';
-import { getFullName } from '../../lib/names';
-import { getTestCongregation } from '../../testing/renderScreen';
+import type { ApiClient } from '../api/client';
+import type { ApiRequest } from '../api/request';
+import { getFullName } from '../lib/names';
+import { getTestCongregation } from './renderScreen';
 
 export function getPersonId(fullName: string): string {
   return Object.values(getTestCongregation().tables.people).filter(
