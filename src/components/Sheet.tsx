@@ -100,7 +100,7 @@ function SheetPanel({ title, subtitle, onClose, footer, hasList, children }: She
   const titleView = useInitialFocus();
 
   function renderScrollingContent(content: ReactNode): ReactElement {
-    return <InputScrollView contentContainerStyle={styles.content}>{content}</InputScrollView>;
+    return <InputScrollView style={styles.scrollView} contentContainerStyle={styles.content}>{content}</InputScrollView>;
   }
 
   return (
@@ -180,6 +180,8 @@ const useStyles = createStyles(({ colors }) => ({
   },
   title: { flex: 1 },
   header: { paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingVertical: SPACING.sm },
+  // A scroll view grows by default, and Yoga would then stretch the panel to the full height.
+  scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
   footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, paddingTop: SPACING.xs },
 }));
