@@ -4,6 +4,7 @@ import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme';
 import { RowCardCell } from './Card';
 import { SectionLabel } from './Headings';
+import { EnteringRow, useInsertedKeys } from './rowEntrance';
 import { BottomSpaceContext, useRefreshControl } from './screenContext';
 import { Stack } from './Stack';
 
@@ -37,19 +38,19 @@ export function VirtualList<Item>({
   const bottomSpace = useContext(BottomSpaceContext);
   const rows = sections.flatMap(({ label, items }, sectionIndex) =>
     items.map((item, index) => ({
+      key: `${sectionIndex}:${getKey(item)}`,
       item,
       label,
-      sectionIndex,
       isFirst: index === 0,
       isLast: index === items.length - 1,
     })),
   );
+  const insertedKeys = useInsertedKeys(rows.map(row => row.key));
   return (
     <FlatList
       data={rows}
-      keyExtractor={row => `${row.sectionIndex}:${getKey(row.item)}`}
-      renderItem={({ item: { item, label, isFirst, isLast } }) => (
-        <View style={isLast && styles.spaced}>
+      renderItem={({ item: { key, item, label, isFirst, isLast } }) => (
+        <EnteringRow isInserted={insertedKeys.includes(key)} style={isLast && styles.spaced}>
           {isFirst && label ? (
             <View style={styles.spaced}>
               <SectionLabel label={label} />
@@ -58,7 +59,7 @@ export function VirtualList<Item>({
           <RowCardCell isFirst={isFirst} isLast={isLast}>
             {renderItem(item)}
           </RowCardCell>
-        </View>
+        </EnteringRow>
       )}
       ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}
       ListFooterComponent={footer ? <Stack>{footer}</Stack> : null}

@@ -1,11 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
+import * as myGroup from '../features/groups/MyGroupScreen';
+import { updatePerson } from '../features/people/mutations';
 import * as syncTriggers from '../features/syncStatus/useSyncTriggers';
+import { NETWORK_ERROR } from '../testing/fakes/unreliableApi';
+import { buildRenaming } from '../testing/personEdits';
 import { renderApp } from '../testing/renderApp';
 import { renderComponent } from '../testing/renderComponent';
-import { pressButton } from '../testing/renderScreen';
+import { getTestCongregation, pressButton, renderScreen } from '../testing/renderScreen';
 
 const FAILURE_TITLE = 'This could not be shown';
 
@@ -35,6 +39,20 @@ it('shows a failed screen again after a retry', async () => {
   await pressButton('Try again');
 
   expect(screen.getByText('Content')).toBeVisible();
+});
+
+it('keeps a queued edit while a screen has failed', async () => {
+  const { tables, publisherId } = getTestCongregation();
+  const { workspace } = await renderScreen('More', undefined, {
+    wrapApi: () => ({ sendMutation: () => Promise.reject(NETWORK_ERROR) }),
+  });
+  await act(() => workspace.engine.submit(updatePerson, buildRenaming(tables, publisherId, 'Anna')));
+  jest.spyOn(myGroup, 'MyGroupScreen').mockImplementation(FailingContent);
+
+  await pressButton(/^My group/);
+
+  expect(screen.getByText(FAILURE_TITLE)).toBeVisible();
+  expect(screen.getByRole('button', { name: '1 waiting' })).toBeVisible();
 });
 
 it('keeps the frame of a sheet whose content fails', async () => {

@@ -1,5 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { createStyles, MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { Icon } from '../Icon';
@@ -21,6 +21,8 @@ interface FieldFrameProps extends Pick<FieldProps<unknown>, 'label' | 'hint' | '
 }
 
 export function FieldError({ message }: { message: string }): ReactElement {
+  // Neither VoiceOver nor TalkBack speaks a view because it has the role `alert`.
+  useEffect(() => { AccessibilityInfo.announceForAccessibility(message); }, [message]);
   return (
     <Row gap="sm" role="alert">
       <Icon name="alert-circle" color="primaryText" size={16} />

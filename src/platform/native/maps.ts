@@ -6,6 +6,7 @@ import type { MapAdapters, MapViewProps } from '../maps';
 import { GoogleMap } from './GoogleMap';
 
 const POSITION_STEP_METERS = 10;
+const POSITION_INTERVAL_MS = 2000;
 
 /** Google's SDK crashes the app if a map is mounted without an API key. */
 function MissingMap({ onFailure }: MapViewProps): null {
@@ -20,12 +21,14 @@ export const mapAdapters: MapAdapters = {
       skipPermissionRequests: false,
       authorizationLevel: 'whenInUse',
       enableBackgroundLocationUpdates: false,
+      // Android's default provider uses only GPS: it gives no position indoors or with approximate permission.
+      locationProvider: 'playServices',
     });
     const watchId = Geolocation.watchPosition(
       ({ coords }) => listener([coords.longitude, coords.latitude]),
       // Without permission or a signal, the map has no position marker.
       () => undefined,
-      { enableHighAccuracy: true, distanceFilter: POSITION_STEP_METERS },
+      { enableHighAccuracy: true, distanceFilter: POSITION_STEP_METERS, interval: POSITION_INTERVAL_MS },
     );
     return () => Geolocation.clearWatch(watchId);
   },
