@@ -10,7 +10,9 @@ const NARROW_VIEWPORT = { width: 320, height: 640 };
 function listTruncatedTexts(container: Locator): Promise<(string | null)[]> {
   return container
     .locator('[dir="auto"]')
-    .evaluateAll(texts => texts.filter(text => text.scrollWidth > text.clientWidth).map(text => text.textContent));
+    .evaluateAll(texts =>
+      texts.filter(text => text.scrollWidth > text.clientWidth).map(text => text.textContent),
+    );
 }
 
 for (const language of LANGUAGES) {
@@ -19,7 +21,10 @@ for (const language of LANGUAGES) {
     openPhone,
   }) => {
     const { t } = getLocale(language);
-    const phone = await openPhone((await seed()).logins.admin, { viewport: NARROW_VIEWPORT, locale: language });
+    const phone = await openPhone((await seed()).logins.admin, {
+      viewport: NARROW_VIEWPORT,
+      locale: language,
+    });
     const tabLists = phone.page.getByRole('tablist');
 
     for (const name of TAB_NAMES) {

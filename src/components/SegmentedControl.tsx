@@ -1,7 +1,7 @@
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { Animated, type LayoutRectangle, View } from 'react-native';
 
-import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../theme';
+import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../theme';
 import { useTransitionOnChange } from './contentTransition';
 import { playTransition } from './motion';
 import { Text } from './Text';
@@ -67,7 +67,11 @@ export function SegmentedControl<Value extends string | number>({
             aria-selected={isSelected}
             onPress={() => selectOption(index)}
             onLayout={event => saveLayout(index, event.nativeEvent.layout)}
-            style={[styles.segment, !isSelected && styles.aboveHighlight]}
+            style={[
+              styles.segment,
+              options.length === 2 && styles.half,
+              !isSelected && styles.aboveHighlight,
+            ]}
           >
             <Animated.View
               style={[styles.highlight, isSelected && styles.selected, { transform: [{ translateX }] }]}
@@ -104,8 +108,9 @@ const useStyles = createStyles(({ colors }) => ({
     minHeight: MIN_TOUCH_SIZE,
     justifyContent: 'center',
     paddingVertical: HIGHLIGHT_INSET,
-    paddingHorizontal: HIGHLIGHT_INSET + SPACING.xs,
+    paddingHorizontal: HIGHLIGHT_INSET + 2,
   },
+  half: { minWidth: '46%' },
   aboveHighlight: { zIndex: 1 },
   highlight: { position: 'absolute', inset: HIGHLIGHT_INSET, borderRadius: RADIUS.control },
   selected: { backgroundColor: colors.primary },

@@ -100,7 +100,11 @@ function SheetPanel({ title, subtitle, onClose, footer, hasList, children }: She
   const titleView = useInitialFocus();
 
   function renderScrollingContent(content: ReactNode): ReactElement {
-    return <InputScrollView style={styles.scrollView} contentContainerStyle={styles.content}>{content}</InputScrollView>;
+    return (
+      <InputScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+        {content}
+      </InputScrollView>
+    );
   }
 
   return (

@@ -23,7 +23,11 @@ export function useInsertedKeys(keys: string[]): string[] {
 }
 
 /** A row that fades in if it mounts with `isInserted`. Any other row is a plain view, which is cheaper. */
-export function EnteringRow({ isInserted, style, ...props }: ViewProps & { isInserted: boolean }): ReactElement {
+export function EnteringRow({
+  isInserted,
+  style,
+  ...props
+}: ViewProps & { isInserted: boolean }): ReactElement {
   const [progress] = useState(() => (isInserted ? new Animated.Value(0) : undefined));
   useLayoutEffect(() => progress && playTransition(progress, 1), [progress]);
   if (!progress) {

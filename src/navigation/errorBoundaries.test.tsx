@@ -1,8 +1,9 @@
+import { useRoute } from '@react-navigation/native';
 import { act, screen } from '@testing-library/react-native';
 
+import * as listRow from '../components/ListRow';
 import { Sheet } from '../components/Sheet';
 import { Text } from '../components/Text';
-import * as myGroup from '../features/groups/MyGroupScreen';
 import { updatePerson } from '../features/people/mutations';
 import * as syncTriggers from '../features/syncStatus/useSyncTriggers';
 import { NETWORK_ERROR } from '../testing/fakes/unreliableApi';
@@ -41,13 +42,25 @@ it('shows a failed screen again after a retry', async () => {
   expect(screen.getByText('Content')).toBeVisible();
 });
 
+it('retries the first screen of a stack without its parameters', async () => {
+  const { navigation } = await renderComponent(function WeekScreen() {
+    const { weekStart } = (useRoute().params ?? {}) as { weekStart?: string };
+    return weekStart ? <FailingContent /> : <Text>This week</Text>;
+  });
+  act(() => navigation.navigate('Subject', { weekStart: '2027-01-18' }));
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('This week')).toBeVisible();
+});
+
 it('keeps a queued edit while a screen has failed', async () => {
   const { tables, publisherId } = getTestCongregation();
   const { workspace } = await renderScreen('More', undefined, {
     wrapApi: () => ({ sendMutation: () => Promise.reject(NETWORK_ERROR) }),
   });
   await act(() => workspace.engine.submit(updatePerson, buildRenaming(tables, publisherId, 'Anna')));
-  jest.spyOn(myGroup, 'MyGroupScreen').mockImplementation(FailingContent);
+  jest.spyOn(listRow, 'ListRow').mockImplementation(FailingContent);
 
   await pressButton(/^My group/);
 

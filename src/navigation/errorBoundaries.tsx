@@ -1,4 +1,4 @@
-import { useNavigationState } from '@react-navigation/native';
+import { CommonActions, useNavigation, useNavigationState } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -11,10 +11,20 @@ import { createStyles, MAX_CONTENT_WIDTH, SPACING } from '../theme';
 
 function FailedScreen({ onRetry }: { onRetry: () => void }): ReactElement {
   const isRoot = useNavigationState(state => state.index === 0);
+  const navigation = useNavigation();
+
+  function retryScreen(): void {
+    // A tab's first screen cannot be closed, so it drops the parameters that may have caused the error.
+    if (isRoot) {
+      navigation.dispatch(CommonActions.replaceParams({}));
+    }
+    onRetry();
+  }
+
   return (
     <Screen isRoot={isRoot}>
       <Stack fill justify="center">
-        <RenderFailure onRetry={onRetry} />
+        <RenderFailure onRetry={retryScreen} />
       </Stack>
     </Screen>
   );

@@ -22,7 +22,9 @@ interface FieldFrameProps extends Pick<FieldProps<unknown>, 'label' | 'hint' | '
 
 export function FieldError({ message }: { message: string }): ReactElement {
   // Neither VoiceOver nor TalkBack speaks a view because it has the role `alert`.
-  useEffect(() => { AccessibilityInfo.announceForAccessibility(message); }, [message]);
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
   return (
     <Row gap="sm" role="alert">
       <Icon name="alert-circle" color="primaryText" size={16} />
