@@ -63,10 +63,10 @@ export function useDescribeError(): (error: ErrorInfo) => string {
   );
 }
 
-/** Queues an edit. Resolves to false, after telling the user why, if it could not be stored. */
+/** Queues an edit for each payload. Resolves to false, after telling the user why, if they could not be stored. */
 export type SubmitMutation = <Payload>(
   definition: MutationDefinition<Payload>,
-  payload: NoInfer<Payload>,
+  ...payloads: NoInfer<Payload>[]
 ) => Promise<boolean>;
 
 /** For an immediate action, such as a tap on a row. It is based on the data shown at that moment. */
@@ -74,9 +74,9 @@ export function useSubmitMutation(baseVersion?: number): SubmitMutation {
   const { engine } = useWorkspace();
   const describeError = useDescribeError();
   return useCallback(
-    async (definition, payload) => {
+    async (definition, ...payloads) => {
       try {
-        await engine.submit(definition, payload, baseVersion);
+        await engine.submitAll(definition, payloads, baseVersion);
         return true;
       } catch (error) {
         showErrorToast(describeError(getErrorInfo(error)));

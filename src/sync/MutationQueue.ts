@@ -49,10 +49,10 @@ export class MutationQueue {
     }
   }
 
-  /** Rejects, leaving the queue as it was, unless `mutation` is stored. */
-  add(mutation: Mutation): Promise<void> {
+  /** Rejects, leaving the queue as it was, unless all of `added` are stored. */
+  add(...added: Mutation[]): Promise<void> {
     return this.runExclusively(async () => {
-      const mutations = [...this.mutations, { ...mutation, serverErrorCount: 0 }];
+      const mutations = [...this.mutations, ...added.map(mutation => ({ ...mutation, serverErrorCount: 0 }))];
       try {
         await this.persist(mutations);
       } catch (error) {

@@ -75,12 +75,23 @@ export class SyncEngine {
   }
 
   /** Resolves once the mutation is stored and visible; it is sent in the background. */
-  async submit<Payload>(
+  submit<Payload>(
     definition: MutationDefinition<Payload>,
     payload: Payload,
     baseVersion?: number,
   ): Promise<void> {
-    await this.queue.add(this.createMutation(definition.type, payload, baseVersion));
+    return this.submitAll(definition, [payload], baseVersion);
+  }
+
+  /** Queues one mutation for each of `payloads`, with one storage write and one snapshot. */
+  async submitAll<Payload>(
+    definition: MutationDefinition<Payload>,
+    payloads: Payload[],
+    baseVersion?: number,
+  ): Promise<void> {
+    await this.queue.add(
+      ...payloads.map(payload => this.createMutation(definition.type, payload, baseVersion)),
+    );
     this.emitSnapshot();
     void this.synchronize();
   }

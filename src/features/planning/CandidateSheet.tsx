@@ -121,15 +121,13 @@ export function CandidateSheet({
           />
         )}
         footer={
-          ranking.length > 0 && (
-            <EligibilityButton variant="text" eligibility={assignment.eligibility} onLeave={onClose} />
-          )
+          ranking.length > 0 && <EligibilityButton variant="text" eligibility={assignment.eligibility} />
         }
         emptyState={
           ranking.length > 0 ? (
             <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />
           ) : (
-            <NoCandidates roster={roster} assignment={assignment} onLeave={onClose} />
+            <NoCandidates roster={roster} assignment={assignment} />
           )
         }
       />

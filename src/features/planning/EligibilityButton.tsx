@@ -10,22 +10,19 @@ import { useHasRight } from '../../store/hooks';
 interface EligibilityButtonProps extends Pick<ButtonProps, 'variant'> {
   /** The eligibility that the screen opens on. */
   eligibility?: Eligibility;
-  /** Called before navigating, since a sheet would otherwise cover the new screen. */
-  onLeave?: () => void;
 }
 
 /** Opens the eligibility screen. A viewer without the `people` right reads whom to ask. */
-export function EligibilityButton({ eligibility, variant, onLeave }: EligibilityButtonProps): ReactElement {
+export function EligibilityButton({ eligibility, variant }: EligibilityButtonProps): ReactElement {
   const { t } = useLocale();
   const navigation = useNavigation();
 
-  function openEligibility(): void {
-    onLeave?.();
-    navigation.navigate('BulkEligibility', { eligibility });
-  }
-
   return useHasRight('people') ? (
-    <Button variant={variant} label={t('planning.eligibility.choose')} onPress={openEligibility} />
+    <Button
+      variant={variant}
+      label={t('planning.eligibility.choose')}
+      onPress={() => navigation.navigate('BulkEligibility', { eligibility })}
+    />
   ) : (
     <Text variant="secondary" color="textMuted" align="center">
       {t('planning.eligibility.askElder')}

@@ -9,15 +9,10 @@ import type { Roster } from './Roster';
 interface NoCandidatesProps {
   roster: Roster;
   assignment: Assignment;
-  onLeave: () => void;
 }
 
 /** The picker's empty state: nobody is eligible, or the assistant rule excludes everyone who is. */
-export function NoCandidates({
-  roster,
-  assignment: { eligibility },
-  onLeave,
-}: NoCandidatesProps): ReactElement {
+export function NoCandidates({ roster, assignment: { eligibility } }: NoCandidatesProps): ReactElement {
   const { t } = useLocale();
   const reason = roster.listEligible(eligibility).length === 0 ? 'nobodyEligible' : 'noPartner';
   return (
@@ -26,7 +21,7 @@ export function NoCandidates({
       title={t(`planning.openReasons.${reason}`)}
       message={t('planning.picker.emptyHint', { eligibility: t(`people.eligibility.${eligibility}`) })}
     >
-      <EligibilityButton eligibility={eligibility} onLeave={onLeave} />
+      <EligibilityButton eligibility={eligibility} />
     </EmptyState>
   );
 }

@@ -48,13 +48,7 @@ function DecisionRow({ row, onLeave }: { row: ProposalRow; onLeave: () => void }
   );
 }
 
-function MissingEligibilities({
-  eligibilities,
-  onLeave,
-}: {
-  eligibilities: Eligibility[];
-  onLeave: () => void;
-}): ReactElement {
+function MissingEligibilities({ eligibilities }: { eligibilities: Eligibility[] }): ReactElement {
   const { t } = useLocale();
   return (
     <Card>
@@ -66,7 +60,7 @@ function MissingEligibilities({
           {joinDetails(eligibilities.map(eligibility => t(`people.eligibility.${eligibility}`)))}
         </Text>
       </Stack>
-      <EligibilityButton variant="outline" eligibility={eligibilities[0]} onLeave={onLeave} />
+      <EligibilityButton variant="outline" eligibility={eligibilities[0]} />
     </Card>
   );
 }
@@ -105,9 +99,7 @@ export function ProposalSheet({ proposal, mainAction, onUndo, onClose }: Proposa
     >
       <VirtualList
         header={
-          missingEligibilities.length > 0 && (
-            <MissingEligibilities eligibilities={missingEligibilities} onLeave={onClose} />
-          )
+          missingEligibilities.length > 0 && <MissingEligibilities eligibilities={missingEligibilities} />
         }
         sections={sections}
         getKey={row => row.key}

@@ -33,13 +33,13 @@ export function useAutoAssign(): AutoAssignActions {
     const tables = selectTables(store.getState());
     const positionsByMeeting = groupBy(positions, ({ partId }) => tables.parts[partId].meetingId);
     const dutiesByWeek = groupBy(duties, ({ dutyId }) => tables.duties[dutyId].weekStart);
-    const results = await Promise.all([
-      ...Array.from(positionsByMeeting.values(), assignments =>
-        submitMutation(assignPositions, { assignments }),
-      ),
-      ...Array.from(dutiesByWeek.values(), assignments => submitMutation(assignDuties, { assignments })),
-    ]);
-    return results.every(Boolean);
+    return (
+      (await submitMutation(
+        assignPositions,
+        ...Array.from(positionsByMeeting.values(), assignments => ({ assignments })),
+      )) &&
+      submitMutation(assignDuties, ...Array.from(dutiesByWeek.values(), assignments => ({ assignments })))
+    );
   }
 
   return {
