@@ -23,6 +23,8 @@ interface VirtualListProps<Item> {
   footer?: ReactNode;
   emptyState: ReactElement;
   onEndReached?: () => void;
+  /** The rows of the first frame. The others follow in batches. */
+  initialRowCount?: number;
 }
 
 /** A list of any length, inside a `Screen` or `Sheet` with `hasList`. */
@@ -34,6 +36,7 @@ export function VirtualList<Item>({
   footer,
   emptyState,
   onEndReached,
+  initialRowCount = 12,
 }: VirtualListProps<Item>): ReactElement {
   const bottomSpace = useContext(BottomSpaceContext);
   const rows = sections.flatMap(({ label, items }, sectionIndex) =>
@@ -66,7 +69,7 @@ export function VirtualList<Item>({
       ListEmptyComponent={<View style={styles.spaced}>{emptyState}</View>}
       onEndReached={onEndReached}
       refreshControl={useRefreshControl()}
-      initialNumToRender={12}
+      initialNumToRender={initialRowCount}
       windowSize={7}
       // Android clips by default, which detaches a focused search box or a map in the header.
       removeClippedSubviews={false}

@@ -3,10 +3,12 @@ import { type ReactElement, useMemo } from 'react';
 import type { Meeting, Part } from '../../api/types';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables } from '../../store/selectors';
+import type { Tables } from '../../sync/tables';
 import { getPositionId, type PositionKey } from '../schedules/positions';
 import { listPartAssignments } from './assignment';
 import { CandidateSheet } from './CandidateSheet';
 import { Roster } from './Roster';
+import { selectRoster } from './selectors';
 
 interface PartAssigneePickerProps {
   meeting: Meeting;
@@ -18,6 +20,15 @@ interface PartAssigneePickerProps {
   onClose: () => void;
 }
 
+function buildRosterWithPart(tables: Tables, meeting: Meeting, part: Part): Roster {
+  const partOrder = [...new Set([...meeting.partOrder, part.id])];
+  return new Roster({
+    ...tables,
+    meetings: { ...tables.meetings, [meeting.id]: { ...meeting, partOrder } },
+    parts: { ...tables.parts, [part.id]: part },
+  });
+}
+
 export function PartAssigneePicker({
   meeting,
   part,
@@ -25,17 +36,14 @@ export function PartAssigneePicker({
   ...sheetProps
 }: PartAssigneePickerProps): ReactElement | null {
   const tables = useAppSelector(selectTables);
+  const savedRoster = useAppSelector(selectRoster);
   const positionId = getPositionId(part.id, position);
   const { roster, assignment } = useMemo(() => {
-    const partOrder = [...new Set([...meeting.partOrder, part.id])];
+    const isSaved = tables.meetings[meeting.id] === meeting && tables.parts[part.id] === part;
     return {
-      roster: new Roster({
-        ...tables,
-        meetings: { ...tables.meetings, [meeting.id]: { ...meeting, partOrder } },
-        parts: { ...tables.parts, [part.id]: part },
-      }),
+      roster: isSaved ? savedRoster : buildRosterWithPart(tables, meeting, part),
       assignment: listPartAssignments(meeting, part).find(({ key }) => key === positionId),
     };
-  }, [tables, meeting, part, positionId]);
+  }, [tables, savedRoster, meeting, part, positionId]);
   return assignment ? <CandidateSheet roster={roster} assignment={assignment} {...sheetProps} /> : null;
 }

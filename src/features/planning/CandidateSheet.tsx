@@ -20,6 +20,9 @@ import { NoCandidates } from './NoCandidates';
 import { type Candidate, rankCandidates, suggestCandidate } from './ranking';
 import type { Roster } from './Roster';
 
+/** The lower rows render while the sheet slides in. */
+const ROW_COUNT_WHILE_OPENING = 6;
+
 interface CandidateSheetProps {
   roster: Roster;
   assignment: Assignment;
@@ -89,6 +92,7 @@ export function CandidateSheet({
       }
     >
       <VirtualList
+        initialRowCount={ROW_COUNT_WHILE_OPENING}
         header={
           <>
             {header}
