@@ -11,8 +11,7 @@ import { useLocale } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables, selectViewer } from '../../store/selectors';
 import { createStyles, SPACING, tintColor } from '../../theme';
-import { ConflictBadge } from '../planning/CandidateRow';
-import { selectConflicts } from '../planning/selectors';
+import { AssigneeWarning } from '../planning/AssigneeWarning';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { getDutyAssigneeName, getDutyName } from './dutyTypes';
 
@@ -31,7 +30,6 @@ export function DutyRow({ duty, subtitle, onAssign }: DutyRowProps): ReactElemen
   const navigation = useNavigation();
   const viewer = useAppSelector(selectViewer);
   const name = useAppSelector(state => getDutyAssigneeName(duty, selectTables(state), locale));
-  const conflict = useAppSelector(state => onAssign && selectConflicts(state).get(duty.id));
   const isOwn = duty.personId === viewer.id;
   const isOwnGroup = duty.groupId !== null && duty.groupId === viewer.groupId;
   const title = isOwn ? t('common.you') : name || t(onAssign ? 'duties.assign' : 'duties.open');
@@ -56,7 +54,9 @@ export function DutyRow({ duty, subtitle, onAssign }: DutyRowProps): ReactElemen
           onPress={onAssign}
         >
           <Row wrap gap="xs">
-            {conflict && <ConflictBadge conflict={conflict} />}
+            {onAssign && (
+              <AssigneeWarning assignmentKey={duty.id} targetId={duty.id} personId={duty.personId} />
+            )}
             <WaitingBadge recordId={duty.id} />
           </Row>
         </ListRow>

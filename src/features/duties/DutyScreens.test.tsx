@@ -151,3 +151,17 @@ it('asks nobody to be assigned in an assembly week', async () => {
   expect(screen.getByText('There are no duties at a meeting that is not held.')).toBeOnTheScreen();
   expect(screen.queryByText('Microphones')).not.toBeOnTheScreen();
 });
+
+it('marks a duty that its person has declined', async () => {
+  await renderScreen('Schedules', UNPLANNED_WEEK, {
+    arrange(tables) {
+      addOpenDuty(tables, 'sound');
+      addPerson(tables, 'Ivo', { eligibility: ['sound'] });
+      tables.duties.duty.personId = 'Ivo';
+      const [decline] = Object.values(tables.declines);
+      Object.assign(decline, { targetType: 'duty', targetId: 'duty', personId: 'Ivo' });
+    },
+  });
+
+  expect(screen.getByText('Ivo can’t do it')).toBeOnTheScreen();
+});

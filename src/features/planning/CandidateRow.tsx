@@ -11,7 +11,7 @@ import { describeWarning, describeConflict, describeLastUse } from './candidateT
 import type { Candidate } from './ranking';
 import type { Conflict } from './rules';
 
-export function ConflictBadge({ conflict }: { conflict: Conflict }): ReactElement {
+function ConflictBadge({ conflict }: { conflict: Conflict }): ReactElement {
   const { t } = useLocale();
   return (
     <Badge

@@ -20,6 +20,14 @@ it('gives each classroom a line', () => {
   expect(buildScheduleText(fixture.getContext(), [meeting])).toContain('\n    Classroom 1 – Ivo Marić\n');
 });
 
+it('names the weekend chairman as such', () => {
+  const fixture = new ScheduleFixture();
+  const meeting = fixture.getMeeting('2027-01-04', 'weekend');
+  fixture.getPart(meeting, 'weekend_opening').assigneeId = fixture.addPerson('Ivo', 'Marić');
+
+  expect(buildScheduleText(fixture.getContext(), [meeting])).toContain('– Chairman: Ivo Marić\n');
+});
+
 it('writes only the date and the reason of a meeting that is not held', () => {
   const fixture = new ScheduleFixture();
   const meeting = { ...fixture.getMeeting('2027-01-04', 'weekend'), type: 'assembly' as const };

@@ -17,8 +17,10 @@ function formatLine(line: ScheduleLine & Partial<PartLine>, locale: Locale): str
     names.map(name => name || OPEN_POSITION).join(' / '),
   );
   const title = [line.startTime, line.title, line.duration && `(${line.duration})`].filter(Boolean).join(' ');
+  // Only here does the title not imply the role.
+  const role = line.part?.type === 'weekend_opening' ? `${line.roles}: ` : '';
   return [
-    mainHallNames ? `${title} – ${mainHallNames}` : title,
+    mainHallNames ? `${title} – ${role}${mainHallNames}` : title,
     ...classroomNames.map((names, index) => `    ${getRoomName(index + 1, locale.t)} – ${names}`),
   ].join('\n');
 }
