@@ -6,8 +6,9 @@ import { FieldError, type FieldProps } from '../../components/form/FieldFrame';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
-import type { Position } from '../../lib/geometry';
+import { getBounds, type Position } from '../../lib/geometry';
 import { insertVertex } from './boundary';
+import { getViewBounds } from './mapPolygons';
 import { TerritoryMap } from './TerritoryMap';
 import { useMapPolygons, useNeighbourPolygons } from './useMapPolygons';
 
@@ -36,7 +37,10 @@ export function BoundaryField({
   const [selectedIndex, setSelectedIndex] = useState<number>();
   const allPolygons = useMapPolygons();
   // Fixed when the form opens, so that a sync cannot move the map under the user's finger.
-  const [focus] = useState(() => allPolygons.filter(({ id }) => !territoryId || id === territoryId));
+  const [focus] = useState(allPolygons);
+  const [focusBounds] = useState(() =>
+    vertices.length > 0 ? getViewBounds([{ bounds: getBounds(vertices) }]) : undefined,
+  );
   const neighbours = useNeighbourPolygons(territoryId);
 
   function changeVertices(nextVertices: Position[], nextUndoStack = [...undoStack, vertices]): void {
@@ -47,9 +51,8 @@ export function BoundaryField({
 
   function addVertex(position: Position): void {
     const vertex = roundPosition(position);
-    // A stored boundary is refined at its nearest edge; a new one is drawn corner by corner.
-    const isRefining =
-      territoryId !== undefined && [...undoStack, vertices].every(({ length }) => length > 0);
+    // A boundary that the form opened with is refined at its nearest edge; a new one is drawn corner by corner.
+    const isRefining = [...undoStack, vertices].every(({ length }) => length > 0);
     changeVertices(isRefining ? insertVertex(vertices, vertex) : [...vertices, vertex]);
   }
 
@@ -58,6 +61,7 @@ export function BoundaryField({
       <TerritoryMap
         polygons={neighbours}
         focus={focus}
+        focusBounds={focusBounds}
         height={mapHeight}
         fallback="notice"
         drawing={{

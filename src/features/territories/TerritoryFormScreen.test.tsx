@@ -1,10 +1,11 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { AppError } from '../../api/errors';
-import type { Position } from '../../lib/geometry';
+import { getBounds, type Position } from '../../lib/geometry';
 import { getTestCongregation, pressButton, renderScreen, typeInto } from '../../testing/renderScreen';
 import { buildRectangle, findTerritory, getMapProps } from '../../testing/territories';
 import { closeRing } from './boundary';
+import { getViewBounds } from './mapPolygons';
 
 const { tables } = getTestCongregation();
 const territoryId = findTerritory(tables, '14').id;
@@ -61,6 +62,7 @@ it('reopens a drawing that the server refused, and replaces the refused edit', a
   await submitTerritory('70', buildRectangle());
 
   await pressButton('Correct');
+  expect(getMapProps().bounds).toEqual(getViewBounds([{ bounds: getBounds(buildRectangle()) }]));
   await submitTerritory('71', []);
 
   const { polygon } = server.tables.territoryGeometries[findTerritory(server.tables, '71').id];

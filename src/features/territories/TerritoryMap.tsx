@@ -20,6 +20,8 @@ interface TerritoryMapProps extends Pick<
 > {
   /** The polygons to bring into view. The default is all. */
   focus?: MapPolygon[];
+  /** The area to show in place of that of `focus`. */
+  focusBounds?: Bounds;
   /** Without it the map fills its parent. */
   height?: number;
   /** Replaces a map that fails: a notice alone, or the outlines of `focus`. */
@@ -55,6 +57,7 @@ function useViewBounds(fittedBounds: Bounds): [Bounds, (bounds: Bounds) => void]
 
 export function TerritoryMap({
   focus,
+  focusBounds,
   height,
   fallback,
   hasButtons = true,
@@ -74,7 +77,7 @@ export function TerritoryMap({
     setFirstPosition(position);
   }
   const focusedPolygons = focus ?? mapProps.polygons;
-  const [bounds, setBounds] = useViewBounds(getViewBounds(focusedPolygons, firstPosition));
+  const [bounds, setBounds] = useViewBounds(focusBounds ?? getViewBounds(focusedPolygons, firstPosition));
   const frameStyle = [styles.frame, height ? { height } : styles.filling, mapProps.isStatic && styles.static];
 
   function showPosition(): void {
