@@ -42,6 +42,13 @@ def test_creator_syncs_the_congregation_after_enrolling(visitor):
     assert record == CONGREGATION | {"id": record["id"], "code": created["congregationCode"]}
 
 
+def test_creator_reports_from_the_previous_month(visitor):
+    enrol_creator(visitor, create_congregation(visitor).json())
+
+    (profile,) = visitor.client.get("/sync").json()["partitions"]["people"]["profiles"]
+    assert profile["publisherSince"] == "2026-12"
+
+
 def test_pending_congregation_is_deleted_after_an_hour(client, visitor, clock):
     created = create_congregation(visitor).json()
 
