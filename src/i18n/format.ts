@@ -29,6 +29,8 @@ export interface Formatter {
 export function createFormatter(language: Language, patterns: DatePatterns): Formatter {
   // Lists and documents format the same few dates many times.
   const cache = new Map<string, string>();
+  // Created on first use, since loading the collation data would delay the launch.
+  let collator: Intl.Collator | undefined;
 
   function formatDate(date: string, style: DateStyle): string {
     const key = `${date} ${style}`;
@@ -53,7 +55,10 @@ export function createFormatter(language: Language, patterns: DatePatterns): For
       const instant = moment(timestamp).locale(language);
       return instant.format(instant.isSame(moment(), 'day') ? 'HH:mm' : `${patterns.dayMonthShort}, HH:mm`);
     },
-    compareText: new Intl.Collator(language, { numeric: true }).compare,
+    compareText(first, second) {
+      collator ??= new Intl.Collator(language, { numeric: true });
+      return collator.compare(first, second);
+    },
   };
 }
 
