@@ -1,9 +1,9 @@
-import moment from 'moment-timezone';
 import 'moment/locale/de';
 import 'moment/locale/es';
 import 'moment/locale/fr';
 
 import { getFirstDay, getMonth } from '../lib/dates';
+import { moment } from '../lib/moment';
 import type { Language } from '../api/types';
 import type en from './locales/en/common.json';
 

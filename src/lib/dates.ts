@@ -2,7 +2,7 @@
  * Calendar arithmetic. Dates are `YYYY-MM-DD`, months `YYYY-MM` and times `HH:mm`, all in the
  * congregation's time zone. They compare as strings, and the phone's time zone never affects them.
  */
-import moment from 'moment-timezone';
+import { moment } from './moment';
 
 const DAY_MS = 86_400_000;
 

@@ -1,11 +1,10 @@
-import moment from 'moment-timezone';
-
 import { FIELD_RULES } from '../../api/metadata';
 import type { Schemas } from '../../api/types';
 import type { FieldDefinition } from '../../components/form/FormFields';
 import type { Option } from '../../components/OptionSheet';
 import { LANGUAGE_NAMES, LANGUAGES, type Locale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
+import { moment } from '../../lib/moment';
 
 export type CongregationInput = Schemas['CongregationInput'];
 type Field = FieldDefinition<CongregationInput>;
