@@ -4,8 +4,11 @@ import { useRef } from 'react';
 import { useLocale } from '../../i18n';
 import { useConfirm } from '../confirm';
 
-/** Asks before the screen closes with unsaved input. Returns a function that closes it without asking. */
-export function useDiscardPrompt(hasUnsavedInput: boolean): () => void {
+/**
+ * Asks before the screen closes with unsaved input, or calls `showPreviousStep` if it is given.
+ * Returns a function that closes the screen without either.
+ */
+export function useDiscardPrompt(hasUnsavedInput: boolean, showPreviousStep?: () => void): () => void {
   const { t } = useLocale();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -18,7 +21,9 @@ export function useDiscardPrompt(hasUnsavedInput: boolean): () => void {
       confirmLabel: t('common.discard.confirm'),
       cancelLabel: t('common.discard.cancel'),
     };
-    if (isClosingAllowed.current || (await confirm(question))) {
+    if (showPreviousStep && !isClosingAllowed.current) {
+      showPreviousStep();
+    } else if (isClosingAllowed.current || (await confirm(question))) {
       navigation.dispatch(data.action);
     }
   });

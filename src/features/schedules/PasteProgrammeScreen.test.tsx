@@ -59,3 +59,11 @@ it('shows an error beside empty text', async () => {
 
   expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
 });
+
+it('goes back from the preview to the pasted text', async () => {
+  await previewText('1. Comfort (10 min.)');
+
+  await pressButton('Back');
+
+  expect(screen.getByLabelText('Programme text')).toHaveDisplayValue('1. Comfort (10 min.)');
+});

@@ -32,7 +32,7 @@ export function PasteProgrammeScreen({ route }: StaticScreenProps<{ weekStart: s
   const [isPreviewing, setIsPreviewing] = useState(false);
   const [error, setError] = useState<string>();
   const form = useForm<Programme>({ defaultValues: parseProgramme('') });
-  const closeScreen = useDiscardPrompt(text !== '');
+  const closeScreen = useDiscardPrompt(text !== '', isPreviewing ? () => showStep(false) : undefined);
   const week = formatDateRange(weekStart, addDays(weekStart, 6));
 
   function showStep(isPreview: boolean): void {
@@ -83,7 +83,6 @@ export function PasteProgrammeScreen({ route }: StaticScreenProps<{ weekStart: s
         title={t('schedules.paste.previewTitle')}
         subtitle={week}
         canRefresh={false}
-        onBack={() => showStep(false)}
         footer={
           <>
             {error && <FieldError message={error} />}
