@@ -1,6 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ToastHost } from './components/toast';
@@ -17,7 +15,6 @@ export function AppProviders({
   children: ReactNode;
 }): ReactElement {
   return (
-    <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <PlatformContext value={platform}>
           <PreferencesProvider>
@@ -26,8 +23,5 @@ export function AppProviders({
           </PreferencesProvider>
         </PlatformContext>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

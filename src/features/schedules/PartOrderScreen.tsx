@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 
 import type { Meeting } from '../../api/types';
@@ -26,7 +27,15 @@ export function PartOrderScreen({ route }: StaticScreenProps<{ meetingId: string
   if (!useHasRight('schedules')) {
     return <UnavailableScreen reason="forbidden" />;
   }
-  return meeting ? <PartOrder meeting={meeting} /> : <UnavailableScreen reason="missing" />;
+  if (!meeting) {
+    return <UnavailableScreen reason="missing" />;
+  }
+  // Only this screen uses Gesture Handler. At the app's root, it would load Reanimated at every launch.
+  return (
+    <GestureHandlerRootView>
+      <PartOrder meeting={meeting} />
+    </GestureHandlerRootView>
+  );
 }
 
 function PartOrder({ meeting }: { meeting: Meeting }): ReactElement {
