@@ -15,13 +15,13 @@ export function AppProviders({
   children: ReactNode;
 }): ReactElement {
   return (
-      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <PlatformContext value={platform}>
-          <PreferencesProvider>
-            {children}
-            <ToastHost />
-          </PreferencesProvider>
-        </PlatformContext>
-      </SafeAreaProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <PlatformContext value={platform}>
+        <PreferencesProvider>
+          {children}
+          <ToastHost />
+        </PreferencesProvider>
+      </PlatformContext>
+    </SafeAreaProvider>
   );
 }

@@ -50,10 +50,12 @@ const test = base.extend<{ deployment: Deployment }>({
 
 async function queueNotices({ engine }: Client): Promise<void> {
   for (const title of TITLES) {
-    await engine.submit(postNotice, {
-      id: randomUUID(),
-      values: { title, body: '', pinned: false, expiresAt: null },
-    });
+    await engine.submit(postNotice, [
+      {
+        id: randomUUID(),
+        values: { title, body: '', pinned: false, expiresAt: null },
+      },
+    ]);
   }
 }
 

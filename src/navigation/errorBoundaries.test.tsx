@@ -59,7 +59,7 @@ it('keeps a queued edit while a screen has failed', async () => {
   const { workspace } = await renderScreen('More', undefined, {
     wrapApi: () => ({ sendMutation: () => Promise.reject(NETWORK_ERROR) }),
   });
-  await act(() => workspace.engine.submit(updatePerson, buildRenaming(tables, publisherId, 'Anna')));
+  await act(() => workspace.engine.submit(updatePerson, [buildRenaming(tables, publisherId, 'Anna')]));
   jest.spyOn(listRow, 'ListRow').mockImplementation(FailingContent);
 
   await pressButton(/^My group/);

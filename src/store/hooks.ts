@@ -76,7 +76,7 @@ export function useSubmitMutation(baseVersion?: number): SubmitMutation {
   return useCallback(
     async (definition, ...payloads) => {
       try {
-        await engine.submitAll(definition, payloads, baseVersion);
+        await engine.submit(definition, payloads, baseVersion);
         return true;
       } catch (error) {
         showErrorToast(describeError(getErrorInfo(error)));

@@ -32,7 +32,7 @@ async function createPhone() {
       await phone.engine.load();
     },
     async rename(firstName) {
-      await phone.engine.submit(updatePerson, buildRenaming(congregation.tables, publisherId, firstName));
+      await phone.engine.submit(updatePerson, [buildRenaming(congregation.tables, publisherId, firstName)]);
       await jest.advanceTimersByTimeAsync(0);
     },
     getShownName: () => phone.snapshot.tables.people[publisherId]?.firstName,

@@ -74,17 +74,8 @@ export class SyncEngine {
     return this.nextCycle;
   }
 
-  /** Resolves once the mutation is stored and visible; it is sent in the background. */
-  submit<Payload>(
-    definition: MutationDefinition<Payload>,
-    payload: Payload,
-    baseVersion?: number,
-  ): Promise<void> {
-    return this.submitAll(definition, [payload], baseVersion);
-  }
-
-  /** Queues one mutation for each of `payloads`, with one storage write and one snapshot. */
-  async submitAll<Payload>(
+  /** Resolves once a mutation for each of `payloads` is stored and visible. They are sent in the background. */
+  async submit<Payload>(
     definition: MutationDefinition<Payload>,
     payloads: Payload[],
     baseVersion?: number,

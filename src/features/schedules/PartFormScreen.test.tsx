@@ -39,7 +39,7 @@ it('shows the allowed range beside 140 minutes', async () => {
 it('keeps what another elder changed while the form was open', async () => {
   const { workspace, partId, readPart } = await openPart('following_up');
   const edit = { changes: { minutes: 6 }, positions: [] };
-  await act(() => workspace.engine.submit(editPart, { id: partId, edit }));
+  await act(() => workspace.engine.submit(editPart, [{ id: partId, edit }]));
 
   await typeInto('Title', 'Informal witnessing');
   await pressButton('Done');

@@ -33,7 +33,7 @@ it('warns about unsent edits before signing out', async () => {
     wrapApi: () => ({ sendMutation }),
   });
   const congregation = getCongregation(server.tables);
-  void workspace.engine.submit(updateCongregation, { id: congregation.id, values: congregation });
+  void workspace.engine.submit(updateCongregation, [{ id: congregation.id, values: congregation }]);
   await flushUpdates();
 
   await pressButton('Sign out');

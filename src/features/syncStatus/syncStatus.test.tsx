@@ -14,7 +14,7 @@ async function renderAfterEdit(faults) {
     wrapApi: client => (api = createUnreliableApi(client)).client,
   });
   Object.assign(api.faults, faults);
-  await act(() => result.workspace.engine.submit(updatePerson, buildRenaming(tables, publisherId, 'Anna')));
+  await act(() => result.workspace.engine.submit(updatePerson, [buildRenaming(tables, publisherId, 'Anna')]));
   await flushUpdates();
   return result;
 }
