@@ -1,7 +1,8 @@
-import { Children, Fragment, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createStyles, RADIUS, SPACING } from '../theme';
+import { ClosingGap, EnteringRow, useRowTransitions } from './rowTransitions';
 import { ScalingTouchable } from './Touchable';
 
 interface CardProps {
@@ -29,14 +30,19 @@ export function Divider(): ReactElement {
 
 /** A surface for a few rows, with a divider between each. Long lists use `VirtualList`. */
 export function RowCard({ children }: { children: ReactNode }): ReactElement {
+  const rows = Children.toArray(children);
+  const keys = rows.map((row, index) => String(isValidElement(row) ? row.key : index));
+  const { insertedKeys, gap } = useRowTransitions(keys);
   return (
     <View style={useStyles().card}>
-      {Children.toArray(children).map((child, index) => (
-        <Fragment key={isValidElement(child) ? child.key : index}>
+      {rows.map((row, index) => (
+        <EnteringRow key={keys[index]} isInserted={insertedKeys.includes(keys[index])}>
           {index > 0 && <Divider />}
-          {child}
-        </Fragment>
+          <ClosingGap gap={gap} index={index} />
+          {row}
+        </EnteringRow>
       ))}
+      <ClosingGap gap={gap} index={rows.length} />
     </View>
   );
 }

@@ -1,9 +1,8 @@
-import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
-import { Animated, type LayoutRectangle, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { Animated, View } from 'react-native';
 
 import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../theme';
-import { useTransitionOnChange } from './contentTransition';
-import { playTransition } from './motion';
+import { type SegmentMotion, useSegmentMotion, useSegmentTransition } from './segmentMotion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -11,50 +10,23 @@ interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
-}
-
-interface SlidingHighlight {
-  translateX: Animated.Value;
-  saveLayout: (index: number, layout: LayoutRectangle) => void;
-}
-
-/** The highlight is a child of the selected segment, and slides there from the previous one. */
-function useSlidingHighlight(selectedIndex: number): SlidingHighlight {
-  const [translateX] = useState(() => new Animated.Value(0));
-  const segmentLayouts = useRef<(LayoutRectangle | undefined)[]>([]);
-  const previousIndex = useRef(selectedIndex);
-
-  useLayoutEffect(() => {
-    const from = segmentLayouts.current[previousIndex.current];
-    const to = segmentLayouts.current[selectedIndex];
-    previousIndex.current = selectedIndex;
-    // Segments that have wrapped onto different lines change without a slide.
-    if (from && to && from.y === to.y) {
-      playTransition(translateX, from.x + (from.width - to.width) / 2 - to.x);
-    }
-  }, [selectedIndex, translateX]);
-
-  function saveLayout(index: number, layout: LayoutRectangle): void {
-    segmentLayouts.current[index] = layout;
-  }
-
-  return { translateX, saveLayout };
+  /** From `useSegmentMotion`, for a control that remounts when `value` changes. */
+  motion?: SegmentMotion;
 }
 
 export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  motion: parentMotion,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const selectedIndex = options.findIndex(option => option.value === value);
-  const { translateX, saveLayout } = useSlidingHighlight(selectedIndex);
-  const setDirection = useTransitionOnChange(value);
-
-  function selectOption(index: number): void {
-    setDirection(Math.sign(index - selectedIndex));
-    onChange(options[index].value);
-  }
+  const ownMotion = useSegmentMotion();
+  const motion = parentMotion ?? ownMotion;
+  useSegmentTransition(motion, selectedIndex);
+  // The highlight is a child of the selected segment, and slides there from the previous one.
+  const highlightPosition = { transform: [{ translateX: motion.highlightOffset }] };
 
   return (
     <View role="tablist" style={styles.track}>
@@ -65,17 +37,15 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role="tab"
             aria-selected={isSelected}
-            onPress={() => selectOption(index)}
-            onLayout={event => saveLayout(index, event.nativeEvent.layout)}
+            onPress={() => onChange(option.value)}
+            onLayout={event => motion.layouts.set(index, event.nativeEvent.layout)}
             style={[
               styles.segment,
               options.length === 2 && styles.half,
               !isSelected && styles.aboveHighlight,
             ]}
           >
-            <Animated.View
-              style={[styles.highlight, isSelected && styles.selected, { transform: [{ translateX }] }]}
-            />
+            <Animated.View style={[styles.highlight, isSelected && styles.selected, highlightPosition]} />
             <Text
               variant="secondaryStrong"
               maxScale={1.4}

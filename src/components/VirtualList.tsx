@@ -4,7 +4,7 @@ import { FlatList, Platform, StyleSheet, View } from 'react-native';
 import { SPACING } from '../theme';
 import { RowCardCell } from './Card';
 import { SectionLabel } from './Headings';
-import { EnteringRow, useInsertedKeys } from './rowEntrance';
+import { ClosingGap, EnteringRow, useRowTransitions } from './rowTransitions';
 import { BottomSpaceContext, useRefreshControl } from './screenContext';
 import { Stack } from './Stack';
 
@@ -48,20 +48,24 @@ export function VirtualList<Item>({
       isLast: index === items.length - 1,
     })),
   );
-  const insertedKeys = useInsertedKeys(rows.map(row => row.key));
+  const { insertedKeys, gap } = useRowTransitions(rows.map(row => row.key));
   return (
     <FlatList
       data={rows}
-      renderItem={({ item: { key, item, label, isFirst, isLast } }) => (
-        <EnteringRow isInserted={insertedKeys.includes(key)} style={isLast && styles.spaced}>
-          {isFirst && label ? (
-            <View style={styles.spaced}>
-              <SectionLabel label={label} />
-            </View>
-          ) : null}
-          <RowCardCell isFirst={isFirst} isLast={isLast}>
-            {renderItem(item)}
-          </RowCardCell>
+      renderItem={({ item: { key, item, label, isFirst, isLast }, index }) => (
+        <EnteringRow isInserted={insertedKeys.includes(key)}>
+          <View style={isLast && styles.spaced}>
+            {isFirst && label ? (
+              <View style={styles.spaced}>
+                <SectionLabel label={label} />
+              </View>
+            ) : null}
+            <RowCardCell isFirst={isFirst} isLast={isLast}>
+              <ClosingGap gap={gap} index={index} />
+              {renderItem(item)}
+              {index === rows.length - 1 && <ClosingGap gap={gap} index={rows.length} />}
+            </RowCardCell>
+          </View>
         </EnteringRow>
       )}
       ListHeaderComponent={header ? <Stack style={styles.spaced}>{header}</Stack> : null}

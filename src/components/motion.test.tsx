@@ -4,9 +4,12 @@ import { AccessibilityInfo, Animated } from 'react-native';
 
 import { renderComponent } from '../testing/renderComponent';
 import { pressButton, pressControl } from '../testing/renderScreen';
+import { Button } from './Button';
+import { RowCard } from './Card';
 import { PeriodSwitcher } from './PeriodSwitcher';
 import { Screen } from './Screen';
 import { SegmentedControl } from './SegmentedControl';
+import { useSegmentMotion } from './segmentMotion';
 
 const OPTIONS = [2026, 2027].map(year => ({ value: year, label: `Year ${year}` }));
 
@@ -22,6 +25,21 @@ function SwitcherScreen() {
 function SegmentScreen() {
   const [year, setYear] = useState(2026);
   return <Screen hasList toolbar={<SegmentedControl options={OPTIONS} value={year} onChange={setYear} />} />;
+}
+
+function RemountingSegmentScreen() {
+  const [year, setYear] = useState(2026);
+  const motion = useSegmentMotion();
+  const toolbar = <SegmentedControl options={OPTIONS} value={year} onChange={setYear} motion={motion} />;
+  return <Screen key={year} hasList toolbar={toolbar} />;
+}
+
+function RemovableRows() {
+  const [labels, setLabels] = useState(['First', 'Second']);
+  const rows = labels.map(label => (
+    <Button key={label} label={label} onPress={() => setLabels(['Second'])} />
+  ));
+  return <RowCard>{rows}</RowCard>;
 }
 
 function setReducedMotion(isReduced: boolean): void {
@@ -50,6 +68,32 @@ it('slides the content of a later segment in from the right', async () => {
   await pressControl('tab', 'Year 2027');
 
   expect(setValue).toHaveBeenCalledWith(1);
+});
+
+it('slides the content in if each segment has its own screen', async () => {
+  await renderComponent(RemountingSegmentScreen);
+
+  await pressControl('tab', 'Year 2027');
+
+  expect(setValue).toHaveBeenCalledWith(1);
+});
+
+it('closes the gap of a removed row', async () => {
+  await renderComponent(RemovableRows);
+
+  await pressButton('First');
+
+  const collapse = expect.objectContaining({ toValue: 0, useNativeDriver: false });
+  expect(timing).toHaveBeenCalledWith(expect.anything(), collapse);
+});
+
+it('removes a row without an animation if motion is reduced', async () => {
+  await renderComponent(RemovableRows);
+  setReducedMotion(true);
+
+  await pressButton('First');
+
+  expect(timing).not.toHaveBeenCalled();
 });
 
 it('changes the content without an animation if motion is reduced', async () => {

@@ -50,6 +50,21 @@ export function animateTo(
   }
 }
 
+/** Shrinks a height or width to 0. The native driver cannot animate layout, so this runs in JavaScript. */
+export function collapseSize(size: Animated.Value): void {
+  if (isMotionReduced) {
+    size.setValue(0);
+  } else {
+    Animated.timing(size, {
+      toValue: 0,
+      duration: DURATIONS_MS.transition,
+      easing: Easing.out(Easing.cubic),
+      useNativeDriver: false,
+      isInteraction: false,
+    }).start();
+  }
+}
+
 /** Moves `value` from `fromValue` to 0, which is its resting value. */
 export function playTransition(value: Animated.Value, fromValue: number): void {
   if (!isMotionReduced) {

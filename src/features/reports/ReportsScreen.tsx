@@ -2,6 +2,7 @@ import { CommonActions, type StaticScreenProps, useNavigation } from '@react-nav
 import type { ReactElement } from 'react';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useSegmentMotion } from '../../components/segmentMotion';
 import { useLocale } from '../../i18n';
 import { useHasRight } from '../../store/hooks';
 import { CongregationTab } from './CongregationTab';
@@ -16,21 +17,23 @@ export function ReportsScreen({ route }: StaticScreenProps<ReportsParams | undef
   const { t } = useLocale();
   const navigation = useNavigation();
   const hasRight = useHasRight('reports');
+  const motion = useSegmentMotion();
   const tab = hasRight ? (route.params?.tab ?? 'congregation') : 'mine';
 
   function setParams(params: ReportsParams): void {
     navigation.dispatch(CommonActions.setParams(params));
   }
 
+  const toolbar = hasRight && (
+    <SegmentedControl
+      options={TABS.map(value => ({ value, label: t(`reports.tabs.${value}`) }))}
+      value={tab}
+      onChange={value => setParams({ tab: value })}
+      motion={motion}
+    />
+  );
   const tabProps = {
     title: t(hasRight ? 'common.tabs.Reports' : 'reports.mine.title'),
-    toolbar: hasRight && (
-      <SegmentedControl
-        options={TABS.map(value => ({ value, label: t(`reports.tabs.${value}`) }))}
-        value={tab}
-        onChange={value => setParams({ tab: value })}
-      />
-    ),
     requestedMonth: route.params?.month,
     onMonthChange: (month: string) => setParams({ month }),
   };
@@ -38,9 +41,9 @@ export function ReportsScreen({ route }: StaticScreenProps<ReportsParams | undef
   return (
     <>
       <Panel fill isShown={tab === 'mine'}>
-        <MyReportsTab {...tabProps} />
+        <MyReportsTab {...tabProps} toolbar={tab === 'mine' && toolbar} />
       </Panel>
-      {tab === 'congregation' && <CongregationTab {...tabProps} />}
+      {tab === 'congregation' && <CongregationTab {...tabProps} toolbar={toolbar} />}
     </>
   );
 }
