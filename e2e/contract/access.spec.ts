@@ -11,12 +11,23 @@ import { isRequestTo, ROUTES } from './support/routes';
 /** A passkey needs an authenticator, so `server/tests/auth/test_passkeys.py` covers this route. */
 const ROUTES_WITHOUT_SAMPLE = [{ method: 'delete', template: '/auth/passkeys/{passkey_id}' }];
 
+/** The statuses of the writes for which an unused id is no 404, since an offline phone can name a deleted record. */
+const UNUSED_ID_STATUSES: Record<string, number> = {
+  'schedules/deletePart': 200,
+  'schedules/deleteMeeting': 200,
+  'notices/markRead': 200,
+  'notifications/markRead': 200,
+  'assignments/decline': 409,
+};
+
 function namesRecordOf(tables: Tables, request: ApiRequest): boolean {
   const ids = JSON.stringify(request).match(UUID_PATTERN) ?? [];
   return ids.some(id => Object.values(tables).some(table => id in table));
 }
 
-test("another congregation's admin gets a 404 for every id, and changes nothing", async ({ seed }) => {
+test("to another congregation's admin every id is unused, and their writes change nothing", async ({
+  seed,
+}) => {
   const [clients, { admin: outsider }] = await Promise.all([
     seed(dropHistory).then(openClients),
     seed(dropHistory).then(openClients),
@@ -32,12 +43,12 @@ test("another congregation's admin gets a 404 for every id, and changes nothing"
 
       const status = await getStatus(outsider.sendWrite(request));
 
-      expect.soft(status === 404, `${sample.name} answered ${status}`).toBe(namesRecordOf(tables, request));
+      if (namesRecordOf(tables, request)) {
+        expect.soft(status, sample.name).toBe(UNUSED_ID_STATUSES[sample.name] ?? 404);
+      }
       expect.soft(listDifferences(await author.fetchFreshTables(), tables), sample.name).toEqual([]);
-      // The author's success shows that the request was valid. If the outsider's succeeded, its new ids are taken.
-      await author.sendWrite(
-        status === 200 ? (await prepareSample(sample, clients, random)).request : request,
-      );
+      // The author's success shows that the request was valid, and that the outsider has not occupied its ids.
+      await author.sendWrite(request);
       sentRequests.push(request);
     });
   }

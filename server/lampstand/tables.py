@@ -4,7 +4,7 @@ from enum import StrEnum
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import Enum, ForeignKey
+from sqlalchemy import Enum, ForeignKeyConstraint, Table, event
 from sqlmodel import Field, SQLModel
 
 SQLModel.metadata.naming_convention = {
@@ -23,21 +23,43 @@ def build_enum_type(enum_class: type[StrEnum]) -> Enum:
     )
 
 
-def declare_reference(column: str, *, nullable: bool = False) -> Any:
-    """Declare a foreign key that is checked at commit, so that a write can save rows in any order."""
-    foreign_key = ForeignKey(
-        column, ondelete="SET NULL" if nullable else "CASCADE", deferrable=True, initially="DEFERRED"
-    )
+def declare_reference(table_name: str, *, nullable: bool = False) -> Any:
+    """Declare the id of a row of the same congregation in `table_name`; see `add_foreign_keys`."""
+    column_options = {"info": {"referenced_table": table_name}}
     if nullable:
-        return Field(default=None, index=True, sa_column_args=[foreign_key])
-    return Field(index=True, sa_column_args=[foreign_key])
+        return Field(default=None, index=True, sa_column_kwargs=column_options)
+    return Field(index=True, sa_column_kwargs=column_options)
 
 
 class CongregationRow(SQLModel):
-    """A row that belongs to one congregation and is deleted with it."""
+    """A row that belongs to one congregation and is deleted with it.
 
+    Clients choose ids, so an `id` is unique only within its congregation. Every key, join and
+    condition must include `congregation_id`.
+    """
+
+    congregation_id: UUID = Field(foreign_key="congregations.id", ondelete="CASCADE", primary_key=True)
     id: UUID = Field(default_factory=uuid4, primary_key=True)
-    congregation_id: UUID = Field(foreign_key="congregations.id", ondelete="CASCADE", index=True)
+
+
+@event.listens_for(CongregationRow, "after_mapper_constructed", propagate=True)
+def add_foreign_keys(mapper: Any, _model: type[CongregationRow]) -> None:
+    """Give each reference its two-column foreign key, which a `Field` cannot declare.
+
+    The keys are checked at commit, so that a write can save rows in any order.
+    """
+    table: Table = mapper.local_table
+    for column in table.columns:
+        if referenced_table := column.info.get("referenced_table"):
+            foreign_key = ForeignKeyConstraint(
+                ["congregation_id", column.name],
+                [f"{referenced_table}.congregation_id", f"{referenced_table}.id"],
+                name=f"fk_{table.name}_{column.name}",
+                ondelete=f"SET NULL ({column.name})" if column.nullable else "CASCADE",
+                deferrable=True,
+                initially="DEFERRED",
+            )
+            table.append_constraint(foreign_key)
 
 
 class Synced(SQLModel):

@@ -8,20 +8,29 @@ from lampstand.config import Settings
 from lampstand.main import create_app
 from lampstand.migration import migrate_database
 from lampstand.people.models import Role
-from tests.databases import create_temporary_database
+from tests.databases import create_temporary_database, record_statements
 from tests.factories import CongregationFactory
+from tests.scoping import list_unscoped_statements
 
 # A Monday, 10:00 in Berlin.
 NOW = datetime(2027, 1, 11, 9, tzinfo=UTC)
 
 
 @pytest.fixture(scope="session")
-def client():
+def shared_client():
     with create_temporary_database() as database_url:
         migrate_database(database_url)
         settings = Settings(database_url=database_url, secret_key="test" * 8, job_interval_seconds=0)
         with TestClient(create_app(settings)) as test_client:
             yield test_client
+
+
+@pytest.fixture
+def client(shared_client):
+    """Fails the test if it caused a statement that could reach the rows of another congregation."""
+    with record_statements(shared_client.app.state.engine) as statements:
+        yield shared_client
+    assert list_unscoped_statements(statements) == []
 
 
 @pytest.fixture(autouse=True)

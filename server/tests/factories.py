@@ -70,7 +70,7 @@ class CongregationFactory:
 
     def get_row(self, model, row_id):
         with Session(self.engine) as database:
-            return database.get(model, row_id)
+            return database.get(model, row_id if model is Congregation else (self.id, row_id))
 
     def get_version(self):
         return self.get_row(Congregation, self.id).version

@@ -12,7 +12,7 @@ class Absence(SyncedRow, table=True):
     __tablename__ = "absences"
     __table_args__ = (CheckConstraint("start_date <= end_date", name="date_order"),)
 
-    person_id: UUID = declare_reference("people.id")
+    person_id: UUID = declare_reference("people")
     start_date: datetime.date
     end_date: datetime.date
     note: str = ""

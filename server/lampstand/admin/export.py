@@ -22,7 +22,6 @@ INTERNAL_COLUMNS = {
     "congregation_id",
     "epoch",
     "is_pending",
-    "target_partition_key",
     "version",
 }
 
@@ -60,7 +59,7 @@ def format_cell(value: Any) -> Any:
 def format_csv(table: Table, rows: Rows, names_by_person_id: Mapping[str, str]) -> str:
     """Beside each column that refers to a person, add one with the name, which a reader cannot look up."""
     person_columns = sorted(
-        key.parent.name for key in table.foreign_keys if key.column.table.name == "people"
+        column.name for column in table.columns if column.info.get("referenced_table") == "people"
     )
     output = io.StringIO()
     writer = csv.writer(output)

@@ -25,7 +25,7 @@ def change_role(write: RequestWrite, person: Person, role: Role) -> str | None:
     write.save_row(person, {"role": role})
     record_audit_entry(write, AuditAction.ROLE_CHANGED, person_id=person.id, detail=role)
     delete_second_factors(write, person.id)
-    end_sessions(write.database, person_id=person.id)
+    end_sessions(write, person.id)
     return issue_personal_code(write, person) if is_promotion else None
 
 

@@ -20,7 +20,7 @@ class Decline(SyncedRow, table=True):
 
     __tablename__ = "declines"
 
-    person_id: UUID = declare_reference("people.id")
+    person_id: UUID = declare_reference("people")
     target_type: TargetType = Field(sa_type=build_enum_type(TargetType))
     target_id: UUID
     date: datetime.date

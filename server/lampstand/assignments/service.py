@@ -4,13 +4,10 @@ from lampstand.assignments.models import Decline, TargetType
 from lampstand.assignments.schemas import DeclineInput
 from lampstand.assignments.scope import Scope
 from lampstand.assignments.upcoming import derive_assignment_id, list_upcoming_assignments
-from lampstand.duties.models import Duty
 from lampstand.errors import ApiError, ForbiddenError, NotFoundError
 from lampstand.notifications.models import NotificationType
 from lampstand.notifications.sending import delete_notifications, list_elder_ids, notify_people
 from lampstand.people.models import Right
-from lampstand.schedules.models import Part
-from lampstand.shifts.models import ShiftSlot
 from lampstand.sync.write import RequestWrite
 
 TARGET_RIGHTS = {
@@ -25,9 +22,6 @@ def decline_assignment(write: RequestWrite, *, values: DeclineInput) -> None:
     assignment_id = derive_assignment_id(write.person.id, values.target_id, values.date)
     assignment = list_upcoming_assignments(write, Scope(person_ids=[write.person.id])).get(assignment_id)
     if assignment is None or assignment.is_draft:
-        # Raises a 404 if the target belongs to another congregation.
-        for model in (Part, Duty, ShiftSlot):
-            write.find_row(model, values.target_id)
         message = f"The caller has no upcoming assignment {values.target_id} on {values.date}."
         raise ApiError(409, "not_assigned", message)
     if existing := write.find_row(Decline, assignment_id):

@@ -31,8 +31,8 @@ class AuditEntry(CongregationRow, table=True):
 
     action: AuditAction = Field(sa_type=build_enum_type(AuditAction))
     # Null for the operator's command line.
-    author_id: UUID | None = declare_reference("people.id", nullable=True)
-    person_id: UUID | None = declare_reference("people.id", nullable=True)
+    author_id: UUID | None = declare_reference("people", nullable=True)
+    person_id: UUID | None = declare_reference("people", nullable=True)
     # A role, a month or a count, never a name.
     detail: str = ""
     created_at: datetime

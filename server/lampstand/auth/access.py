@@ -23,7 +23,7 @@ ROLE_RANKS = {Role.PUBLISHER: 0, Role.ELDER: 1, Role.ADMIN: 2}
 
 CALLER_QUERY = (
     select(AuthSession, Person, Congregation)
-    .join(Person, col(Person.id) == AuthSession.person_id)
+    .join_from(AuthSession, Person)
     .join(Congregation, col(Congregation.id) == AuthSession.congregation_id)
     .where(AuthSession.token_hash == bindparam("token_hash"))
 )

@@ -7,7 +7,7 @@ from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, bindparam
-from sqlmodel import Session, col, select
+from sqlmodel import Session, col, delete, select
 from sqlmodel.sql.expression import Select
 
 from lampstand.auth.models import AuthSession
@@ -48,11 +48,7 @@ class CongregationContext:
         return format_month(self.today)
 
     def find_row(self, model: type[RowT], row_id: UUID) -> RowT | None:
-        """Return the row, or None if `row_id` is unused. Another congregation's id is a 404."""
-        row = self.database.get(model, row_id)
-        if row is not None and row.congregation_id != self.congregation.id:
-            raise NotFoundError(model.__name__, row_id)
-        return row
+        return self.database.get(model, (self.congregation.id, row_id))
 
     def get_row(self, model: type[RowT], row_id: UUID) -> RowT:
         row = self.find_row(model, row_id)
@@ -67,6 +63,12 @@ class CongregationContext:
     def list_ids(self, model: type[RowT], *conditions: ColumnElement[bool] | bool) -> Sequence[UUID]:
         query = select(model.id).where(model.congregation_id == self.congregation.id, *conditions)
         return self.database.exec(query).all()
+
+    def delete_unsynced_rows(self, model: type[RowT], *conditions: ColumnElement[bool]) -> None:
+        """Delete in one statement. A row that phones sync needs `Write.delete_row`."""
+        self.database.exec(
+            delete(model).where(col(model.congregation_id) == self.congregation.id, *conditions)
+        )
 
     def list_records(
         self, record_model: type[RecordT], model: type[RowT], *conditions: ColumnElement[bool] | bool

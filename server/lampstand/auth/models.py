@@ -11,7 +11,7 @@ class AuthSession(CongregationRow, table=True):
     __tablename__ = "auth_sessions"
 
     token_hash: str = Field(unique=True)
-    person_id: UUID = declare_reference("people.id")
+    person_id: UUID = declare_reference("people")
     device_id: str
     # When the second step was last passed. Null for an admin who has not passed it, and for other roles.
     mfa_passed_at: datetime | None = None
@@ -27,9 +27,9 @@ class SecondFactor(CongregationRow, table=True):
     """An admin's confirmed TOTP secret, recovery codes and failed attempts."""
 
     __tablename__ = "second_factors"
-    __table_args__ = (UniqueConstraint("person_id"),)
+    __table_args__ = (UniqueConstraint("congregation_id", "person_id"),)
 
-    person_id: UUID = declare_reference("people.id")
+    person_id: UUID = declare_reference("people")
     encrypted_totp_secret: str
     # A code of this or an earlier time step is refused, so that each code works once.
     last_totp_step: int = 0
@@ -42,7 +42,7 @@ class Passkey(CongregationRow, table=True):
     __tablename__ = "passkeys"
     __table_args__ = (UniqueConstraint("congregation_id", "credential_id"),)
 
-    person_id: UUID = declare_reference("people.id")
+    person_id: UUID = declare_reference("people")
     name: str
     # Base64url.
     credential_id: str

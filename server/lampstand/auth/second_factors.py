@@ -3,7 +3,7 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlmodel import col, delete
+from sqlmodel import col
 
 from lampstand.auth.context import CongregationContext, RequestContext
 from lampstand.auth.models import Passkey, SecondFactor
@@ -74,5 +74,5 @@ def confirm_totp_enrolment(write: RequestWrite, code: str) -> RecoveryCodes:
 
 
 def delete_second_factors(write: Write, person_id: UUID) -> None:
-    write.database.exec(delete(SecondFactor).where(col(SecondFactor.person_id) == person_id))
-    write.database.exec(delete(Passkey).where(col(Passkey.person_id) == person_id))
+    write.delete_unsynced_rows(SecondFactor, col(SecondFactor.person_id) == person_id)
+    write.delete_unsynced_rows(Passkey, col(Passkey.person_id) == person_id)

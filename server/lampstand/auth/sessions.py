@@ -1,8 +1,9 @@
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlmodel import Session, col, delete
+from sqlmodel import Session, col
 
+from lampstand.auth.context import CongregationContext
 from lampstand.auth.models import AuthSession
 from lampstand.auth.secrets import generate_token, hash_token
 from lampstand.people.models import Person, Role
@@ -32,5 +33,5 @@ def create_session(
     return token
 
 
-def end_sessions(database: Session, *, person_id: UUID) -> None:
-    database.exec(delete(AuthSession).where(col(AuthSession.person_id) == person_id))
+def end_sessions(context: CongregationContext, person_id: UUID) -> None:
+    context.delete_unsynced_rows(AuthSession, col(AuthSession.person_id) == person_id)

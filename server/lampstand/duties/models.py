@@ -30,5 +30,5 @@ class Duty(WeekRow, table=True):
     )
     date: datetime.date | None = None
     time: str | None = None
-    person_id: UUID | None = declare_reference("people.id", nullable=True)
-    group_id: UUID | None = declare_reference("groups.id", nullable=True)
+    person_id: UUID | None = declare_reference("people", nullable=True)
+    group_id: UUID | None = declare_reference("groups", nullable=True)

@@ -1,7 +1,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, select
+from sqlmodel import col
 
 from lampstand.duties.models import Duty
 from lampstand.duties.notifications import list_commitments, notify_changes, notify_differences
@@ -12,9 +12,8 @@ from lampstand.sync.write import RequestWrite
 
 
 def load_duties(write: RequestWrite, duty_ids: Sequence[UUID]) -> dict[UUID, Duty]:
-    """Return the duties that exist, by id. Another congregation's id is a 404."""
-    duties = write.database.exec(select(Duty).where(col(Duty.id).in_(duty_ids))).all()
-    return {duty.id: write.get_row(Duty, duty.id) for duty in duties}
+    """Return the duties that exist, by id."""
+    return {duty.id: duty for duty in write.list_rows(Duty, col(Duty.id).in_(duty_ids))}
 
 
 def create_duties(write: RequestWrite, *, values: Sequence[NewDuty]) -> None:

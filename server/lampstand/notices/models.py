@@ -13,7 +13,7 @@ class Notice(SyncedRow, table=True):
     pinned: bool = False
     # The last day on which the notice is shown, in the congregation's time zone.
     expires_at: datetime.date | None = None
-    author_id: UUID = declare_reference("people.id")
+    author_id: UUID = declare_reference("people")
     created_at: datetime.datetime
 
     def get_partition_key(self) -> str:
@@ -25,5 +25,5 @@ class NoticeRead(PersonalRow, table=True):
 
     __tablename__ = "notice_reads"
 
-    notice_id: UUID = declare_reference("notices.id")
+    notice_id: UUID = declare_reference("notices")
     read_at: datetime.datetime

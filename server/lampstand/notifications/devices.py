@@ -3,7 +3,7 @@
 from uuid import uuid4
 
 from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col, delete, select
+from sqlmodel import Session, col, select
 
 from lampstand.auth.models import AuthSession
 from lampstand.auth.secrets import hash_token
@@ -17,7 +17,7 @@ from lampstand.sync.write import RequestWrite
 
 def register_device_token(write: RequestWrite, *, token: str) -> None:
     """Make `token` the only device token of the caller's session, moving it from an earlier session."""
-    write.database.exec(delete(DeviceToken).where(col(DeviceToken.session_id) == write.session.id))
+    write.delete_unsynced_rows(DeviceToken, col(DeviceToken.session_id) == write.session.id)
     owner = {"congregation_id": write.congregation.id, "session_id": write.session.id}
     write.database.exec(
         insert(DeviceToken)
@@ -28,18 +28,18 @@ def register_device_token(write: RequestWrite, *, token: str) -> None:
 
 def build_feed(database: Session, *, token_hash: str) -> NotificationFeed:
     """Serve an expired session too, so that notifications outlast an admin's 12 hours."""
-    person_id = database.exec(
-        select(Person.id)
-        .join(AuthSession, col(AuthSession.person_id) == Person.id)
-        .join(DeviceToken, col(DeviceToken.session_id) == AuthSession.id)
+    person = database.exec(
+        select(Person)
+        .join(AuthSession)
+        .join(DeviceToken)
         .where(DeviceToken.token_hash == token_hash, col(Person.active))
     ).first()
-    if person_id is None:
+    if person is None:
         raise ApiError(401, "session_revoked", "The device token belongs to no session.")
-    settings = database.get(NotificationSettings, person_id)
+    settings = database.get(NotificationSettings, (person.congregation_id, person.id))
     return NotificationFeed(
-        person_id=person_id,
-        notifications=list_notification_records(database, person_id),
-        reminders=list_reminder_records(database, person_id),
+        person_id=person.id,
+        notifications=list_notification_records(database, person),
+        reminders=list_reminder_records(database, person),
         muted_categories=settings.muted_categories if settings else [],
     )

@@ -61,7 +61,7 @@ def get_personal_partition_key(person_id: UUID) -> str:
 class PersonalRow(SyncedRow):
     """A row that only the person with `person_id` syncs."""
 
-    person_id: UUID = Field(foreign_key="people.id", ondelete="CASCADE", index=True)
+    person_id: UUID = declare_reference("people")
 
     def get_partition_key(self) -> str:
         return get_personal_partition_key(self.person_id)
@@ -114,5 +114,5 @@ class DeviceToken(CongregationRow, table=True):
 
     __tablename__ = "device_tokens"
 
-    session_id: UUID = declare_reference("auth_sessions.id")
+    session_id: UUID = declare_reference("auth_sessions")
     token_hash: str = Field(unique=True)

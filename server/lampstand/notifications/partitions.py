@@ -7,8 +7,8 @@ from lampstand.sync.sources import Partitions, PartitionSource, is_own_partition
 
 def load_notifications(context: RequestContext, partitions: Partitions) -> None:
     partition = partitions[str(context.person.id)]
-    partition.notifications = list_notification_records(context.database, context.person.id)
-    partition.reminders = list_reminder_records(context.database, context.person.id)
+    partition.notifications = list_notification_records(context.database, context.person)
+    partition.reminders = list_reminder_records(context.database, context.person)
 
 
 def load_settings(context: RequestContext, partitions: Partitions) -> None:

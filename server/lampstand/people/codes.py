@@ -3,7 +3,8 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, delete, select
+from sqlalchemy import ColumnElement
+from sqlmodel import col, select
 
 from lampstand.audit.models import AuditAction
 from lampstand.audit.service import record_audit_entry
@@ -33,11 +34,11 @@ def issue_personal_codes(write: Write, people: Sequence[Person]) -> dict[UUID, s
         write.save_row(person, {"personal_code_hash": code_hash, "has_signed_in": is_author})
         record_audit_entry(write, AuditAction.CODE_ISSUED, person_id=person.id)
 
-    statement = delete(AuthSession).where(col(AuthSession.person_id).in_(codes))
+    conditions: list[ColumnElement[bool]] = [col(AuthSession.person_id).in_(codes)]
     if isinstance(write, RequestWrite):
         # The requesting session survives; otherwise its app would sign out before it shows the new code.
-        statement = statement.where(col(AuthSession.id) != write.session.id)
-    write.database.exec(statement)
+        conditions.append(col(AuthSession.id) != write.session.id)
+    write.delete_unsynced_rows(AuthSession, *conditions)
     return codes
 
 

@@ -21,7 +21,7 @@ def deactivate_person(write: RequestWrite, person: Person) -> None:
         return
     check_not_last_admin(write, person)
     write.save_row(person, {"active": False, "personal_code_hash": None, "has_signed_in": False})
-    end_sessions(write.database, person_id=person.id)
+    end_sessions(write, person.id)
     vacate_group_offices(write, {person.id})
     released_count = sum(area.release_person(write, person.id) for area in RELEASING_AREAS)
     notify_people(

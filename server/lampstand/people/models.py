@@ -85,7 +85,7 @@ class Person(SyncedRow, table=True):
     rights: list[Right] = Field(default_factory=lambda: list(Right), sa_type=ARRAY(build_enum_type(Right)))
     privileges: list[Privilege] = Field(default_factory=list, sa_type=ARRAY(build_enum_type(Privilege)))
     eligibility: list[Eligibility] = Field(default_factory=list, sa_type=ARRAY(build_enum_type(Eligibility)))
-    group_id: UUID | None = declare_reference("groups.id", nullable=True)
+    group_id: UUID | None = declare_reference("groups", nullable=True)
     # People with the same value share a household.
     household_id: UUID | None = None
     # The first month for which a report is expected. Null for someone who is not a publisher.

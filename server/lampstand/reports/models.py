@@ -28,14 +28,14 @@ def derive_report_id(person_id: UUID, month: str) -> UUID:
 class ServiceReport(SyncedRow, table=True):
     __tablename__ = "service_reports"
     __table_args__ = (
-        UniqueConstraint("person_id", "month"),
+        UniqueConstraint("congregation_id", "person_id", "month"),
         CheckConstraint(f"studies BETWEEN 0 AND {MAX_STUDIES}", name="studies"),
         CheckConstraint(f"hours BETWEEN 0 AND {MAX_HOURS}", name="hours"),
         CheckConstraint(f"credit_hours BETWEEN 0 AND {MAX_HOURS}", name="credit_hours"),
         CheckConstraint("counted_month >= month", name="counted_month"),
     )
 
-    person_id: UUID = declare_reference("people.id")
+    person_id: UUID = declare_reference("people")
     month: str
     # The month whose totals include the report. It is later than `month` if that was locked.
     counted_month: str
@@ -50,7 +50,7 @@ class ServiceReport(SyncedRow, table=True):
     # True if an elder filed it after its month had closed.
     is_late: bool = False
     submitted_at: datetime.datetime
-    entered_by_id: UUID | None = declare_reference("people.id", nullable=True)
+    entered_by_id: UUID | None = declare_reference("people", nullable=True)
 
     def get_partition_key(self) -> str:
         # A month's partition holds everything that its totals count.
@@ -65,7 +65,7 @@ class MonthLock(SyncedRow, table=True):
 
     month: str
     locked_at: datetime.datetime
-    locked_by_id: UUID | None = declare_reference("people.id", nullable=True)
+    locked_by_id: UUID | None = declare_reference("people", nullable=True)
     active_publishers: int
     average_weekend_attendance: int | None
     publisher_reports: int
@@ -89,7 +89,7 @@ class PioneerEnrolment(SyncedRow, table=True):
         CheckConstraint(f"monthly_goal BETWEEN 1 AND {MAX_HOURS}", name="monthly_goal"),
     )
 
-    person_id: UUID = declare_reference("people.id")
+    person_id: UUID = declare_reference("people")
     category: ReportCategory = Field(sa_type=build_enum_type(ReportCategory))
     start_month: str
     # Inclusive. Null for a continuous enrolment.

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID, uuid5
 
-from sqlmodel import col, select
+from sqlmodel import col
 
 from lampstand.errors import ApiError, NotFoundError
 from lampstand.schedules import parts
@@ -26,8 +26,7 @@ def check_date(meeting: Meeting) -> None:
 
 
 def check_part_ids_unused(write: RequestWrite, part_ids: list[UUID]) -> None:
-    used_id = write.database.exec(select(Part.id).where(col(Part.id).in_(part_ids))).first()
-    if used_id or len(set(part_ids)) < len(part_ids):
+    if write.list_ids(Part, col(Part.id).in_(part_ids)) or len(set(part_ids)) < len(part_ids):
         raise ApiError(409, "already_exists", "A part id is repeated or already exists.")
 
 

@@ -102,15 +102,15 @@ class Part(MergeableRow, table=True):
     __tablename__ = "parts"
     __table_args__ = (CheckConstraint("minutes BETWEEN 0 AND 120", name="minutes"),)
 
-    meeting_id: UUID = declare_reference("meetings.id")
+    meeting_id: UUID = declare_reference("meetings")
     type: PartType = Field(sa_type=build_enum_type(PartType))
     title: str = ""
     minutes: int
     song_number: int | None = None
     outline_number: int | None = None
     # The main hall's people. The assistant of a study is its reader.
-    assignee_id: UUID | None = declare_reference("people.id", nullable=True)
-    assistant_id: UUID | None = declare_reference("people.id", nullable=True)
+    assignee_id: UUID | None = declare_reference("people", nullable=True)
+    assistant_id: UUID | None = declare_reference("people", nullable=True)
     # `{"assignee_id", "assistant_id"}` for each auxiliary classroom, in order.
     classrooms: list[dict[str, str | None]] = Field(default_factory=list, sa_type=JSONB)
     speaker_external: str = ""

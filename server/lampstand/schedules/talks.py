@@ -17,7 +17,7 @@ def list_talks(
     """Return a page of the talks at meetings held before the date `before`, newest first."""
     query = (
         select(col(Meeting.date), Part)
-        .join(Meeting, col(Meeting.id) == Part.meeting_id)
+        .join_from(Part, Meeting)
         .where(
             Part.congregation_id == context.congregation.id,
             col(Part.type).in_([PartType.PUBLIC_TALK, PartType.OUTGOING_TALK]),

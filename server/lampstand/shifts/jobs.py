@@ -14,7 +14,7 @@ def extend_repeating_slots(write: Write) -> None:
         for index in range(first_index, occurrence_count):
             slot = build_occurrence(rule, index)
             # Clients choose slot ids, so a derived id can already be in use.
-            if write.database.get(ShiftSlot, slot.id) is None:
+            if write.find_row(ShiftSlot, slot.id) is None:
                 write.save_row(slot)
         if occurrence_count > rule.occurrence_count:
             write.save_row(rule, {"occurrence_count": occurrence_count})

@@ -39,7 +39,7 @@ class ShiftRepeatRule(SlotTemplate, table=True):
     __tablename__ = "shift_repeat_rules"
     __table_args__ = build_slot_constraints()
 
-    conductor_id: UUID | None = declare_reference("people.id", nullable=True)
+    conductor_id: UUID | None = declare_reference("people", nullable=True)
     first_date: datetime.date
     # Occurrences below this index are never generated again, so a cancelled one stays cancelled.
     occurrence_count: int
@@ -60,7 +60,7 @@ class ShiftSlot(ShiftRow, SlotTemplate, table=True):
     __tablename__ = "shift_slots"
     __table_args__ = build_slot_constraints()
 
-    conductor_id: UUID | None = declare_reference("people.id", nullable=True)
+    conductor_id: UUID | None = declare_reference("people", nullable=True)
     # Not a foreign key: the remaining slots of an ended series still belong together.
     repeat_rule_id: UUID | None = None
 
@@ -70,8 +70,8 @@ class ShiftSlot(ShiftRow, SlotTemplate, table=True):
 
 class ShiftSignup(ShiftRow, table=True):
     __tablename__ = "shift_signups"
-    __table_args__ = (UniqueConstraint("slot_id", "person_id"),)
+    __table_args__ = (UniqueConstraint("congregation_id", "slot_id", "person_id"),)
 
-    slot_id: UUID = declare_reference("shift_slots.id")
-    person_id: UUID = declare_reference("people.id")
+    slot_id: UUID = declare_reference("shift_slots")
+    person_id: UUID = declare_reference("people")
     created_at: datetime.datetime

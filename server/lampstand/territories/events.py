@@ -29,7 +29,10 @@ def compute_default_due_date(assigned_at: date) -> date:
 
 
 def find_last_event(write: Write, territory: Territory) -> TerritoryEvent | None:
-    query = select(TerritoryEvent).where(TerritoryEvent.territory_id == territory.id)
+    query = select(TerritoryEvent).where(
+        TerritoryEvent.congregation_id == territory.congregation_id,
+        TerritoryEvent.territory_id == territory.id,
+    )
     return write.database.exec(query.order_by(col(TerritoryEvent.sequence).desc()).limit(1)).first()
 
 

@@ -36,7 +36,7 @@ class Territory(SyncedRow, table=True):
 
     number: str
     name: str
-    assignee_id: UUID | None = declare_reference("people.id", nullable=True)
+    assignee_id: UUID | None = declare_reference("people", nullable=True)
     assigned_at: date | None = None
     due_at: date | None = None
     last_worked_at: date | None = None
@@ -59,11 +59,11 @@ class TerritoryGeometry(SyncedRow, table=True):
 
 class TerritoryEvent(SyncedRow, table=True):
     __tablename__ = "territory_events"
-    __table_args__ = (UniqueConstraint("territory_id", "sequence"),)
+    __table_args__ = (UniqueConstraint("congregation_id", "territory_id", "sequence"),)
 
-    territory_id: UUID = declare_reference("territories.id")
+    territory_id: UUID = declare_reference("territories")
     # The assignee, also when an elder recorded the event.
-    person_id: UUID = declare_reference("people.id")
+    person_id: UUID = declare_reference("people")
     action: TerritoryAction = Field(sa_type=build_enum_type(TerritoryAction))
     at: date
     # Counts a territory's events from 1, which orders those of one day.

@@ -19,7 +19,9 @@ def match_visible_territories(
     if context.is_elder:
         return is_in_buckets
     return is_in_buckets & territory_id.in_(
-        select(Territory.id).where(Territory.assignee_id == context.person.id)
+        select(Territory.id).where(
+            Territory.congregation_id == context.congregation.id, Territory.assignee_id == context.person.id
+        )
     )
 
 

@@ -30,7 +30,11 @@ class TerritoryIndex:
         query = (
             select(Territory.number, TerritoryGeometry.polygon)
             .join(TerritoryGeometry, col(TerritoryGeometry.id) == Territory.id)
-            .where(Territory.congregation_id == context.congregation.id, Territory.id != excluded_id)
+            .where(
+                Territory.congregation_id == context.congregation.id,
+                TerritoryGeometry.congregation_id == context.congregation.id,
+                Territory.id != excluded_id,
+            )
         )
         for number, polygon in context.database.exec(query):
             self.append_polygon(number, Polygon(polygon["coordinates"][0]))

@@ -13,8 +13,13 @@ def find_tables_holding(congregation, value):
     table_names = set()
     with congregation.engine.connect() as connection:
         for table in SQLModel.metadata.tables.values():
-            rows = map(str, connection.execute(select(table)).all())
-            if any(str(congregation.id) in row and str(value) in row for row in rows):
+            owner_column = table.columns.get("congregation_id", table.columns.get("id"))
+            query = (
+                select(table)
+                if owner_column is None
+                else select(table).where(owner_column == congregation.id)
+            )
+            if any(str(value) in str(row) for row in connection.execute(query)):
                 table_names.add(table.name)
     return table_names
 

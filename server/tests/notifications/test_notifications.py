@@ -93,7 +93,7 @@ def test_device_token_cannot_sync(background_fetch):
 
 def test_ending_the_session_revokes_the_device_token(congregation, publisher, background_fetch):
     with congregation.open_write() as write:
-        end_sessions(write.database, person_id=publisher.person.id)
+        end_sessions(write, publisher.person.id)
 
     assert background_fetch.get("/notifications/feed").status_code == 401
 
