@@ -35,7 +35,7 @@ it('skips a cancelled meeting and gives its reason', async () => {
   expect(screen.getByText('Cancelled · Memorial')).toBeOnTheScreen();
 });
 
-it("moves on to next week once Sunday's meeting has ended", async () => {
+it("shows next week once Sunday's meeting has ended", async () => {
   jest.setSystemTime(Date.parse('2027-01-17T11:00:00Z'));
 
   await renderWeek(() => undefined);
@@ -62,10 +62,15 @@ it('shows an elder the counts', async () => {
   expect(screen.getByText('1 declined assignment')).toBeOnTheScreen();
 });
 
-it('shows a publisher their open report, and no counts', async () => {
+it('shows a publisher their open report', async () => {
   await renderScreen('Home', undefined, { viewer: 'publisher' });
 
   expect(screen.getByText('Your December report is open')).toBeOnTheScreen();
+});
+
+it('hides the counts from a publisher', async () => {
+  await renderScreen('Home', undefined, { viewer: 'publisher' });
+
   expect(screen.queryByText(/missing|overdue|declined/)).toBeNull();
 });
 
@@ -77,7 +82,7 @@ it.each([
   [/report is open/, 'Reports'],
   [/^Notifications/, 'Notifications'],
   [/^Open settings/, 'Settings'],
-])('leads from %s to %s', async (button, heading) => {
+])('navigates from %s to %s', async (button, heading) => {
   await renderScreen('Home');
 
   await pressButton(button);
@@ -107,7 +112,7 @@ it('prompts the founder of an empty congregation to add people', async () => {
   expect(screen.getByText('19:00 · Nothing scheduled yet')).toBeOnTheScreen();
 });
 
-it('leads to the code cards while only the admin has a code', async () => {
+it('links to the code cards while only the admin has a code', async () => {
   await renderScreen('Home', undefined, {
     arrange: (tables, viewerId) =>
       Object.values(tables.profiles).forEach(profile => (profile.hasCode = profile.id === viewerId)),

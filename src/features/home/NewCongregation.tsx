@@ -12,7 +12,7 @@ import { joinDetails } from '../../lib/text';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAppSelector, useTable } from '../../store/hooks';
 import { selectCongregation } from '../../store/selectors';
-import { describeSlot, selectThisWeekSlots } from './meetings';
+import { describeMeetingSlot, selectThisWeekSlots } from './meetings';
 
 /** Home while the founding admin is the only person. An admin cannot sign in without a second factor. */
 export function NewCongregation(): ReactElement {
@@ -40,7 +40,7 @@ export function NewCongregation(): ReactElement {
             key={slot.kind}
             leading={<DateTile date={slot.date} />}
             title={t(`schedules.meetingNames.${slot.kind}`)}
-            subtitle={joinDetails([slot.time, describeSlot(slot, locale, parts)])}
+            subtitle={joinDetails([slot.time, describeMeetingSlot(slot, locale, parts)])}
             onPress={() => openTab('Schedules', { tab: slot.kind, weekStart: slot.weekStart })}
           />
         ))}

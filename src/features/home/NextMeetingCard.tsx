@@ -16,7 +16,7 @@ import { selectTables, selectToday } from '../../store/selectors';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, useTheme } from '../../theme';
 import { describeAssignment } from '../assignments/describeAssignment';
 import { selectMyAssignments } from '../assignments/selectors';
-import { describeSlot, isSlotHeld, type MeetingSlot, selectNextMeetings } from './meetings';
+import { describeMeetingSlot, isSlotHeld, type MeetingSlot, selectNextMeetings } from './meetings';
 
 function formatDistance(dayCount: number, { t }: Locale): string {
   if (dayCount < 2) {
@@ -66,7 +66,7 @@ export function NextMeetingCard(): ReactElement {
   const summary =
     myTitles.length > 0
       ? t('home.youHave', { titles: [...new Set(myTitles)].join(', ') })
-      : describeSlot(next, locale, tables.parts);
+      : describeMeetingSlot(next, locale, tables.parts);
   const openSlot = ({ kind, weekStart }: MeetingSlot): void => openTab('Schedules', { tab: kind, weekStart });
 
   return (
@@ -90,7 +90,7 @@ export function NextMeetingCard(): ReactElement {
             {formatStart(slot, today, locale)}
           </Text>
           <Text variant="secondary" color="onPrimary" style={styles.otherSummary}>
-            {describeSlot(slot, locale, tables.parts) || t(`home.meetingNames.${slot.kind}`)}
+            {describeMeetingSlot(slot, locale, tables.parts) || t(`home.meetingNames.${slot.kind}`)}
           </Text>
         </Touchable>
       ))}

@@ -2,6 +2,7 @@ import type { Congregation, Meeting, MeetingKind } from '../../api/types';
 import type { Locale } from '../../i18n';
 import { sortBy } from '../../lib/collections';
 import { addDays, getTimestamp, getWeekStart } from '../../lib/dates';
+import { joinDetails } from '../../lib/text';
 import { createAppSelector, selectCongregation, selectNow, selectToday } from '../../store/selectors';
 import type { Tables } from '../../sync/tables';
 import { isMeetingHeld, listMeetingParts, STANDARD_MEETING_MINUTES } from '../schedules/agenda';
@@ -11,7 +12,7 @@ import { selectSortedMeetings } from '../schedules/selectors';
 const LOOKAHEAD_WEEK_COUNT = 4;
 const MINUTE_MS = 60_000;
 
-/** A meeting's place in the calendar. Until one is scheduled, it has the congregation's default day and time. */
+/** The date and time of a meeting. Without a `meeting` record, they are the congregation's defaults. */
 export interface MeetingSlot {
   kind: MeetingKind;
   weekStart: string;
@@ -64,13 +65,12 @@ export const selectNextMeetings = createAppSelector(
 );
 
 /** Returns what is special about a meeting: its state, a visit, the public talk or the Bible reading. */
-export function describeSlot({ meeting }: MeetingSlot, { t }: Locale, parts: Tables['parts']): string {
+export function describeMeetingSlot({ meeting }: MeetingSlot, { t }: Locale, parts: Tables['parts']): string {
   if (!meeting) {
     return t('home.notScheduled');
   }
   if (meeting.type !== 'regular') {
-    const typeName = t(`schedules.meetingTypes.${meeting.type}`);
-    return meeting.noMeetingReason ? `${typeName} · ${meeting.noMeetingReason}` : typeName;
+    return joinDetails([t(`schedules.meetingTypes.${meeting.type}`), meeting.noMeetingReason]);
   }
   if (meeting.status === 'draft') {
     return t('schedules.draft');

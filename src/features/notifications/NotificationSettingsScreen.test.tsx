@@ -11,6 +11,17 @@ it('saves the lead time', async () => {
   expect(server.tables.notificationSettings[viewerId].reminderHours).toBe(2);
 });
 
+it('moves the demo’s reminders to a new lead time', async () => {
+  const { server, viewerId } = await renderScreen('NotificationSettings');
+
+  await pressButton(/^Remind me/);
+  await pressControl('radio', '2 hours before');
+
+  expect(Object.values(server.tables.reminders)).toContainEqual(
+    expect.objectContaining({ personId: viewerId, date: '2027-01-16', fireAt: '2027-01-16T07:00:00.000Z' }),
+  );
+});
+
 it('mutes a category', async () => {
   const { server, viewerId } = await renderScreen('NotificationSettings');
 

@@ -26,17 +26,24 @@ function renderWithReminder(fireAt: string) {
   });
 }
 
-it('opens the screen of a notification and marks it as read', async () => {
+it('opens the declined list from the notification of a decline', async () => {
   await renderScreen('Notifications');
 
   await pressButton(/Assignment declined/);
-  expect(screen.getByRole('heading', { name: 'Declined' })).toBeOnTheScreen();
 
+  expect(screen.getByRole('heading', { name: 'Declined' })).toBeOnTheScreen();
+});
+
+it('marks an opened notification as read', async () => {
+  await renderScreen('Notifications');
+
+  await pressButton(/Assignment declined/);
   await pressButton('Back');
+
   expect(screen.getByRole('button', { name: /Assignment declined/ })).not.toHaveTextContent(/New/);
 });
 
-it.each(ENUM_VALUES.NotificationType)('leaves the list for an existing screen on a tap on %s', async type => {
+it.each(ENUM_VALUES.NotificationType)('navigates to an existing screen from a %s notification', async type => {
   await renderScreen('Notifications', undefined, {
     arrange(tables, personId) {
       const [noticeId, territoryId, slotId, meetingId] = [

@@ -45,7 +45,7 @@ it('shows what it fetches with the device token', async () => {
   expect(platform.pushGateway.send).toHaveBeenCalledTimes(1);
 });
 
-it('clears the phone when the device token is revoked', async () => {
+it('resets the gateway when the device token is revoked', async () => {
   sendRequest.mockRejectedValue(new AppError('session_revoked', 'Revoked', { status: 401 }));
 
   await deliverInBackground(platform);
@@ -53,7 +53,7 @@ it('clears the phone when the device token is revoked', async () => {
   expect(platform.pushGateway.reset).toHaveBeenCalled();
 });
 
-it('keeps everything when the phone is offline', async () => {
+it('does not reset the gateway after a network error', async () => {
   sendRequest.mockRejectedValue(new AppError('network_error', 'Offline'));
 
   await deliverInBackground(platform);

@@ -15,7 +15,7 @@ async function createClient(platform: PlatformAdapters, token: string): Promise<
   return createHttpClient({ apiUrl: platform.apiUrl, deviceId: await loadDeviceId(platform), token });
 }
 
-/** Ties this phone's device token to the current session. Idempotent. */
+/** Binds this phone's device token to the current session. Idempotent. */
 export async function registerDevice(platform: PlatformAdapters): Promise<void> {
   const session = await readSession(platform);
   if (!session) {
@@ -28,7 +28,7 @@ export async function registerDevice(platform: PlatformAdapters): Promise<void> 
   await platform.pushGateway.register(token);
 }
 
-/** The task of background fetch. It never rejects; the next run makes up for a failure. */
+/** The task of background fetch. It never rejects; the next run retries after a failure. */
 export async function deliverInBackground(platform: PlatformAdapters): Promise<void> {
   try {
     const token = await platform.pushGateway.getToken();

@@ -149,7 +149,7 @@ describe('reminders', () => {
     expect(await gateway.listScheduledIds()).toHaveLength(1);
   });
 
-  it('are cancelled on sign-out', async () => {
+  it('cancels all on sign-out', async () => {
     await deliver({ reminders });
 
     await clearNotifications(platform);
@@ -158,7 +158,7 @@ describe('reminders', () => {
   });
 });
 
-it('hands nothing to the gateway without permission', async () => {
+it('sends and schedules nothing without permission', async () => {
   gateway.getPermission.mockResolvedValue('denied');
 
   await deliver({ notifications, reminders });

@@ -1,4 +1,4 @@
-/** Hands the server's notifications and reminders to the `PushGateway`. */
+/** Passes the server's notifications and reminders to the `PushGateway`. */
 import type { Locale } from '../../i18n';
 import { sortBy } from '../../lib/collections';
 import type { PushDetails } from '../../platform/push';

@@ -3,7 +3,7 @@ import type { KeyValueStorage } from '../../platform/types';
 
 const STATE_KEY = 'notificationDelivery';
 const STATE_MIGRATIONS: Migrations = [];
-/** Well above the 100 notifications that the server sends, so that none of those is forgotten. */
+/** Well above the 100 notifications that the server sends, so that none of their ids is evicted. */
 const MAX_HANDLED_COUNT = 300;
 
 /** What this phone has done for the signed-in person. The app and background fetch share it. */

@@ -11,7 +11,7 @@ import { useAppSelector, useWorkspace } from '../../store/hooks';
 import { useAsyncAction } from '../../store/useAsyncAction';
 import { useSession } from '../auth/session';
 
-/** Stands in for the app until the phone holds the congregation's data. */
+/** Replaces the app until the first sync has completed. */
 export function FirstSyncScreen(): ReactElement {
   const locale = useLocale();
   const { t } = locale;

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../store/hooks';
 import { isUnsent } from '../../sync/MutationQueue';
 import { SPACING } from '../../theme';
 
-/** Shows refused edits or, failing that, a lost connection. Renders nothing while all is well. */
+/** Shows a banner for a failed sync and one for failed edits. Renders nothing without either. */
 export function SyncBanner(): ReactElement | null {
   const { t, formatTimestamp } = useLocale();
   const navigation = useNavigation();

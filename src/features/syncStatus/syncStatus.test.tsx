@@ -5,11 +5,13 @@ import { buildRenaming } from '../../testing/personEdits';
 import { flushUpdates, getTestCongregation, pressButton, renderScreen } from '../../testing/renderScreen';
 import { updatePerson } from '../people/mutations';
 
+type UnreliableApi = ReturnType<typeof createUnreliableApi>;
+
 const { tables, publisherId, elderId } = getTestCongregation();
 
 /** Opens the list of unsent edits after renaming Ana to Anna under `faults`. */
-async function renderAfterEdit(faults) {
-  let api;
+async function renderAfterEdit(faults: Partial<UnreliableApi['faults']>) {
+  let api!: UnreliableApi;
   const result = await renderScreen('UnsentEdits', undefined, {
     wrapApi: client => (api = createUnreliableApi(client)).client,
   });
@@ -23,16 +25,21 @@ function buildConflict() {
   return { mutationErrors: [createApiError(409, 'conflict', { changedByPersonId: elderId })] };
 }
 
-it('shows no banner while edits arrive', async () => {
+it('shows no banner while the server accepts edits', async () => {
   await renderAfterEdit({});
 
   expect(screen.queryByText(/Last updated/)).toBeNull();
 });
 
-it('shows the time of the last update and the waiting count while offline', async () => {
+it('shows the time of the last update while offline', async () => {
   await renderAfterEdit({ error: NETWORK_ERROR });
 
   expect(screen.getByText(/^Offline · Last updated \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+it('counts the queued edits while offline', async () => {
+  await renderAfterEdit({ error: NETWORK_ERROR });
+
   expect(screen.getByRole('button', { name: '1 waiting' })).toBeOnTheScreen();
 });
 
@@ -48,6 +55,15 @@ it('sends a refused edit again on "Use mine"', async () => {
   await pressButton('Use mine');
 
   expect(server.tables.people[publisherId].firstName).toBe('Anna');
+});
+
+it('discards a refused edit after a confirmation', async () => {
+  await renderAfterEdit(buildConflict());
+
+  await pressButton('Discard');
+  await pressButton('Discard');
+
+  expect(screen.getByRole('heading', { name: 'Everything is saved' })).toBeOnTheScreen();
 });
 
 it('asks for an update when the server refuses the version', async () => {
