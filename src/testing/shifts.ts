@@ -2,6 +2,7 @@ import type { ShiftSlot } from '../api/types';
 import { getTestCongregation } from './renderScreen';
 import { listShifts } from '../features/shifts/selectors';
 import type { Shift } from '../features/shifts/shiftRules';
+import type { Tables } from '../sync/tables';
 
 export const SATURDAY = '2027-01-16';
 
@@ -11,4 +12,8 @@ export function getSaturdayShift(startTime: ShiftSlot['startTime']): Shift {
   return listShifts(shiftSlots, shiftSignups).filter(
     ({ slot }) => slot.date === SATURDAY && slot.startTime === startTime,
   )[0];
+}
+
+export function addWeekendAbsence(tables: Tables, personId: string): void {
+  tables.absences.weekend = { id: 'weekend', personId, startDate: SATURDAY, endDate: '2027-01-17', note: '' };
 }

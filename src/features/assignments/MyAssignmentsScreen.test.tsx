@@ -20,7 +20,7 @@ it('declines an assignment with a reason', async () => {
   expect(screen.getByText('Declined · elders told')).toBeOnTheScreen();
 });
 
-it('takes a decline back', async () => {
+it('withdraws a decline', async () => {
   const { server } = await renderScreen('MyAssignments', undefined, { arrange: assignReading });
   await pressButton(/^Can’t do it/);
   await pressButton('Tell the elders');
@@ -52,7 +52,7 @@ it('hides a shift that ended earlier today', async () => {
   expect(screen.getByText('Nothing coming up')).toBeOnTheScreen();
 });
 
-it('says that an assignment to decline is gone', async () => {
+it('shows the missing state for an assignment that was reassigned', async () => {
   await renderScreen('DeclineForm', { assignmentKey: 'reassigned' });
 
   expect(screen.getByText('No longer here')).toBeOnTheScreen();

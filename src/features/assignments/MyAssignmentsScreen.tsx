@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -10,18 +9,16 @@ import { VirtualList } from '../../components/VirtualList';
 import { type Locale, useLocale } from '../../i18n';
 import { groupBy } from '../../lib/collections';
 import { countDaysBetween, getMonth, getWeekStart } from '../../lib/dates';
-import { joinDetails } from '../../lib/text';
 import { useOpenTab } from '../../navigation/useOpenTab';
-import { useAppSelector, useSubmitMutation } from '../../store/hooks';
-import { selectTables, selectToday, selectViewerId } from '../../store/selectors';
+import { useAppSelector } from '../../store/hooks';
+import { selectToday, selectViewerId } from '../../store/selectors';
 import { SPACING } from '../../theme';
 import { MyAssignmentsExportSheet } from '../printing/MyAssignmentsExportSheet';
 import { AssignmentRow } from './AssignmentRow';
+import { DeclineButton } from './DeclineButton';
 import { DeclineStatus } from './DeclineStatus';
-import { describeAssignment } from './describeAssignment';
-import { withdrawDecline } from './mutations';
 import type { Assignment } from './personAssignments';
-import { selectMyAssignments, selectMyDecline } from './selectors';
+import { selectMyAssignments } from './selectors';
 
 /** The width of a row's padding, date tile and gap, which aligns the button with the title. */
 const TITLE_INSET = 68;
@@ -36,29 +33,13 @@ function getSectionLabel(date: string, today: string, { t, formatMonth }: Locale
 }
 
 function MyAssignmentRow({ assignment }: { assignment: Assignment }): ReactElement {
-  const locale = useLocale();
-  const navigation = useNavigation();
-  const submitMutation = useSubmitMutation();
-  const decline = useAppSelector(state => selectMyDecline(state, assignment));
-  const { title } = describeAssignment(assignment, locale, useAppSelector(selectTables));
-  const label = locale.t(decline ? 'assignments.decline.withdraw' : 'assignments.decline.action');
   return (
     <>
       <AssignmentRow assignment={assignment}>
         <DeclineStatus assignment={assignment} />
       </AssignmentRow>
       <View style={styles.action}>
-        <Button
-          variant="text"
-          isCompact
-          label={label}
-          accessibilityLabel={joinDetails([label, title, locale.formatDate(assignment.date, 'dayMonth')])}
-          onPress={() =>
-            decline
-              ? submitMutation(withdrawDecline, { id: decline.id })
-              : navigation.navigate('DeclineForm', { assignmentKey: assignment.key })
-          }
-        />
+        <DeclineButton assignment={assignment} isCompact />
       </View>
     </>
   );

@@ -51,18 +51,26 @@ it('refuses an end before the start', async () => {
   expect(screen.getByText('The end must be after the start.')).toBeVisible();
 });
 
-it('brings the usual times of another kind, but keeps what was typed', async () => {
+it('applies the default times of another kind', async () => {
+  await renderScreen('ShiftForm', {});
+
+  await pressButton(/^Type/);
+  await pressControl('radio', 'Meeting for field service');
+
+  expect(screen.getByRole('button', { name: 'Start: 09:30' })).toBeVisible();
+});
+
+it('keeps a typed capacity when the kind changes', async () => {
   await renderScreen('ShiftForm', {});
   await typeInto('Spots', '12');
 
   await pressButton(/^Type/);
   await pressControl('radio', 'Meeting for field service');
 
-  expect(screen.getByRole('button', { name: 'Start: 09:30' })).toBeVisible();
   expect(screen.getByLabelText('Spots')).toHaveDisplayValue('12');
 });
 
-it('is closed to a publisher', async () => {
+it('denies a publisher access', async () => {
   await renderScreen('ShiftForm', {}, { viewer: 'publisher' });
 
   expect(screen.getByText('You don’t have access')).toBeVisible();

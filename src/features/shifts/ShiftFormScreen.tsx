@@ -24,7 +24,7 @@ import {
 } from './shiftFields';
 import { listAffectedSlots } from './shiftRules';
 import { describeSlot } from './shiftText';
-import { useConfirmOverlap } from './useSignupActions';
+import { useConfirmConflict } from './useConfirmConflict';
 
 function getInitialValues(slot: ShiftSlot | undefined, defaultDate: string): ShiftFormValues {
   const { kind = 'public_witnessing', location = '', date = defaultDate, conductorId = null } = slot ?? {};
@@ -36,7 +36,7 @@ function ShiftForm({ slot, date }: { slot?: ShiftSlot; date?: string }): ReactEl
   const locale = useLocale();
   const { t } = locale;
   const submitMutation = useSubmitFormMutation();
-  const confirmOverlap = useConfirmOverlap();
+  const confirmConflict = useConfirmConflict();
   const today = useAppSelector(selectToday);
   const tables = useAppSelector(selectTables);
   const shifts = useAppSelector(selectShifts);
@@ -44,7 +44,7 @@ function ShiftForm({ slot, date }: { slot?: ShiftSlot; date?: string }): ReactEl
   const form = useForm({ defaultValues: getInitialValues(slot, date ?? today) });
   const [kind, location] = useWatch({ control: form.control, name: ['kind', 'location'] });
 
-  // Choosing another kind brings its usual times and capacity, unless the user has set them.
+  // A change of `kind` resets the times and the capacity to its defaults, unless they are dirty.
   useEffect(() => {
     if (!slot) {
       form.setValue('conductorId', null);
@@ -64,7 +64,7 @@ function ShiftForm({ slot, date }: { slot?: ShiftSlot; date?: string }): ReactEl
 
   async function saveShift({ kind: savedKind, isSeries, ...formValues }: ShiftFormValues): Promise<boolean> {
     const values = { ...formValues, location: formValues.location.trim() };
-    if (values.conductorId && !(await confirmOverlap(values.conductorId, { ...values, id: slot?.id }))) {
+    if (values.conductorId && !(await confirmConflict(values.conductorId, { ...values, id: slot?.id }))) {
       return false;
     }
     const isSaved = slot

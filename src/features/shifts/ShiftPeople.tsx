@@ -6,14 +6,13 @@ import { RowCard } from '../../components/Card';
 import { SectionTitle } from '../../components/Headings';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
-import { OptionSheet } from '../../components/OptionSheet';
 import { useLocale } from '../../i18n';
-import { getFullName } from '../../lib/names';
 import { joinDetails } from '../../lib/text';
 import { useAppSelector, useHasRight, useTable } from '../../store/hooks';
 import { selectViewerId } from '../../store/selectors';
-import { getPersonName, selectActivePeople } from '../people/selectors';
-import { countFreeSpots, isParticipant, type Shift } from './shiftRules';
+import { getPersonName } from '../people/selectors';
+import { PersonPicker } from './PersonPicker';
+import { countFreeSpots, type Shift } from './shiftRules';
 import { useSignupActions } from './useSignupActions';
 
 /** The conductor and those signed up. An elder with the right adds and removes people here. */
@@ -25,7 +24,6 @@ export function ShiftPeople({ shift }: { shift: Shift }): ReactElement {
   const declines = Object.values(useTable('declines')).filter(
     ({ targetId, date }) => targetId === slot.id && date === slot.date,
   );
-  const activePeople = useAppSelector(state => selectActivePeople(state, locale));
   const viewerId = useAppSelector(selectViewerId);
   const canManage = useHasRight('shifts');
   const { addPerson, removePerson } = useSignupActions(shift);
@@ -86,16 +84,7 @@ export function ShiftPeople({ shift }: { shift: Shift }): ReactElement {
             />
           ))}
       </RowCard>
-      {isPickerOpen && (
-        <OptionSheet
-          title={t('shifts.addPerson')}
-          options={activePeople
-            .filter(person => !isParticipant(shift, person.id))
-            .map(person => ({ value: person.id, label: getFullName(person) }))}
-          onSelect={addPerson}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
+      {isPickerOpen && <PersonPicker shift={shift} onSelect={addPerson} onClose={() => setIsPickerOpen(false)} />}
     </>
   );
 }

@@ -7,7 +7,7 @@ import {
   renderScreen,
   typeInto,
 } from '../../testing/renderScreen';
-import { getSaturdayShift } from '../../testing/shifts';
+import { addWeekendAbsence, getSaturdayShift } from '../../testing/shifts';
 
 const getParams = (startTime: string) => ({ slotId: getSaturdayShift(startTime).slot.id });
 
@@ -19,6 +19,17 @@ it('lets an elder add a person', async () => {
   await pressControl('radio', 'Ana Ribeiro');
 
   expect(screen.getByText('1 of 3 signed up')).toBeVisible();
+});
+
+it('shows an elder who is away on the date of the shift', async () => {
+  await renderScreen('Shift', getParams('12:00'), {
+    arrange: tables => addWeekendAbsence(tables, getTestCongregation().publisherId),
+  });
+
+  await pressButton(/Add someone/);
+  await typeInto('Search', 'Ana Rib');
+
+  expect(screen.getByText('Away 16–17 January')).toBeVisible();
 });
 
 it('lets an elder remove a person', async () => {
@@ -41,8 +52,19 @@ it('offers "Can’t do it" instead of Withdraw in the last two hours', async () 
 
   await renderScreen('Shift', getParams('07:30'), { viewer: 'publisher' });
 
-  expect(screen.getByRole('button', { name: 'Can’t do it' })).toBeVisible();
+  expect(screen.getByRole('button', { name: /^Can’t do it/ })).toBeVisible();
   expect(screen.queryByRole('button', { name: /^Withdraw/ })).toBeNull();
+});
+
+it('withdraws a decline', async () => {
+  jest.setSystemTime(Date.parse('2027-01-16T05:00:00Z'));
+  await renderScreen('Shift', getParams('07:30'), { viewer: 'publisher' });
+  await pressButton(/^Can’t do it/);
+  await pressButton('Tell the elders');
+
+  await pressButton(/^I can do it after all/);
+
+  expect(screen.queryByText('Declined · elders told')).toBeNull();
 });
 
 it.each([

@@ -2,7 +2,6 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import { type ReactElement, useState } from 'react';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
@@ -12,8 +11,9 @@ import { useLocale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
 import { joinDetails } from '../../lib/text';
 import { useAppSelector, useHasRight } from '../../store/hooks';
+import { DeclineButton } from '../assignments/DeclineButton';
 import { DeclineStatus } from '../assignments/DeclineStatus';
-import { selectMyAssignments, selectMyDecline } from '../assignments/selectors';
+import { selectMyAssignments } from '../assignments/selectors';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { CancelShiftSheet } from './CancelShiftSheet';
 import { selectShift } from './selectors';
@@ -32,16 +32,7 @@ function ShiftDetails({ shift }: { shift: Shift }): ReactElement {
   const [isCancelling, setIsCancelling] = useState(false);
   const { slot } = shift;
   const assignment = useAppSelector(selectMyAssignments).find(({ targetId }) => targetId === slot.id);
-  const hasDeclined = useAppSelector(state => Boolean(assignment && selectMyDecline(state, assignment)));
   const hasSignupButton = status === 'open' || status === 'full' || status === 'signedUp';
-
-  const declineButton = assignment && !hasDeclined && (
-    <Button
-      variant="outline"
-      label={t('assignments.decline.action')}
-      onPress={() => navigation.navigate('DeclineForm', { assignmentKey: assignment.key })}
-    />
-  );
 
   return (
     <Screen
@@ -64,7 +55,7 @@ function ShiftDetails({ shift }: { shift: Shift }): ReactElement {
           </>
         )
       }
-      footer={hasSignupButton ? <SignupButton shift={shift} /> : declineButton}
+      footer={hasSignupButton ? <SignupButton shift={shift} /> : assignment && <DeclineButton assignment={assignment} />}
     >
       <RowCard>
         <ListRow

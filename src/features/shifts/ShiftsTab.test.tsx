@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, renderScreen } from '../../testing/renderScreen';
-import { getSaturdayShift, SATURDAY } from '../../testing/shifts';
+import { addWeekendAbsence, getSaturdayShift, SATURDAY } from '../../testing/shifts';
 
 it('opens on the next day that has shifts', async () => {
   await renderScreen('Ministry');
@@ -29,10 +29,17 @@ it('signs the viewer up', async () => {
   expect(screen.getByText('You · 1 spot left')).toBeVisible();
 });
 
+it('withdraws the viewer', async () => {
+  await renderScreen('Ministry', { date: SATURDAY }, { viewer: 'publisher' });
+
+  await pressButton(/^Withdraw: 07:30/);
+
+  expect(screen.getByRole('button', { name: /^Sign up: 07:30/ })).toBeVisible();
+});
+
 it('undoes a withdrawal', async () => {
   await renderScreen('Ministry', { date: SATURDAY }, { viewer: 'publisher' });
   await pressButton(/^Withdraw: 07:30/);
-  expect(screen.getByRole('button', { name: /^Sign up: 07:30/ })).toBeVisible();
 
   await pressButton('Undo');
 
@@ -52,7 +59,25 @@ it('warns before a signup that overlaps another assignment', async () => {
   expect(screen.getByText(/you already have: Public witnessing · 07:30–09:30/)).toBeVisible();
 });
 
-it('leads from an empty day to the next shift', async () => {
+it('warns before a signup during an absence', async () => {
+  await renderScreen('Ministry', { date: SATURDAY }, { viewer: 'publisher', arrange: addWeekendAbsence });
+
+  await pressButton(/^Sign up: 12:00/);
+
+  expect(screen.getByText('Your away dates include this day: 16–17 January')).toBeVisible();
+});
+
+it('keeps the selected day across a switch to the territories', async () => {
+  await renderScreen('Ministry');
+  await pressControl('radio', /^Friday 15 January/);
+
+  await pressControl('tab', 'Territories');
+  await pressControl('tab', 'Shifts');
+
+  expect(screen.getByRole('radio', { name: /^Friday 15 January/ })).toBeChecked();
+});
+
+it('navigates from an empty day to the next shift', async () => {
   await renderScreen('Ministry', { date: '2027-01-14' });
 
   await pressButton('Next: Fri 15 Jan');

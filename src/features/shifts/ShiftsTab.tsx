@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Fragment, type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
@@ -23,11 +23,12 @@ import { WeekStrip } from './WeekStrip';
 interface ShiftsTabProps {
   /** The Ministry screen's tabs. */
   toolbar: ReactNode;
-  /** The day to show, instead of the next one that has shifts. */
+  /** The selected day. The default is the next one that has shifts. */
   date?: string;
+  onChangeDate: (date: string) => void;
 }
 
-export function ShiftsTab({ toolbar, date: requestedDate }: ShiftsTabProps): ReactElement {
+export function ShiftsTab({ toolbar, date: selectedDate, onChangeDate }: ShiftsTabProps): ReactElement {
   const { t, formatDate, formatDateRange } = useLocale();
   const navigation = useNavigation();
   const canManage = useHasRight('shifts');
@@ -35,9 +36,8 @@ export function ShiftsTab({ toolbar, date: requestedDate }: ShiftsTabProps): Rea
   const shiftsByDate = useAppSelector(selectShiftsByDate);
   const findShiftDate = (fromDate: string): string | undefined =>
     [...shiftsByDate.keys()].find(day => day >= fromDate);
-  const [date, setDate] = useState(() => requestedDate ?? findShiftDate(today) ?? today);
+  const date = selectedDate ?? findShiftDate(today) ?? today;
   const [openSheet, setOpenSheet] = useState<'calendar' | 'export'>();
-  useEffect(() => setDate(current => requestedDate ?? current), [requestedDate]);
 
   const weekStart = getWeekStart(date);
   const shifts = shiftsByDate.get(date) ?? [];
@@ -70,9 +70,9 @@ export function ShiftsTab({ toolbar, date: requestedDate }: ShiftsTabProps): Rea
         <PeriodSwitcher
           unit="week"
           title={formatDateRange(weekStart, addDays(weekStart, 6))}
-          onStep={step => setDate(addDays(date, step * 7))}
+          onStep={step => onChangeDate(addDays(date, step * 7))}
         />
-        <WeekStrip weekStart={weekStart} hasWeekdayNames selectedDate={date} onSelect={setDate} />
+        <WeekStrip weekStart={weekStart} hasWeekdayNames selectedDate={date} onSelect={onChangeDate} />
       </Stack>
       {SHIFT_KINDS.map(kind => {
         const rows = shifts
@@ -97,7 +97,7 @@ export function ShiftsTab({ toolbar, date: requestedDate }: ShiftsTabProps): Rea
             <Button
               variant="outline"
               label={t('shifts.goToNext', { date: formatDate(nextDate, 'weekdayDayMonthShort') })}
-              onPress={() => setDate(nextDate)}
+              onPress={() => onChangeDate(nextDate)}
             />
           ) : (
             canManage && <Button label={t('shifts.add')} onPress={openForm} />
@@ -105,7 +105,7 @@ export function ShiftsTab({ toolbar, date: requestedDate }: ShiftsTabProps): Rea
         </EmptyState>
       )}
       {openSheet === 'calendar' && (
-        <CalendarSheet selectedDate={date} onSelect={setDate} onClose={closeSheet} />
+        <CalendarSheet selectedDate={date} onSelect={onChangeDate} onClose={closeSheet} />
       )}
       {openSheet === 'export' && <ShiftsExportSheet initialMonth={getMonth(date)} onClose={closeSheet} />}
     </Screen>

@@ -8,7 +8,7 @@ import { capitalizeText } from '../../i18n/format';
 import { addDays, getMonth } from '../../lib/dates';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday, selectViewerId } from '../../store/selectors';
-import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, tintColor } from '../../theme';
+import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, tintColor, useIsNarrow } from '../../theme';
 import { selectShiftsByDate } from './selectors';
 import { isParticipant } from './shiftRules';
 
@@ -30,6 +30,7 @@ function DayCell({
 }: WeekStripProps & { date: string }): ReactElement {
   const { t, formatDate } = useLocale();
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const viewerId = useAppSelector(selectViewerId);
   const isToday = useAppSelector(selectToday) === date;
   const shifts = useAppSelector(selectShiftsByDate).get(date) ?? [];
@@ -48,7 +49,7 @@ function DayCell({
       aria-checked={isSelected}
       aria-label={label}
       onPress={() => onSelect(date)}
-      style={styles.target}
+      style={[styles.target, isNarrow && styles.narrowTarget]}
     >
       <View style={[styles.day, isToday && styles.today, isSelected && styles.selected]}>
         {hasWeekdayNames && (
@@ -57,7 +58,7 @@ function DayCell({
           </Text>
         )}
         <Text variant="button" maxScale={1.3} color={isSelected ? 'onPrimary' : unselectedColor}>
-          {Number(date.slice(8))}
+          {formatDate(date, 'day')}
         </Text>
         <View
           style={[
@@ -73,9 +74,11 @@ function DayCell({
 
 /** Seven days. A dot marks a day with shifts, and a bar one with a shift of the viewer's. */
 export function WeekStrip(props: WeekStripProps): ReactElement {
+  const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const dates = Array.from({ length: 7 }, (_, index) => addDays(props.weekStart, index));
   return (
-    <View style={useStyles().week}>
+    <View style={[styles.week, isNarrow && styles.narrowWeek]}>
       {dates.map(date => (
         <DayCell key={date} date={date} {...props} />
       ))}
@@ -84,11 +87,14 @@ export function WeekStrip(props: WeekStripProps): ReactElement {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // The negative margin keeps each day 44 points wide on a 320-point screen.
-  week: { flexDirection: 'row', marginHorizontal: -SPACING.md },
-  target: { flex: 1, alignItems: 'center' },
+  week: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
+  target: { flex: 1, alignItems: 'center', paddingHorizontal: SPACING.xs },
+  // At 320 points, seven 44-point targets extend into the page margin. The padding insets their highlights.
+  narrowWeek: { marginHorizontal: -10 },
+  narrowTarget: { paddingHorizontal: 6 },
   day: {
-    width: MIN_TOUCH_SIZE,
+    width: '100%',
+    maxWidth: MIN_TOUCH_SIZE,
     minHeight: MIN_TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,7 +8,7 @@ import type { SlotInput } from './slotEdits';
 
 export interface ShiftFormValues extends SlotInput {
   kind: ShiftSlot['kind'];
-  /** For a new slot, whether it repeats weekly. For a stored one, whether the edit reaches the following slots. */
+  /** For a new slot, whether it repeats weekly. For a stored one, whether the edit includes the following slots. */
   isSeries: boolean;
 }
 
@@ -18,7 +18,7 @@ interface FieldContext {
   /** Absent for a new slot. */
   slot?: ShiftSlot;
   conductors: Person[];
-  /** Returns the most signups of any slot that the edit reaches. */
+  /** Returns the most signups of any slot that the edit affects. */
   getMinimumCapacity: (values: ShiftFormValues) => number;
 }
 

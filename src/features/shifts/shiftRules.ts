@@ -1,8 +1,6 @@
 import type { ShiftSignup, ShiftSlot } from '../../api/types';
 import { getTimestamp } from '../../lib/dates';
 import type { Tables } from '../../sync/tables';
-import { type Assignment, listPersonAssignments } from '../assignments/personAssignments';
-import { buildAgenda } from '../schedules/agenda';
 
 /** In the order in which a day lists them. */
 export const SHIFT_KINDS = ['field_service_meeting', 'public_witnessing'] as const;
@@ -56,21 +54,4 @@ export function listAffectedSlots(
         other => other.repeatRuleId === slot.repeatRuleId && other.date >= slot.date,
       )
     : [slot];
-}
-
-export type SlotTimes = Pick<ShiftSlot, 'date' | 'startTime' | 'endTime'> & { id?: string };
-
-/** Someone with a part or duty attends the whole meeting, so the whole meeting counts. */
-export function findOverlap(tables: Tables, personId: string, slot: SlotTimes): Assignment | undefined {
-  return listPersonAssignments(tables, personId, { fromDate: slot.date, toDate: slot.date }).find(
-    assignment => {
-      const { meeting, targetId } = assignment;
-      const startTime = meeting?.time ?? assignment.time;
-      const endTime = meeting ? buildAgenda(meeting, tables.parts).endTime : assignment.endTime;
-      // An end that is not after the start lies past midnight.
-      return (
-        targetId !== slot.id && startTime < slot.endTime && (slot.startTime < endTime || endTime <= startTime)
-      );
-    },
-  );
 }

@@ -22,7 +22,7 @@ export function buildNewSlots({ id, repeatsWeekly, ...values }: NewSlot): ShiftS
   }));
 }
 
-/** Only what differs from `slot` reaches the following slots. The two times change together. */
+/** Returns the fields of `values` that differ from `slot`. The two times change together. */
 function getChangedValues(slot: ShiftSlot, values: SlotInput): Partial<ShiftSlot> {
   const { location, startTime, endTime, capacity, conductorId } = values;
   return {

@@ -1,43 +1,16 @@
-import { useConfirm } from '../../components/confirm';
 import { showToast } from '../../components/toast';
 import { useLocale } from '../../i18n';
-import { joinDetails } from '../../lib/text';
 import { useAppSelector, useSubmitMutation, useWorkspace } from '../../store/hooks';
 import { selectCongregation, selectNow, selectTables, selectViewerId } from '../../store/selectors';
-import { describeAssignment } from '../assignments/describeAssignment';
 import { getPersonName } from '../people/selectors';
 import { addSignup, removeSignup } from './mutations';
-import { findOverlap, getSignupStatus, type Shift, type SignupStatus, type SlotTimes } from './shiftRules';
+import { getSignupStatus, type Shift, type SignupStatus } from './shiftRules';
+import { useConfirmConflict } from './useConfirmConflict';
 
 export function useSignupStatus(shift: Shift): SignupStatus {
   return useAppSelector(state =>
     getSignupStatus(shift, selectViewerId(state), selectNow(state), selectCongregation(state).timeZone),
   );
-}
-
-/** Returns a function that resolves to true if the person is free, or if the user accepts the overlap. */
-export function useConfirmOverlap(): (personId: string, slot: SlotTimes) => Promise<boolean> {
-  const locale = useLocale();
-  const { t } = locale;
-  const { store } = useWorkspace();
-  const confirm = useConfirm();
-  return async (personId, slot) => {
-    const tables = selectTables(store.getState());
-    const overlap = findOverlap(tables, personId, slot);
-    if (!overlap) {
-      return true;
-    }
-    const { title, timeText, details } = describeAssignment(overlap, locale, tables);
-    const isViewer = personId === selectViewerId(store.getState());
-    return confirm({
-      title: t('shifts.overlap.title'),
-      message: t(isViewer ? 'shifts.overlap.viewer' : 'shifts.overlap.other', {
-        name: getPersonName(tables.people, personId, locale),
-        assignment: joinDetails([title, timeText, details]),
-      }),
-      confirmLabel: t('shifts.overlap.confirm'),
-    });
-  };
 }
 
 interface SignupActions {
@@ -51,11 +24,11 @@ export function useSignupActions({ slot }: Shift): SignupActions {
   const { t } = locale;
   const { store } = useWorkspace();
   const submitMutation = useSubmitMutation();
-  const confirmOverlap = useConfirmOverlap();
+  const confirmConflict = useConfirmConflict();
 
   return {
     async addPerson(personId) {
-      if (await confirmOverlap(personId, slot)) {
+      if (await confirmConflict(personId, slot)) {
         await submitMutation(addSignup, { slotId: slot.id, personId });
       }
     },
