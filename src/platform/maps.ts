@@ -3,12 +3,20 @@ import type { ComponentType } from 'react';
 import { areBoundsIntersecting, type Bounds, type Position } from '../lib/geometry';
 import type { ColorName } from '../theme';
 
+/** Google's polygons take no dash pattern on either platform, so the fill and the stroke width supplement the colour. */
+export interface PolygonStyle {
+  color: ColorName;
+  /** From 0 to 1. */
+  fillOpacity: number;
+  strokeWidth: number;
+}
+
 export interface MapPolygon {
   id: string;
   /** Its last position repeats the first. */
   ring: Position[];
   bounds: Bounds;
-  color: ColorName;
+  style: PolygonStyle;
   label: string;
   accessibilityLabel: string;
 }
@@ -49,10 +57,12 @@ export interface MapAdapters {
 }
 
 const MAX_LABEL_COUNT = 80;
+const DEFAULT_FILL_OPACITY = 0.19;
 
 /** Returns the translucent form of a `#RRGGBB` colour, through which the streets stay visible. */
-export function getFillColor(color: string): string {
-  return `${color}30`;
+export function getFillColor(color: string, opacity = DEFAULT_FILL_OPACITY): string {
+  const alpha = Math.round(opacity * 255);
+  return color + alpha.toString(16).padStart(2, '0');
 }
 
 /** Limits what a map mounts, since each polygon and label is a native view. */

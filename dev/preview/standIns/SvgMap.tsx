@@ -51,7 +51,7 @@ function SvgMapContent({ size, ...props }: MapViewProps & { size: Size }): React
           <polygon key={id} points={formatPoints(ring)} />
         ))}
       </g>
-      {polygons.map(({ id, ring, bounds, color, label, accessibilityLabel }) => {
+      {polygons.map(({ id, ring, bounds, style, label, accessibilityLabel }) => {
         const width = projection.toPoint([bounds.east, 0])[0] - projection.toPoint([bounds.west, 0])[0];
         return (
           <g key={id}>
@@ -61,9 +61,9 @@ function SvgMapContent({ size, ...props }: MapViewProps & { size: Size }): React
               aria-label={accessibilityLabel}
               data-polygon-id={id}
               points={formatPoints(ring)}
-              fill={getFillColor(colors[color])}
-              stroke={colors[color]}
-              strokeWidth={width > 60 ? 2 : 1.25}
+              fill={getFillColor(colors[style.color], style.fillOpacity)}
+              stroke={colors[style.color]}
+              strokeWidth={style.strokeWidth}
               strokeLinejoin="round"
             />
             {width > MIN_LABELLED_WIDTH && (

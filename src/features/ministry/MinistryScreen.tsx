@@ -2,6 +2,7 @@ import { type NavigationProp, type StaticScreenProps, useNavigation } from '@rea
 import type { ReactElement } from 'react';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useSegmentMotion } from '../../components/segmentMotion';
 import { useLocale } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsElder } from '../../store/selectors';
@@ -23,19 +24,27 @@ export function MinistryScreen({ route }: StaticScreenProps<MinistryParams | und
   const { t } = useLocale();
   const navigation = useNavigation<NavigationProp<{ Ministry: MinistryParams }, 'Ministry'>>();
   const isElder = useAppSelector(selectIsElder);
+  const motion = useSegmentMotion();
   const toolbar = (
     <SegmentedControl
       options={[
-        { value: 'shifts', label: t('territories.shiftsTab') },
+        { value: 'shifts', label: t('shifts.title') },
         { value: 'territories', label: t(isElder ? 'territories.title' : 'territories.ownTitle') },
       ]}
       value={tab}
+      motion={motion}
       onChange={value => navigation.setParams({ tab: value })}
     />
   );
 
   if (tab === 'shifts') {
-    return <ShiftsTab toolbar={toolbar} date={date} />;
+    return (
+      <ShiftsTab
+        toolbar={toolbar}
+        date={date}
+        onChangeDate={value => navigation.setParams({ date: value })}
+      />
+    );
   }
   return isElder ? (
     <AllTerritoriesTab

@@ -43,31 +43,34 @@ it('marks an opened notification as read', async () => {
   expect(screen.getByRole('button', { name: /Assignment declined/ })).not.toHaveTextContent(/New/);
 });
 
-it.each(ENUM_VALUES.NotificationType)('navigates to an existing screen from a %s notification', async type => {
-  await renderScreen('Notifications', undefined, {
-    arrange(tables, personId) {
-      const [noticeId, territoryId, slotId, meetingId] = [
-        tables.notices,
-        tables.territories,
-        tables.shiftSlots,
-        tables.meetings,
-      ].map(table => Object.keys(table)[0]);
-      const parameters = {
-        ...buildNotification().parameters,
-        personId,
-        noticeId,
-        territoryId,
-        slotId,
-        meetingId,
-      };
-      tables.notifications = { notification: buildNotification({ personId, type, parameters }) };
-    },
-  });
+it.each(ENUM_VALUES.NotificationType)(
+  'navigates to an existing screen from a %s notification',
+  async type => {
+    await renderScreen('Notifications', undefined, {
+      arrange(tables, personId) {
+        const [noticeId, territoryId, slotId, meetingId] = [
+          tables.notices,
+          tables.territories,
+          tables.shiftSlots,
+          tables.meetings,
+        ].map(table => Object.keys(table)[0]);
+        const parameters = {
+          ...buildNotification().parameters,
+          personId,
+          noticeId,
+          territoryId,
+          slotId,
+          meetingId,
+        };
+        tables.notifications = { notification: buildNotification({ personId, type, parameters }) };
+      },
+    });
 
-  await pressButton(new RegExp(getLocale('en').t(`notifications.titles.${type}`)));
+    await pressButton(new RegExp(getLocale('en').t(`notifications.titles.${type}`)));
 
-  expect(screen.queryByRole('heading', { name: /^(Notifications|No longer here)$/ })).toBeNull();
-});
+    expect(screen.queryByRole('heading', { name: /^(Notifications|No longer here)$/ })).toBeNull();
+  },
+);
 
 it('marks all as read', async () => {
   await renderScreen('Notifications');

@@ -23,8 +23,11 @@ export function PersonPicker({ shift, onSelect, onClose }: PersonPickerProps): R
     .filter(person => !isParticipant(shift, person.id))
     .map(person => {
       const absence = findAbsence(absences, person.id, shift.slot.date);
-      const description = absence && t('shifts.away', { dates: formatDateRange(absence.startDate, absence.endDate) });
+      const description =
+        absence && t('shifts.away', { dates: formatDateRange(absence.startDate, absence.endDate) });
       return { value: person.id, label: getFullName(person), description };
     });
-  return <OptionSheet title={t('shifts.addPerson')} options={options} onSelect={onSelect} onClose={onClose} />;
+  return (
+    <OptionSheet title={t('shifts.addPerson')} options={options} onSelect={onSelect} onClose={onClose} />
+  );
 }

@@ -84,7 +84,9 @@ export function ShiftPeople({ shift }: { shift: Shift }): ReactElement {
             />
           ))}
       </RowCard>
-      {isPickerOpen && <PersonPicker shift={shift} onSelect={addPerson} onClose={() => setIsPickerOpen(false)} />}
+      {isPickerOpen && (
+        <PersonPicker shift={shift} onSelect={addPerson} onClose={() => setIsPickerOpen(false)} />
+      )}
     </>
   );
 }

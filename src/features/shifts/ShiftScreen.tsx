@@ -55,7 +55,13 @@ function ShiftDetails({ shift }: { shift: Shift }): ReactElement {
           </>
         )
       }
-      footer={hasSignupButton ? <SignupButton shift={shift} /> : assignment && <DeclineButton assignment={assignment} />}
+      footer={
+        hasSignupButton ? (
+          <SignupButton shift={shift} />
+        ) : (
+          assignment && <DeclineButton assignment={assignment} />
+        )
+      }
     >
       <RowCard>
         <ListRow

@@ -20,11 +20,14 @@ it.each([
   ['18:00', '19:01', 'overlap'],
   ['20:30', '21:30', 'overlap'],
   ['20:45', '21:30', undefined],
-])('compares a slot from %s to %s with a part at the 19:00 meeting: %s', (startTime, endTime, expectedType) => {
-  fixture.getPart(fixture.getMeeting('2027-01-11', 'midweek'), 'spiritual_gems').assigneeId = personId;
+])(
+  'compares a slot from %s to %s with a part at the 19:00 meeting: %s',
+  (startTime, endTime, expectedType) => {
+    fixture.getPart(fixture.getMeeting('2027-01-11', 'midweek'), 'spiritual_gems').assigneeId = personId;
 
-  expect(findConflict(fixture.tables, personId, { ...SLOT, startTime, endTime })?.type).toBe(expectedType);
-});
+    expect(findConflict(fixture.tables, personId, { ...SLOT, startTime, endTime })?.type).toBe(expectedType);
+  },
+);
 
 it.each([
   ['2027-01-10', '2027-01-13', undefined],

@@ -12,7 +12,11 @@ export type SlotTimes = Pick<ShiftSlot, 'date' | 'startTime' | 'endTime'> & { id
 
 type Conflict = { type: 'absence'; absence: Absence } | { type: 'overlap'; assignment: Assignment };
 
-export function findAbsence(absences: Tables['absences'], personId: string, date: string): Absence | undefined {
+export function findAbsence(
+  absences: Tables['absences'],
+  personId: string,
+  date: string,
+): Absence | undefined {
   return Object.values(absences).find(absence => absence.personId === personId && isAbsentOn(absence, date));
 }
 

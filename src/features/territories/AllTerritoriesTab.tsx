@@ -56,7 +56,7 @@ export function AllTerritoriesTab({ toolbar, filter, onChangeFilter }: AllTerrit
 
   const header = (
     <>
-      {/* The map makes room for the search results above the keyboard. */}
+      {/* The map is hidden during a search, so that the results fit above the keyboard. */}
       {query === '' && (
         <TerritoryMap
           polygons={polygons}

@@ -36,7 +36,7 @@ export function BoundaryField({
   const [undoStack, setUndoStack] = useState<Position[][]>([]);
   const [selectedIndex, setSelectedIndex] = useState<number>();
   const allPolygons = useMapPolygons();
-  // Fixed when the form opens, so that a sync cannot move the map under the user's finger.
+  // Fixed when the form opens, so that a sync cannot move the map during a gesture.
   const [focus] = useState(allPolygons);
   const [focusBounds] = useState(() =>
     vertices.length > 0 ? getViewBounds([{ bounds: getBounds(vertices) }]) : undefined,
@@ -51,7 +51,7 @@ export function BoundaryField({
 
   function addVertex(position: Position): void {
     const vertex = roundPosition(position);
-    // A boundary that the form opened with is refined at its nearest edge; a new one is drawn corner by corner.
+    // A boundary that the form opened with gets `vertex` in its nearest edge; a new one gets it appended.
     const isRefining = [...undoStack, vertices].every(({ length }) => length > 0);
     changeVertices(isRefining ? insertVertex(vertices, vertex) : [...vertices, vertex]);
   }

@@ -15,10 +15,10 @@ import { selectViewerId } from '../../store/selectors';
 import { AssigneeButtons } from './AssigneeButtons';
 import { describeLastWorked } from './descriptions';
 import { DueSummary } from './DueSummary';
+import { NumberTile } from './NumberTile';
 import { selectTerritoryItems } from './selectors';
 import { filterItems, type TerritoryItem } from './territoryList';
 import { TerritoryMap } from './TerritoryMap';
-import { NumberTile } from './TerritoryRow';
 import { useMapPolygons } from './useMapPolygons';
 
 const MAP_HEIGHT = 190;

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { AppError } from '../../api/errors';
 import { getBounds, type Position } from '../../lib/geometry';
+import { createApiError } from '../../testing/fakes/unreliableApi';
 import { getTestCongregation, pressButton, renderScreen, typeInto } from '../../testing/renderScreen';
 import { buildRectangle, findTerritory, getMapProps } from '../../testing/territories';
 import { closeRing } from './boundary';
@@ -46,28 +46,42 @@ it('refuses a number that is in use', async () => {
   expect(screen.getByText('There already is a territory 14.')).toBeOnTheScreen();
 });
 
-it('reopens a drawing that the server refused, and replaces the refused edit', async () => {
-  const error = new AppError('territory_number_taken', 'Number 70 is in use.', {
-    status: 409,
-    details: { otherNumber: '70' },
+describe('a drawing that the server refused', () => {
+  async function reopenRefusedDrawing() {
+    const error = createApiError(409, 'territory_number_taken', { otherNumber: '70' });
+    const result = await renderScreen(
+      'Ministry',
+      { tab: 'territories' },
+      { wrapApi: api => ({ sendMutation: jest.fn(api.sendMutation).mockRejectedValueOnce(error) }) },
+    );
+    await pressButton('Add territory');
+    await submitTerritory('70', buildRectangle());
+    await pressButton('Correct');
+    return result;
+  }
+
+  it('reopens with the map on its boundary', async () => {
+    await reopenRefusedDrawing();
+
+    expect(getMapProps().bounds).toEqual(getViewBounds([{ bounds: getBounds(buildRectangle()) }]));
   });
-  const { server, workspace } = await renderScreen(
-    'Ministry',
-    { tab: 'territories' },
-    {
-      wrapApi: api => ({ sendMutation: jest.fn(api.sendMutation).mockRejectedValueOnce(error) }),
-    },
-  );
-  await pressButton('Add territory');
-  await submitTerritory('70', buildRectangle());
 
-  await pressButton('Correct');
-  expect(getMapProps().bounds).toEqual(getViewBounds([{ bounds: getBounds(buildRectangle()) }]));
-  await submitTerritory('71', []);
+  it('is saved with its boundary under another number', async () => {
+    const { server } = await reopenRefusedDrawing();
 
-  const { polygon } = server.tables.territoryGeometries[findTerritory(server.tables, '71').id];
-  expect(polygon.coordinates).toEqual([closeRing(buildRectangle())]);
-  expect(workspace.store.getState().sync.mutations).toEqual([]);
+    await submitTerritory('71', []);
+
+    const { polygon } = server.tables.territoryGeometries[findTerritory(server.tables, '71').id];
+    expect(polygon.coordinates).toEqual([closeRing(buildRectangle())]);
+  });
+
+  it('leaves the queue once it is saved again', async () => {
+    const { workspace } = await reopenRefusedDrawing();
+
+    await submitTerritory('71', []);
+
+    expect(workspace.store.getState().sync.mutations).toEqual([]);
+  });
 });
 
 it('undoes the move of a vertex', async () => {
@@ -88,7 +102,7 @@ it('removes the selected vertex', async () => {
   expect(getDrawing().vertices).toEqual(storedVertices.slice(1));
 });
 
-it('is closed to a publisher', async () => {
+it('denies a publisher access', async () => {
   await renderScreen('TerritoryForm', {}, { viewer: 'publisher' });
 
   expect(screen.getByRole('heading', { name: 'You don’t have access' })).toBeOnTheScreen();

@@ -12,7 +12,7 @@ import { generateId } from '../../lib/ids';
 import { useAppSelector, useHasRight, useSubmitFormMutation, useWorkspace } from '../../store/hooks';
 import { selectTables } from '../../store/selectors';
 import { findRecord } from '../../sync/tables';
-import { closeRing, findBoundaryFault } from './boundary';
+import { closeRing, findBoundaryError } from './boundary';
 import { BoundaryField } from './BoundaryField';
 import { createTerritory, updateTerritory } from './mutations';
 import { selectRefusedDrawings } from './selectors';
@@ -63,8 +63,8 @@ export function TerritoryFormScreen({ route }: StaticScreenProps<TerritoryFormPa
   }
 
   function checkBoundary(vertices: Position[]): string | undefined {
-    const fault = findBoundaryFault(vertices, tables, territoryId);
-    return fault && t(`territories.errors.${fault.code}`, { otherNumber: fault.otherNumber });
+    const error = findBoundaryError(vertices, tables, territoryId);
+    return error && t(`territories.errors.${error.code}`, { otherNumber: error.otherNumber });
   }
 
   async function saveTerritory({ number, name, vertices }: FormValues): Promise<boolean> {

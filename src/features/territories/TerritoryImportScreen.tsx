@@ -18,8 +18,9 @@ import type { MapPolygon } from '../../platform/maps';
 import type { PickedFile } from '../../platform/types';
 import { useHasRight, useWorkspace } from '../../store/hooks';
 import { useAsyncAction } from '../../store/useAsyncAction';
+import { POLYGON_STYLES } from './mapPolygons';
 import { TerritoryMap } from './TerritoryMap';
-import { NumberTile } from './TerritoryRow';
+import { NumberTile } from './NumberTile';
 
 const MAP_HEIGHT = 180;
 
@@ -108,7 +109,16 @@ function PreviewList({ items }: { items: ImportItem[] }): ReactElement {
   const polygons = items.flatMap(({ id, number, name, polygon }): MapPolygon[] => {
     const ring = polygon?.coordinates[0];
     return ring
-      ? [{ id, ring, bounds: getBounds(ring), color: 'success', label: number, accessibilityLabel: name }]
+      ? [
+          {
+            id,
+            ring,
+            bounds: getBounds(ring),
+            style: POLYGON_STYLES.available,
+            label: number,
+            accessibilityLabel: name,
+          },
+        ]
       : [];
   });
   return (

@@ -20,19 +20,19 @@ interface TerritoryMapProps extends Pick<
 > {
   /** The polygons to bring into view. The default is all. */
   focus?: MapPolygon[];
-  /** The area to show in place of that of `focus`. */
+  /** The area to show instead of that of `focus`. */
   focusBounds?: Bounds;
   /** Without it the map fills its parent. */
   height?: number;
   /** Replaces a map that fails: a notice alone, or the outlines of `focus`. */
   fallback: 'notice' | 'outline';
-  /** False leaves the whole area to the polygons. */
+  /** False hides the buttons that overlay the map. */
   hasButtons?: boolean;
   /** `MapButton`s for the top corner. */
   children?: ReactNode;
 }
 
-/** Follows the phone's position while the screen is in front. */
+/** Follows the phone's position while the screen is focused. */
 function usePosition(isEnabled: boolean): Position | undefined {
   const { subscribeToPosition } = usePlatform();
   const [position, setPosition] = useState<Position>();
@@ -69,7 +69,7 @@ export function TerritoryMap({
   const styles = useStyles();
   const [hasFailed, setHasFailed] = useState(false);
   const reportFailure = useCallback(() => setHasFailed(true), []);
-  // A map does not load behind another screen, so it gets another try on the way back.
+  // A map does not load behind another screen, so a blur clears the failure and the next focus retries.
   useFocusEffect(useCallback(() => () => setHasFailed(false), []));
   const position = usePosition(!mapProps.isStatic && !hasFailed);
   const [firstPosition, setFirstPosition] = useState<Position>();

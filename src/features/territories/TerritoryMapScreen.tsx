@@ -11,6 +11,7 @@ import { useAppSelector } from '../../store/hooks';
 import { selectViewerId } from '../../store/selectors';
 import { SPACING } from '../../theme';
 import { FilterChips } from './FilterChips';
+import { POLYGON_STYLES } from './mapPolygons';
 import { selectTerritoryItems } from './selectors';
 import { filterItems, type ListFilter, type TerritoryItem } from './territoryList';
 import { TerritoryMap } from './TerritoryMap';
@@ -46,7 +47,9 @@ function MapPanel({ items, hasControls }: { items: TerritoryItem[]; hasControls:
   const [selectedId, setSelectedId] = useState<string>();
   const matches = filterItems(items, filter, viewerId);
   const allPolygons = useMapPolygons(items);
-  const polygons = useMapPolygons(matches);
+  const polygons = useMapPolygons(matches).map(polygon =>
+    polygon.id === selectedId ? { ...polygon, style: POLYGON_STYLES.selected } : polygon,
+  );
   const selectedItem = matches.find(item => item.id === selectedId);
   return (
     <Stack fill gap="sm" style={padding}>

@@ -14,13 +14,13 @@ export function TerritoryOutline({ polygons }: { polygons: MapPolygon[] }): Reac
   const { toPoint } = createProjection(getViewBounds(polygons), SIZE);
   return (
     <Svg testID="territory-outline" width="100%" height="100%" viewBox={`0 0 ${SIZE.width} ${SIZE.height}`}>
-      {polygons.map(({ id, ring, color }) => (
+      {polygons.map(({ id, ring, style }) => (
         <Polygon
           key={id}
           points={ring.map(toPoint).join(' ')}
-          fill={getFillColor(colors[color])}
-          stroke={colors[color]}
-          strokeWidth={2}
+          fill={getFillColor(colors[style.color], style.fillOpacity)}
+          stroke={colors[style.color]}
+          strokeWidth={style.strokeWidth}
           strokeLinejoin="round"
         />
       ))}

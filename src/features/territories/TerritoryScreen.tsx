@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Avatar } from '../../components/Avatar';
-import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Screen } from '../../components/Screen';
@@ -17,7 +16,7 @@ import { AssigneeButtons } from './AssigneeButtons';
 import { describeLastWorked } from './descriptions';
 import { DueSummary } from './DueSummary';
 import { selectTerritoryItems } from './selectors';
-import { STATUS_COLORS } from './status';
+import { StatusBadge } from './StatusBadge';
 import { TerritoryHistory } from './TerritoryHistory';
 import { MapButton, TerritoryMap } from './TerritoryMap';
 import { TerritoryMenu } from './TerritoryMenu';
@@ -82,7 +81,7 @@ export function TerritoryScreen({ route }: StaticScreenProps<{ territoryId: stri
               {describeLastWorked(item, locale)}
             </Text>
           </Stack>
-          <Badge label={t(`territories.statuses.${item.status}`)} color={STATUS_COLORS[item.status]} />
+          <StatusBadge status={item.status} />
         </Row>
         <DueSummary item={item} />
       </Card>

@@ -1,5 +1,5 @@
 import { buildRectangle, buildTerritory } from '../../testing/territories';
-import { closeRing, findBoundaryFault, insertVertex } from './boundary';
+import { closeRing, findBoundaryError, insertVertex } from './boundary';
 
 const territory = buildTerritory({ number: '14' });
 const polygon = { type: 'Polygon' as const, coordinates: [closeRing(buildRectangle())] };
@@ -10,34 +10,34 @@ const tables = {
 const [first, second, third, fourth] = buildRectangle(5);
 
 it('refuses two vertices as open', () => {
-  expect(findBoundaryFault([first, second], tables)?.code).toBe('territory_open');
+  expect(findBoundaryError([first, second], tables)?.code).toBe('territory_open');
 });
 
 it('refuses a boundary that crosses itself', () => {
-  expect(findBoundaryFault([first, third, second, fourth], tables)?.code).toBe('territory_self_intersecting');
+  expect(findBoundaryError([first, third, second, fourth], tables)?.code).toBe('territory_self_intersecting');
 });
 
 it('accepts a repeated vertex', () => {
-  expect(findBoundaryFault([first, second, second, third, fourth], tables)).toBeUndefined();
+  expect(findBoundaryError([first, second, second, third, fourth], tables)).toBeUndefined();
 });
 
 it.each([1, 0.951])('accepts a neighbour that starts at %s of the width', west => {
-  expect(findBoundaryFault(buildRectangle(west), tables)).toBeUndefined();
+  expect(findBoundaryError(buildRectangle(west), tables)).toBeUndefined();
 });
 
 it('names the territory that is overlapped by more than 5%', () => {
-  expect(findBoundaryFault(buildRectangle(0.94), tables)).toEqual({
+  expect(findBoundaryError(buildRectangle(0.94), tables)).toEqual({
     code: 'territory_overlap',
     otherNumber: '14',
   });
 });
 
 it('measures an overlap against the smaller polygon', () => {
-  expect(findBoundaryFault(buildRectangle(0.5, 100), tables)?.code).toBe('territory_overlap');
+  expect(findBoundaryError(buildRectangle(0.5, 100), tables)?.code).toBe('territory_overlap');
 });
 
 it('does not compare an edited territory with itself', () => {
-  expect(findBoundaryFault(buildRectangle(0.1), tables, territory.id)).toBeUndefined();
+  expect(findBoundaryError(buildRectangle(0.1), tables, territory.id)).toBeUndefined();
 });
 
 it('inserts a vertex into the nearest edge', () => {

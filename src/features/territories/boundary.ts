@@ -1,4 +1,4 @@
-/** Predicts the server's verdict on a drawn boundary, so that the form can refuse it offline too. */
+/** Predicts the server's validation of a drawn boundary, so that the form can refuse it offline too. */
 import { area } from '@turf/area';
 import { featureCollection, polygon } from '@turf/helpers';
 import { intersect } from '@turf/intersect';
@@ -12,7 +12,7 @@ const MAX_OVERLAP_RATIO = 0.05;
 const RATIO_TOLERANCE = 1e-9;
 const MIN_AREA_SQUARE_METERS = 1;
 
-interface BoundaryFault {
+interface BoundaryError {
   code:
     'territory_open' | 'territory_self_intersecting' | 'territory_too_many_vertices' | 'territory_overlap';
   otherNumber?: string;
@@ -30,20 +30,22 @@ function isOverlapping(firstRing: Position[], secondRing: Position[]): boolean {
 }
 
 /** `territoryId` is the territory being edited, which cannot overlap itself. */
-export function findBoundaryFault(
+export function findBoundaryError(
   vertices: Position[],
   tables: Pick<Tables, 'territories' | 'territoryGeometries'>,
   territoryId?: string,
-): BoundaryFault | undefined {
+): BoundaryError | undefined {
   // Turf reports a repeated position as a crossing; the server accepts it.
-  const corners = vertices.filter((vertex, index) => String(vertex) !== String(vertices.at(index - 1)));
-  if (corners.length < 3) {
+  const distinctVertices = vertices.filter(
+    (vertex, index) => String(vertex) !== String(vertices.at(index - 1)),
+  );
+  if (distinctVertices.length < 3) {
     return { code: 'territory_open' };
   }
   if (vertices.length > MAX_VERTEX_COUNT) {
     return { code: 'territory_too_many_vertices' };
   }
-  const ring = closeRing(corners);
+  const ring = closeRing(distinctVertices);
   if (kinks(polygon([ring])).features.length > 0 || area(polygon([ring])) < MIN_AREA_SQUARE_METERS) {
     return { code: 'territory_self_intersecting' };
   }
@@ -61,10 +63,10 @@ function getDistance(from: Position, to: Position): number {
 
 /** Inserts `position` into the edge that it lengthens least. */
 export function insertVertex(vertices: Position[], position: Position): Position[] {
-  const detours = vertices.map((from, index) => {
+  const addedLengths = vertices.map((from, index) => {
     const to = vertices[(index + 1) % vertices.length];
     return getDistance(from, position) + getDistance(position, to) - getDistance(from, to);
   });
-  const index = detours.indexOf(Math.min(...detours)) + 1;
+  const index = addedLengths.indexOf(Math.min(...addedLengths)) + 1;
   return [...vertices.slice(0, index), position, ...vertices.slice(index)];
 }

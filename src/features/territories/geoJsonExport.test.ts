@@ -1,26 +1,31 @@
 import { getLocale } from '../../i18n';
+import type { Position } from '../../lib/geometry';
 import { getTestCongregation } from '../../testing/renderScreen';
 import { buildRectangle, buildTerritory } from '../../testing/territories';
 import { closeRing } from './boundary';
 import { buildGeoJsonFile } from './geoJsonExport';
 
-it('exports a clockwise boundary counterclockwise, with its number and name alone', () => {
-  const { id, ...territory } = buildTerritory({ assigneeId: 'ana' });
-  const ring = closeRing(buildRectangle());
-  const polygon = { type: 'Polygon' as const, coordinates: [[...ring].reverse()] };
+const ring = closeRing(buildRectangle());
+
+function exportFeature(storedRing: Position[]) {
+  const territory = buildTerritory({ assigneeId: 'ana' });
+  const { id } = territory;
   const tables = {
     ...getTestCongregation().tables,
-    territories: { [id]: { id, ...territory } },
-    territoryGeometries: { [id]: { id, polygon } },
+    territories: { [id]: territory },
+    territoryGeometries: { [id]: { id, polygon: { type: 'Polygon' as const, coordinates: [storedRing] } } },
   };
+  return JSON.parse(buildGeoJsonFile(tables, getLocale('en')).content).features[0];
+}
 
-  const { features } = JSON.parse(buildGeoJsonFile(tables, getLocale('en')).content);
+it('exports the number and the name as the only properties', () => {
+  expect(exportFeature(ring)).toEqual({
+    type: 'Feature',
+    properties: { number: '14', name: 'Mill Lane' },
+    geometry: { type: 'Polygon', coordinates: [ring] },
+  });
+});
 
-  expect(features).toEqual([
-    {
-      type: 'Feature',
-      properties: { number: '14', name: 'Mill Lane' },
-      geometry: { type: 'Polygon', coordinates: [ring] },
-    },
-  ]);
+it('exports a clockwise ring counterclockwise', () => {
+  expect(exportFeature([...ring].reverse()).geometry.coordinates).toEqual([ring]);
 });

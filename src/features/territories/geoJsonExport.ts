@@ -27,7 +27,7 @@ export function buildGeoJsonFile(tables: Tables, locale: Locale): TextFile {
     },
   }));
   return {
-    fileName: buildFileName([getCongregation(tables).name, 'territories'], 'geojson'),
+    fileName: buildFileName([getCongregation(tables).name, locale.t('territories.fileName')], 'geojson'),
     mimeType: 'application/geo+json',
     content: JSON.stringify({ type: 'FeatureCollection', features }),
   };

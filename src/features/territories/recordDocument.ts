@@ -45,7 +45,7 @@ export function buildRecordDocument(context: DocumentContext, serviceYear: numbe
     period: t('territories.record.serviceYear', { year: serviceYear }),
   };
   return buildPdfDocument(context, {
-    name: `territories ${serviceYear}`,
+    name: `${t('territories.fileName')} ${serviceYear}`,
     sections: [paginateGroups(context, heading, [{ ...buildTable(context, { columns, rows: [] }), blocks }])],
   });
 }

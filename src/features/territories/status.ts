@@ -7,6 +7,9 @@ export const STATUSES: TerritoryStatus[] = ['overdue', 'available', 'assigned'];
 
 export const STATUS_COLORS = { available: 'success', assigned: 'accent', overdue: 'primaryText' } as const;
 
+/** Each repeats how the map draws its status. */
+export const STATUS_ICONS = { available: 'square-outline', assigned: 'square', overdue: 'warning' } as const;
+
 export function getStatus({ dueAt }: Territory, today: string): TerritoryStatus {
   if (dueAt === null) {
     return 'available';

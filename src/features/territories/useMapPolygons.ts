@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useLocale } from '../../i18n';
 import type { MapPolygon } from '../../platform/maps';
 import { useAppSelector } from '../../store/hooks';
+import { POLYGON_STYLES } from './mapPolygons';
 import { selectMapPolygons } from './selectors';
 import type { Territory } from './types';
 
@@ -19,7 +20,9 @@ export function useNeighbourPolygons(territoryId: string | undefined): MapPolygo
   const polygons = useMapPolygons();
   return useMemo(
     () =>
-      polygons.filter(({ id }) => id !== territoryId).map(polygon => ({ ...polygon, color: 'textMuted' })),
+      polygons
+        .filter(({ id }) => id !== territoryId)
+        .map(polygon => ({ ...polygon, style: POLYGON_STYLES.neighbour })),
     [polygons, territoryId],
   );
 }

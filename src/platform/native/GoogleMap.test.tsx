@@ -24,7 +24,7 @@ function buildPolygon(west = 0): MapPolygon {
     id: `id-${west}`,
     ring: [...ring, ring[0]],
     bounds: getBounds(ring),
-    color: 'success',
+    style: { color: 'success', fillOpacity: 0.2, strokeWidth: 3 },
     label: '14',
     accessibilityLabel: 'Territory 14',
   };
@@ -83,11 +83,20 @@ it('moves to new bounds', () => {
   expect(animateToRegion).toHaveBeenLastCalledWith(expect.objectContaining({ longitude: 2, latitude: 2 }));
 });
 
-it('draws a polygon in its colour, with latitude and longitude in the right fields', () => {
+it('draws a polygon in its style', () => {
   renderMap();
 
-  const { strokeColor, coordinates } = screen.UNSAFE_getByType(Polygon).props;
-  expect([strokeColor, coordinates[0]]).toEqual([DARK_COLORS.success, { longitude: 13, latitude: 52 }]);
+  expect(screen.UNSAFE_getByType(Polygon).props).toMatchObject({
+    strokeColor: DARK_COLORS.success,
+    strokeWidth: 3,
+    fillColor: `${DARK_COLORS.success}33`,
+  });
+});
+
+it('converts GeoJSON positions to latitude and longitude', () => {
+  renderMap();
+
+  expect(screen.UNSAFE_getByType(Polygon).props.coordinates[0]).toEqual({ longitude: 13, latitude: 52 });
 });
 
 it('styles the base map for the light theme', () => {

@@ -39,14 +39,15 @@ interface LabelledPolygonProps {
 
 function LabelledPolygonView({ polygon, hasLabel, onPress }: LabelledPolygonProps): ReactElement {
   const { colors, isDark } = useTheme();
+  const { color, fillOpacity, strokeWidth } = polygon.style;
   const pressPolygon = (): void => onPress?.(polygon.id);
   return (
     <>
       <Polygon
         coordinates={polygon.ring.map(toLatLng)}
-        strokeColor={colors[polygon.color]}
-        strokeWidth={2}
-        fillColor={getFillColor(colors[polygon.color])}
+        strokeColor={colors[color]}
+        strokeWidth={strokeWidth}
+        fillColor={getFillColor(colors[color], fillOpacity)}
         tappable={Boolean(onPress)}
         onPress={pressPolygon}
       />

@@ -2,7 +2,7 @@ import type { MapStyleElement } from 'react-native-maps';
 
 import type { Theme } from '../../theme';
 
-/** A quiet base map in the app's colours, on which streets and their names stay readable. */
+/** A low-contrast base map in the app's colours, on which streets and their names stay readable. */
 export function buildMapStyle({ colors, isDark }: Theme): MapStyleElement[] {
   const groundColor = isDark ? colors.surface : colors.surfaceRaised;
   return [
