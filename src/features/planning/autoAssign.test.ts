@@ -10,7 +10,7 @@ import {
   listPairs,
 } from './testing/fairness';
 import { countUnfillable } from './testing/matching';
-import { createRandomCongregation } from './testing/randomCongregation';
+import { createRandomCongregation, listRecentHistory } from './testing/randomCongregation';
 import {
   addAbsence,
   addPeople,
@@ -63,15 +63,14 @@ describe.each(['0', '1', '2', '3', '4'])('the reference workload in congregation
   });
 });
 
+function createReadersOnly(): Tables {
+  const tables = createCongregationTables();
+  addPeople(tables, 'brother', 12, { eligibility: ['bible_reading'] });
+  return tables;
+}
+
 it.each([
-  [
-    'read only',
-    () => {
-      const tables = createCongregationTables();
-      addPeople(tables, 'brother', 12, { eligibility: ['bible_reading'] });
-      return tables;
-    },
-  ],
+  ['read only', createReadersOnly],
   ['also give demonstrations', createReferenceCongregation],
 ])('gives one reading each in 12 weeks to 12 readers who %s', (_name, createTables) => {
   const tables = createTables();
@@ -148,6 +147,23 @@ it.each([2, 3, 30])('leaves open only what no matching can fill, for 30 people f
   const open = autoAssign(tables, scope).filter(({ openReason }) => openReason);
 
   expect(open).toHaveLength(countUnfillable(tables, FIRST_WEEK_START));
+});
+
+describe('three elders and three servants with uneven recent totals', () => {
+  const tables = createRandomCongregation(30, 30);
+  const scope = addWeeks(tables, 26, { kinds: ['midweek', 'weekend'], hasDuties: true });
+  const parts = listFilled(autoAssign(tables, scope)).filter(({ source }) => source.kind === 'part');
+  const elderIds = listPoolIds(tables, 'elder');
+
+  it('evens out the elders’ totals', () => {
+    expect(computeSpread([...listRecentHistory(tables), ...parts], elderIds)).toBeLessThanOrEqual(1);
+  });
+
+  it('rotates the chairman through all elders', () => {
+    const chairmanships = parts.filter(({ eligibility }) => eligibility === 'midweek_chairman');
+
+    expect(computeSpread(chairmanships, elderIds)).toBeLessThanOrEqual(2);
+  });
 });
 
 it('chooses a student for whom an assistant is free', () => {

@@ -8,6 +8,11 @@ import { canWorkTogether, type Conflict, findConflict, isAtSameMeeting, listPerm
 export const WORKLOAD_MARGIN_WEEKS = 8;
 const PARTNER_ROTATION_WEEKS = 26;
 const STUDENT_INTERVAL_WEEKS = 4;
+/**
+ * The extra workload that a use of the same eligibility counts for. Without it, where everyone has a part at
+ * every meeting, the person with the lowest total would always get the assignment that is filled first.
+ */
+const REPETITION_WEIGHT = 0.3;
 /** Stands for "never" in a comparison of waits. */
 const UNLIMITED_WEEKS = Number.MAX_SAFE_INTEGER;
 
@@ -26,6 +31,8 @@ export interface Candidate {
   closest?: Assignment;
   /** The parts in the workload range if a part is being filled, or else the duties. */
   sameKindCount: number;
+  /** The assignments with the same eligibility in the workload range. */
+  sameEligibilityCount: number;
   /** The parts and duties in the workload range. */
   totalCount: number;
   /** True if the person already has something at this meeting, even if it combines, as a prayer does. */
@@ -58,6 +65,7 @@ function buildCandidate(
     lastUse: undefined,
     closest: undefined,
     sameKindCount: 0,
+    sameEligibilityCount: 0,
     totalCount: 0,
     isAtMeeting: false,
     hasRecentPartner: false,
@@ -69,7 +77,8 @@ function buildCandidate(
       continue;
     }
     const isSameKind = held.source.kind === assignment.source.kind;
-    if (held.eligibility === assignment.eligibility) {
+    const isSameEligibility = held.eligibility === assignment.eligibility;
+    if (isSameEligibility) {
       candidate.lastUse = getCloser(assignment, candidate.lastUse, held);
     }
     if (isSameKind) {
@@ -81,6 +90,7 @@ function buildCandidate(
     ) {
       candidate.totalCount += 1;
       candidate.sameKindCount += Number(isSameKind);
+      candidate.sameEligibilityCount += Number(isSameEligibility);
     }
     candidate.isAtMeeting ||= isAtSameMeeting(assignment, held);
     if (assignment.isStudentPart && assignment.partner && held.isStudentPart) {
@@ -135,25 +145,27 @@ function listCriteria(
   roster: Roster,
   assignment: Assignment,
 ): [Criterion, (candidate: Candidate) => number][] {
-  const { partner, isStudentPart } = assignment;
+  const { partner, isStudentPart, eligibility } = assignment;
   const getIntervalDeficit = ({ closest }: Candidate, weekCount: number): number =>
     isStudentPart ? Math.max(weekCount - countWeeksApart(assignment, closest), 0) : 0;
   const freePartners =
-    partner?.personId === null &&
-    roster.listEligible(partner.eligibility).filter(({ id }) => !findConflict(roster, partner, id));
+    partner?.personId === null
+      ? roster.listEligible(partner.eligibility).filter(({ id }) => !findConflict(roster, partner, id))
+      : undefined;
+  const lacksPartner = ({ profile }: Candidate): boolean =>
+    freePartners?.every(other => !canWorkTogether(assignment, profile, other)) ?? false;
+  // Prayers are filled last and combine with any part, so they even out the totals instead of rotating.
+  const isRotated = eligibility !== 'prayer';
+  const repetitionWeight = isRotated && !isStudentPart ? REPETITION_WEIGHT : 0;
   return [
-    [
-      'partnerAvailable',
-      ({ profile }) =>
-        Number(freePartners && !freePartners.some(other => canWorkTogether(assignment, profile, other))) || 0,
-    ],
+    ['partnerAvailable', candidate => Number(lacksPartner(candidate))],
     ['freeAtMeeting', ({ isAtMeeting }) => Number(isAtMeeting)],
     ['noRecentPart', candidate => getIntervalDeficit(candidate, 2)],
     ['newPartner', ({ hasRecentPartner }) => Number(hasRecentPartner)],
     // A reading or a student talk rotates through everyone; demonstrations then even out the totals.
     ['longestWait', ({ lastUse }) => (isStudentPart && !partner ? -countWeeksApart(assignment, lastUse) : 0)],
-    ['variety', ({ lastUse }) => Number(countWeeksApart(assignment, lastUse) <= 1)],
-    ['fewest', ({ sameKindCount }) => sameKindCount],
+    ['variety', ({ lastUse }) => Number(isRotated && countWeeksApart(assignment, lastUse) <= 1)],
+    ['fewest', ({ sameKindCount, sameEligibilityCount }) => sameKindCount + repetitionWeight * sameEligibilityCount],
     ['noRecentPart', candidate => getIntervalDeficit(candidate, STUDENT_INTERVAL_WEEKS)],
     ['roleTurn', ({ roleSurplus }) => Math.sign(roleSurplus)],
   ];

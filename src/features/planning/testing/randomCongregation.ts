@@ -1,6 +1,8 @@
 import type { Eligibility, Profile } from '../../../api/types';
 import { addDays } from '../../../lib/dates';
 import type { Tables } from '../../../sync/tables';
+import type { Assignment } from '../assignment';
+import { WORKLOAD_MARGIN_WEEKS } from '../ranking';
 import { Roster } from '../Roster';
 import {
   addAbsence,
@@ -86,4 +88,10 @@ export function createRandomCongregation(personCount: number, seed: number): Tab
   });
   fillAtRandom(tables, 100, drawInteger);
   return tables;
+}
+
+/** Lists the filled assignments that count towards the workload of a plan from `FIRST_WEEK_START`. */
+export function listRecentHistory(tables: Tables): Assignment[] {
+  const firstDate = addDays(FIRST_WEEK_START, -7 * WORKLOAD_MARGIN_WEEKS);
+  return new Roster(tables).assignments.filter(({ personId, dates }) => personId && dates[0] >= firstDate);
 }
