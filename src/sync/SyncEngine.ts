@@ -3,6 +3,7 @@ import { AppError, type ErrorInfo, getErrorInfo } from '../api/errors';
 import { type ApiRequest, buildRequest } from '../api/request';
 import { generateId } from '../lib/ids';
 import type { KeyValueStorage } from '../platform/types';
+import { dependsOn } from './dependencies';
 import { getDefinition, type MutationDefinition, type MutationRegistry } from './mutation';
 import { isUnsent, MutationQueue, type QueuedMutation } from './MutationQueue';
 import { PartitionCache } from './PartitionCache';
@@ -12,6 +13,7 @@ import type { Tables } from './tables';
 const MAX_SERVER_ERROR_COUNT = 5;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
+const FAILED_DEPENDENCY_STATUS = 424;
 /** Statuses that say nothing about the mutation itself; 0 is no response. */
 const TRANSIENT_STATUSES = [0, 401, 408, 426, 429, 502, 503, 504];
 
@@ -80,9 +82,9 @@ export class SyncEngine {
     payloads: Payload[],
     baseVersion?: number,
   ): Promise<void> {
-    await this.queue.add(
-      ...payloads.map(payload => this.createMutation(definition.type, payload, baseVersion)),
-    );
+    const mutations = payloads.map(payload => this.createMutation(definition.type, payload, baseVersion));
+    mutations.forEach(mutation => this.checkDependencies(mutation, this.queue.mutations));
+    await this.queue.add(...mutations);
     this.emitSnapshot();
     void this.synchronize();
   }
@@ -122,6 +124,18 @@ export class SyncEngine {
 
   private createMutation(type: string, payload: unknown, baseVersion = this.cache.version): Mutation {
     return { id: generateId(), type, payload, baseVersion, createdAt: Date.now() };
+  }
+
+  /** Throws if `mutation` depends on one of `earlierMutations` that the server has refused. */
+  private checkDependencies(mutation: Mutation, earlierMutations: QueuedMutation[]): void {
+    const { registry, viewerId } = this.options;
+    const refused = earlierMutations.find(
+      earlier => earlier.error && dependsOn(mutation, earlier, { tables: this.getTables(), registry, viewerId }),
+    );
+    if (refused) {
+      const message = `Mutation ${mutation.type} depends on the refused mutation ${refused.id}.`;
+      throw new AppError('dependency_failed', message, { status: FAILED_DEPENDENCY_STATUS });
+    }
   }
 
   private async sendAfterQueue<Response>(sendRequest: () => Promise<Response>): Promise<Response> {
@@ -181,6 +195,8 @@ export class SyncEngine {
   private async sendMutation(mutation: QueuedMutation): Promise<Partial<QueuedMutation>> {
     const request = getDefinition(this.options.registry, mutation.type).buildRequest(mutation.payload);
     try {
+      const { mutations } = this.queue;
+      this.checkDependencies(mutation, mutations.slice(0, mutations.indexOf(mutation)));
       return {
         committedVersion: (await this.options.api.sendMutation(request, mutation)).congregationVersion,
       };
@@ -218,13 +234,16 @@ export class SyncEngine {
     }
   }
 
+  private getTables(): Tables {
+    return this.predictTables(
+      this.cache.tables,
+      this.queue.mutations.filter(mutation => !mutation.error),
+    );
+  }
+
   private emitSnapshot(): void {
     const { mutations } = this.queue;
     const { version, syncedAt } = this.cache;
-    const tables = this.predictTables(
-      this.cache.tables,
-      mutations.filter(mutation => !mutation.error),
-    );
-    this.options.onChange({ tables, version, syncedAt, mutations, syncError: this.syncError });
+    this.options.onChange({ tables: this.getTables(), version, syncedAt, mutations, syncError: this.syncError });
   }
 }

@@ -18,6 +18,8 @@ export interface MutationDefinition<Payload> {
   apply(tables: Tables, payload: Payload, context: MutationContext): void;
   /** The records that screens mark as waiting to be sent. */
   getRecordIds(payload: Payload): string[];
+  /** The records that the edit relies on. It is not sent while the queue holds a refused edit to one of them. */
+  listDependencyIds?(payload: Payload, tables: Tables): string[];
   /** What the user entered, in their words, for the list of unsent and failed edits. */
   describe(payload: Payload, locale: Locale, tables: Tables): string;
   /** The server's version of the same thing, shown beside it after a conflict. */

@@ -1,5 +1,5 @@
 import { ENUM_VALUES } from '../../api/metadata';
-import type { Duty } from '../../api/types';
+import type { Duty, Meeting } from '../../api/types';
 import type { Locale, Translate } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
 import { sortBy } from '../../lib/collections';
@@ -38,6 +38,10 @@ export function listWeekDuties(duties: Tables['duties'], weekStart: string): Dut
     Object.values(duties).filter(duty => duty.weekStart === weekStart),
     duty => `${DUTY_TYPES.indexOf(duty.type)} ${duty.date} ${duty.meetingKinds.join()} ${duty.id}`,
   );
+}
+
+export function listMeetingDuties(duties: Tables['duties'], { weekStart, kind }: Meeting): Duty[] {
+  return Object.values(duties).filter(duty => duty.weekStart === weekStart && duty.meetingKinds.includes(kind));
 }
 
 /** Returns "Midweek, Weekend", or "Saturday 16 January, 09:00" for cleaning. */

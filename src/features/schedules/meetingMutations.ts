@@ -2,7 +2,8 @@ import { buildRequest } from '../../api/request';
 import type { Schemas } from '../../api/types';
 import { joinDetails } from '../../lib/text';
 import type { MutationDefinition } from '../../sync/mutation';
-import { deleteRecords, putRecords, updateRecord } from '../../sync/tables';
+import { deleteRecords, findRecord, putRecords, updateRecord } from '../../sync/tables';
+import { listMeetingDuties } from '../duties/dutyTypes';
 import { describeMeeting, describeMeetingValues, describePartEdit } from './editDescriptions';
 import { applyMeetingEdit, getPartInput, type MeetingEdit } from './edits';
 import { getMeetingValues, type MeetingWithParts } from './templates';
@@ -43,6 +44,12 @@ export const publishMeetings: MutationDefinition<{ meetingIds: string[] }> = {
   apply: (tables, { meetingIds }) =>
     meetingIds.forEach(id => updateRecord(tables.meetings, id, { status: 'published' })),
   getRecordIds: ({ meetingIds }) => meetingIds,
+  // Publishing without a refused edit would release a schedule that the elder has not seen.
+  listDependencyIds: ({ meetingIds }, tables) =>
+    meetingIds.flatMap(id => {
+      const meeting = findRecord(tables.meetings, id);
+      return meeting ? [id, ...meeting.partOrder, ...listMeetingDuties(tables.duties, meeting).map(duty => duty.id)] : [];
+    }),
   describe: ({ meetingIds }, locale, tables) =>
     locale.t('schedules.edits.publish', {
       count: meetingIds.length,
