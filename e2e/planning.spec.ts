@@ -66,7 +66,10 @@ test('two months planned offline reach the server', async ({ seed, openPhone }) 
   await expectTwoPublishedMonths(await openPhone(logins.admin));
 });
 
-test('a conflict in one meeting keeps the rest of an offline plan, as drafts', async ({ seed, openPhone }) => {
+test('a conflict in one meeting keeps the rest of an offline plan, as drafts', async ({
+  seed,
+  openPhone,
+}) => {
   const { logins } = await seed();
   const [elder, admin] = [await openPhone(logins.elder), await openPhone(logins.admin)];
 
@@ -83,7 +86,7 @@ test('an offline plan is published once its conflict is resolved', async ({ seed
   const [elder, admin] = [await openPhone(logins.elder), await openPhone(logins.admin)];
   await planWithConflict(elder, admin);
 
-  await elder.press(/2 edits were not saved|^Review/);
+  await elder.press('Review');
   await elder.press('Use mine');
   await elder.press('Try again');
   await elder.synchronize();

@@ -16,9 +16,15 @@ test('planner', async ({ seed, openPhone, t, capture }) => {
   await capture(phone, 'planner-review');
   await closeSheet(phone, t('common.close'));
   await capture(phone, 'planner-drafts');
+  await phone.press(t('planning.publish.button', { count: 18 }));
+  await capture(phone, 'planner-publish');
+  await closeSheet(phone, t('common.close'));
 
   await phone.press(t('planning.workload.title'));
   await capture(phone, 'workload');
+  await phone.press(/Martin Fischer/);
+  await capture(phone, 'workload-person');
+  await closeSheet(phone, t('common.close'));
   await phone.press(t('common.back'));
 
   await phone.press(t('absences.title'));
@@ -55,6 +61,13 @@ test('duties', async ({ seed, openPhone, t, capture }) => {
   const phone = await openPhone(logins.admin);
   await openWeek(phone, t('duties.title'), 0, t);
   await capture(phone, 'duties-elder');
+  await phone.press(t('common.print'));
+  await capture(phone, 'duties-print');
+  await closeSheet(phone, t('common.close'));
+  await phone.press(t('planning.auto.title'));
+  await capture(phone, 'duties-plan');
+  await closeSheet(phone, t('common.close'));
+  await capture(phone, 'duties-end');
   await phone.press(`${t('people.eligibility.cleaning')}:`);
   await capture(phone, 'duties-group-picker');
   await closeSheet(phone, t('common.close'));
@@ -90,4 +103,11 @@ test('duties with long names', async ({ seed, openPhone, t, capture }) => {
   await phone.press(`${t('people.eligibility.sound')}:`);
   await phone.page.getByRole('searchbox').fill('Max');
   await capture(phone, 'picker-long-name');
+});
+
+test('no away dates', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed(({ tables }) => (tables.absences = {}))).logins.publisher);
+  await phone.openTab(t('common.tabs.More'));
+  await phone.press(t('absences.title'));
+  await capture(phone, 'absences-empty');
 });

@@ -112,6 +112,10 @@ test('starting a week', async ({ seed, openPhone, t, capture }) => {
   await phone.press(t('schedules.paste.preview'));
   await capture(phone, 'schedules-paste-preview');
 
+  await phone.press('Comfort That Lasts');
+  await capture(phone, 'schedules-paste-part');
+
+  await phone.press(t('common.close'));
   await phone.press(t('schedules.paste.apply'));
   await chooseAction(phone, t, t('schedules.settings.title'));
   await phone.press(t('schedules.part.type'));
@@ -136,4 +140,29 @@ test('weekend talks', async ({ seed, openPhone, t, capture }) => {
   await chooseAction(phone, t, t('schedules.talks.title'));
   await phone.press(t('schedules.talks.views.history'), 'tab');
   await capture(phone, 'schedules-talk-history');
+});
+
+test('a copied circuit visit', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed()).logins.admin);
+  await phone.openTab(t('common.tabs.Schedules'));
+  await phone.press(t('schedules.kinds.weekend'), 'tab');
+  await stepWeeks(phone, t, 5);
+  await phone.press(t('schedules.copy.title'));
+  await phone.press(/Thomas Whitfield/);
+  await capture(phone, 'schedules-circuit-visit');
+
+  await chooseAction(phone, t, t('schedules.settings.title'));
+  await capture(phone, 'schedules-circuit-settings');
+});
+
+test('an outgoing talk', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed()).logins.admin);
+  await phone.openTab(t('common.tabs.Schedules'));
+  await phone.press(t('schedules.kinds.weekend'), 'tab');
+  await stepWeeks(phone, t, 1);
+  await phone.getControl('button', t('schedules.part.add')).scrollIntoViewIfNeeded();
+  await capture(phone, 'schedules-outgoing');
+
+  await phone.press(t('schedules.talks.addOutgoing'));
+  await capture(phone, 'schedules-outgoing-form');
 });

@@ -130,7 +130,8 @@ export class SyncEngine {
   private checkDependencies(mutation: Mutation, earlierMutations: QueuedMutation[]): void {
     const { registry, viewerId } = this.options;
     const refused = earlierMutations.find(
-      earlier => earlier.error && dependsOn(mutation, earlier, { tables: this.getTables(), registry, viewerId }),
+      earlier =>
+        earlier.error && dependsOn(mutation, earlier, { tables: this.getTables(), registry, viewerId }),
     );
     if (refused) {
       const message = `Mutation ${mutation.type} depends on the refused mutation ${refused.id}.`;
@@ -244,6 +245,12 @@ export class SyncEngine {
   private emitSnapshot(): void {
     const { mutations } = this.queue;
     const { version, syncedAt } = this.cache;
-    this.options.onChange({ tables: this.getTables(), version, syncedAt, mutations, syncError: this.syncError });
+    this.options.onChange({
+      tables: this.getTables(),
+      version,
+      syncedAt,
+      mutations,
+      syncError: this.syncError,
+    });
   }
 }

@@ -23,7 +23,9 @@ export function dependsOn(
     return false;
   }
   const intendedTables = createNextState(tables, draft => applyMutation(draft, refused, registry, viewerId));
-  const dependencyIds = [tables, intendedTables].flatMap(version => listDependencyIds(mutation.payload, version));
+  const dependencyIds = [tables, intendedTables].flatMap(version =>
+    listDependencyIds(mutation.payload, version),
+  );
   return getDefinition(registry, refused.type)
     .getRecordIds(refused.payload)
     .some(id => dependencyIds.includes(id));

@@ -39,7 +39,7 @@ function AbsenceForm({ absence, personId }: { absence?: Absence; personId?: stri
   const form = useForm<AbsenceValues>({
     defaultValues: { personId: personId ?? null, startDate, endDate, note },
   });
-  const shown = useWatch({ control: form.control, name: ['personId', 'startDate', 'endDate'] });
+  const shown = useWatch({ control: form.control }) as AbsenceValues;
 
   function validateEndDate(values: AbsenceValues): string | undefined {
     if (values.startDate && values.endDate && values.endDate < values.startDate) {
@@ -97,7 +97,7 @@ function AbsenceForm({ absence, personId }: { absence?: Absence; personId?: stri
             name: 'endDate',
             label: t('absences.endDate'),
             rules: REQUIRED,
-            initialValue: shown[1] ?? today,
+            initialValue: shown.startDate ?? today,
             validate: validateEndDate,
           },
           {
@@ -109,7 +109,7 @@ function AbsenceForm({ absence, personId }: { absence?: Absence; personId?: stri
           },
         ]}
       />
-      <AffectedAssignments personId={shown[0]} startDate={shown[1]} endDate={shown[2]} />
+      <AffectedAssignments personId={shown.personId} startDate={shown.startDate} endDate={shown.endDate} />
     </FormScreen>
   );
 }

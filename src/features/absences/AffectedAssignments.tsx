@@ -7,7 +7,7 @@ import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables, selectViewerId } from '../../store/selectors';
-import { describeAssignment } from '../assignments/personAssignments';
+import { describeAssignment } from '../assignments/describeAssignment';
 import { useAffectedAssignments } from './useAffectedAssignments';
 
 interface AffectedAssignmentsProps {

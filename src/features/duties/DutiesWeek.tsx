@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Fragment, type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import type { Duty } from '../../api/types';
 import { Banner } from '../../components/Banner';
@@ -10,7 +10,6 @@ import { EmptyState } from '../../components/EmptyState';
 import { SectionLabel } from '../../components/Headings';
 import type { IconName } from '../../components/Icon';
 import { Stack } from '../../components/Stack';
-import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
 import { groupBy } from '../../lib/collections';
@@ -18,11 +17,12 @@ import { getWeekStart } from '../../lib/dates';
 import { useAppSelector, useHasRight, useSubmitMutation } from '../../store/hooks';
 import { selectTables, selectToday } from '../../store/selectors';
 import { useProposalReview } from '../planning/useProposalReview';
+import { CardStack } from '../schedules/CardStack';
 import { DutyAssigneePicker } from './DutyAssigneePicker';
 import { createOccurrenceLister } from './dutyDates';
 import { DutyPlanSheet } from './DutyPlanSheet';
 import { DutyRow } from './DutyRow';
-import { type DutyType, listWeekDuties } from './dutyTypes';
+import { type DutyType, isDutyOpen, listWeekDuties } from './dutyTypes';
 import { createDuties } from './mutations';
 import { buildMissingDuties } from './templates';
 
@@ -49,6 +49,7 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
   const listOccurrences = useMemo(() => createOccurrenceLister(tables), [tables]);
   const storedDuties = listWeekDuties(tables.duties, weekStart);
   const duties = storedDuties.filter(duty => listOccurrences(duty).length > 0);
+  const hasOpenDuty = duties.some(isDutyOpen);
   const isHidden = (duty: Duty): boolean => listOccurrences(duty).some(({ isPublished }) => !isPublished);
 
   function describeDates(duty: Duty): string {
@@ -62,15 +63,17 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
     return capitalizeText(text);
   }
 
-  const autoAssignButton = !isPast && (
-    <Button
-      variant="outline"
-      icon="sparkles-outline"
-      label={t('planning.auto.title')}
-      isLoading={review.isRunning}
-      onPress={() => setIsPlanning(true)}
-    />
-  );
+  function renderAutoAssignButton(variant: 'outline' | 'text'): ReactElement | null {
+    return isPast ? null : (
+      <Button
+        variant={variant}
+        icon="sparkles-outline"
+        label={t('planning.auto.title')}
+        isLoading={review.isRunning}
+        onPress={() => setIsPlanning(true)}
+      />
+    );
+  }
 
   return (
     <Stack>
@@ -88,34 +91,20 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
                   submitMutation(createDuties, { duties: buildMissingDuties(tables, [weekStart]) })
                 }
               />
-              {autoAssignButton}
+              {renderAutoAssignButton('outline')}
             </Stack>
           )}
         </EmptyState>
       )}
-      {canEdit && storedDuties.length > 0 && (
-        <ButtonRow>
-          {autoAssignButton}
-          <Button
-            variant="outline"
-            icon="add"
-            label={t('duties.add')}
-            onPress={() => navigation.navigate('DutyForm', { weekStart })}
-          />
-        </ButtonRow>
-      )}
+      {canEdit && hasOpenDuty && renderAutoAssignButton('outline')}
       {duties.length < storedDuties.length && (
         <Banner icon="calendar-clear-outline" color="accent" message={t('duties.noMeeting')} />
       )}
-      {canEdit && duties.some(isHidden) && (
-        <Text variant="secondary" color="textMuted">
-          {t('duties.hiddenHint')}
-        </Text>
-      )}
-      {Array.from(
-        groupBy(duties, ({ type }) => type),
-        ([type, typeDuties]) => (
-          <Fragment key={type}>
+      <CardStack
+        items={[...groupBy(duties, ({ type }) => type)]}
+        getKey={([type]) => type}
+        renderItem={([type, typeDuties]) => (
+          <>
             <SectionLabel icon={ICONS[type]} label={t(`duties.headings.${type}`)} />
             <RowCard>
               {typeDuties.map(duty => (
@@ -127,8 +116,22 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
                 />
               ))}
             </RowCard>
-          </Fragment>
-        ),
+          </>
+        )}
+      />
+      {canEdit && duties.some(isHidden) && (
+        <Banner icon="eye-off-outline" color="accent" message={t('duties.hiddenHint')} />
+      )}
+      {canEdit && storedDuties.length > 0 && (
+        <ButtonRow>
+          <Button
+            variant="text"
+            icon="add"
+            label={t('duties.add')}
+            onPress={() => navigation.navigate('DutyForm', { weekStart })}
+          />
+          {!hasOpenDuty && renderAutoAssignButton('text')}
+        </ButtonRow>
       )}
       {pickedDutyId && (
         <DutyAssigneePicker dutyId={pickedDutyId} onClose={() => setPickedDutyId(undefined)} />

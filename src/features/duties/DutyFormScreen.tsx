@@ -9,11 +9,10 @@ import { FormFields } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
-import { addDays } from '../../lib/dates';
 import { generateId } from '../../lib/ids';
 import { useHasRight, useSubmitFormMutation, useTable } from '../../store/hooks';
 import { findRecord } from '../../sync/tables';
-import { listDayOptions } from '../schedules/dayOptions';
+import { formatWeek, listDayOptions } from '../schedules/weekTexts';
 import { DUTY_TYPES, type DutyTiming, type DutyType, getDutyName } from './dutyTypes';
 import { createDuties, deleteDuty, rescheduleDuty } from './mutations';
 import { getDefaultTiming } from './templates';
@@ -39,7 +38,7 @@ function getTiming({ type, meetingKinds, date, time }: DutyValues): DutyTiming {
 
 function DutyForm({ weekStart, duty }: { weekStart: string; duty?: Duty }): ReactElement {
   const locale = useLocale();
-  const { t, formatDateRange } = locale;
+  const { t } = locale;
   const confirm = useConfirm();
   const submitMutation = useSubmitFormMutation();
   const form = useForm({ defaultValues: getInitialValues(weekStart, duty) });
@@ -69,7 +68,7 @@ function DutyForm({ weekStart, duty }: { weekStart: string; duty?: Duty }): Reac
     <FormScreen
       form={form}
       title={duty ? getDutyName(duty.type, t) : t('duties.add')}
-      subtitle={formatDateRange(weekStart, addDays(weekStart, 6))}
+      subtitle={formatWeek(weekStart, locale)}
       onSubmit={saveDuty}
       deleteAction={duty && { label: t('duties.delete'), onDelete: () => confirmDeletion(duty) }}
     >

@@ -77,5 +77,6 @@ export function DutyRow({ duty, subtitle, onAssign }: DutyRowProps): ReactElemen
 
 const useStyles = createStyles(({ colors }) => ({
   highlighted: { backgroundColor: tintColor(colors.accent) },
-  editButton: { marginRight: SPACING.xs },
+  // It takes over the row's right padding, which leaves a narrow phone the width for two dates.
+  editButton: { marginLeft: -SPACING.md },
 }));

@@ -41,7 +41,9 @@ export function listWeekDuties(duties: Tables['duties'], weekStart: string): Dut
 }
 
 export function listMeetingDuties(duties: Tables['duties'], { weekStart, kind }: Meeting): Duty[] {
-  return Object.values(duties).filter(duty => duty.weekStart === weekStart && duty.meetingKinds.includes(kind));
+  return Object.values(duties).filter(
+    duty => duty.weekStart === weekStart && duty.meetingKinds.includes(kind),
+  );
 }
 
 /** Returns "Midweek, Weekend", or "Saturday 16 January, 09:00" for cleaning. */

@@ -1,15 +1,14 @@
 import { buildRequest } from '../../api/request';
 import type { Duty, Schemas } from '../../api/types';
 import type { Locale } from '../../i18n';
-import { addDays } from '../../lib/dates';
 import type { MutationDefinition } from '../../sync/mutation';
 import { type Tables, updateRecord } from '../../sync/tables';
+import { formatWeek } from '../schedules/weekTexts';
 import { describeTiming, type DutyTiming, getDutyAssigneeName, getDutyName } from './dutyTypes';
 
-function describeDuty(duty: Duty | undefined, { t, formatDateRange }: Locale): string {
-  return duty
-    ? `${getDutyName(duty.type, t)}, ${formatDateRange(duty.weekStart, addDays(duty.weekStart, 6))}`
-    : t('duties.duty');
+function describeDuty(duty: Duty | undefined, locale: Locale): string {
+  const { t } = locale;
+  return duty ? `${getDutyName(duty.type, t)}, ${formatWeek(duty.weekStart, locale)}` : t('duties.duty');
 }
 
 function describeAssignee(duty: Pick<Duty, 'personId' | 'groupId'>, tables: Tables, locale: Locale): string {

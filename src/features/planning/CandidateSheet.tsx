@@ -10,6 +10,7 @@ import { VirtualList } from '../../components/VirtualList';
 import { useLocale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
 import { filterByQuery } from '../../lib/search';
+import { joinDetails } from '../../lib/text';
 import { useTable } from '../../store/hooks';
 import { getPersonName } from '../people/selectors';
 import { type Assignment, getAssignmentTitle } from './assignment';
@@ -55,7 +56,7 @@ export function CandidateSheet({
   const matches = filterByQuery(ranking, query, getName);
   const partnerName = assignment.isStudentPart && getPersonName(people, assignment.partner?.personId, locale);
   const dateStyle = assignment.dates.length > 1 ? 'weekdayDayMonthShort' : 'weekdayDayMonth';
-  const dates = assignment.dates.map(date => formatDate(date, dateStyle)).join(', ');
+  const dates = assignment.dates.map(date => capitalizeText(formatDate(date, dateStyle)));
 
   function selectPerson(personId: string | null): void {
     if (personId !== assignment.personId) {
@@ -82,7 +83,7 @@ export function CandidateSheet({
   return (
     <Sheet
       title={getAssignmentTitle(assignment, t)}
-      subtitle={`${capitalizeText(dates)} · ${t('planning.picker.order')}`}
+      subtitle={joinDetails([...dates, ranking.length > 1 && t('planning.picker.order')])}
       onClose={onClose}
       hasList
       footer={

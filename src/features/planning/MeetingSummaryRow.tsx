@@ -1,13 +1,16 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Badge } from '../../components/Badge';
 import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
+import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { type Translate, useLocale } from '../../i18n';
 import { joinDetails } from '../../lib/text';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useIsWaiting } from '../../store/hooks';
+import { SPACING } from '../../theme';
 import { isMeetingHeld } from '../schedules/agenda';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import type { MeetingSummary } from './plannerMonth';
@@ -29,7 +32,7 @@ function describeProgress({ meeting, status, totalCount, openCount }: MeetingSum
 export function MeetingSummaryRow({ summary }: { summary: MeetingSummary }): ReactElement {
   const { t } = useLocale();
   const openTab = useOpenTab();
-  const { meeting, status, conflictCount } = summary;
+  const { meeting, status, totalCount, openCount, conflictCount } = summary;
   const statusBadge = status !== 'notStarted' && (
     <Badge label={t(`schedules.${status}`)} color={STATUS_COLORS[status]} />
   );
@@ -43,6 +46,11 @@ export function MeetingSummaryRow({ summary }: { summary: MeetingSummary }): Rea
       accessory={null}
       onPress={() => openTab('Schedules', { weekStart: meeting.weekStart, tab: meeting.kind })}
     >
+      {status !== 'notStarted' && openCount > 0 && (
+        <View style={styles.progress}>
+          <ProgressBar fraction={1 - openCount / totalCount} color="warning" />
+        </View>
+      )}
       {conflictCount > 0 && (
         <Text variant="secondary" color="warning">
           {t('planning.planner.conflictCount', { count: conflictCount })}
@@ -51,3 +59,5 @@ export function MeetingSummaryRow({ summary }: { summary: MeetingSummary }): Rea
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ progress: { marginTop: SPACING.xs } });

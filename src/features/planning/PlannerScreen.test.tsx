@@ -89,14 +89,15 @@ it('opens the meeting of an assignment that stayed open', async () => {
   expect(screen.getByText('8–14 February')).toBeOnTheScreen();
 });
 
-it('says why auto-assign chose each person', async () => {
+it.each([
+  ['when each chosen person was last used', /^Last used \d+ \w+ · \d+ weeks before$/],
+  ['why it passed over a longer wait', 'Fewest assignments'],
+])('says after auto-assign %s', async (_name, expectedText) => {
   await renderScreen('Planner');
 
   await runAutoAssign();
 
-  expect(
-    screen.getAllByText(/^(Longest wait|Fewest assignments)\s+(Never had|Last used)/).length,
-  ).toBeGreaterThan(0);
+  expect(screen.queryAllByText(expectedText)).not.toHaveLength(0);
 });
 
 it('undoes the parts and duties of a range in one step', async () => {

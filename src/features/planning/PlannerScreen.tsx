@@ -16,6 +16,7 @@ import { groupBy } from '../../lib/collections';
 import { addMonths } from '../../lib/dates';
 import { useAppSelector, useHasRight } from '../../store/hooks';
 import { selectTables } from '../../store/selectors';
+import { useIsNarrow } from '../../theme';
 import { MeetingSummaryRow } from './MeetingSummaryRow';
 import { getWeekMonth, type Plan } from './plan';
 import { listDrafts, selectFirstUnpublishedWeek, selectMonthSummaries } from './plannerMonth';
@@ -47,6 +48,7 @@ function Planner(): ReactElement {
     drafts.length > 0
       ? { label: t('planning.publish.button', { count: drafts.length }), onPress: publishShownDrafts }
       : undefined;
+  const isCompact = useIsNarrow() && publishButton !== undefined;
 
   async function startPlan(plan: Plan): Promise<void> {
     setSheet('running');
@@ -82,7 +84,7 @@ function Planner(): ReactElement {
             onPress={() => navigation.navigate('Absences', { scope: 'everyone' })}
           />
           <IconButton
-            icon="stats-chart-outline"
+            icon="bar-chart-outline"
             label={t('planning.workload.title')}
             onPress={() => navigation.navigate('Workload')}
           />
@@ -106,12 +108,13 @@ function Planner(): ReactElement {
         <ButtonRow>
           <Button
             variant={publishButton ? 'outline' : 'primary'}
-            icon="sparkles-outline"
+            icon={isCompact ? undefined : 'sparkles-outline'}
+            isCompact={isCompact}
             label={t('planning.planner.plan')}
             isLoading={sheet === 'running'}
             onPress={() => setSheet('plan')}
           />
-          {publishButton && <Button {...publishButton} />}
+          {publishButton && <Button isCompact={isCompact} {...publishButton} />}
         </ButtonRow>
       }
     >

@@ -1,14 +1,16 @@
 import { type ReactElement, useMemo } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { Eligibility } from '../../api/types';
 import { Avatar } from '../../components/Avatar';
+import { Badge } from '../../components/Badge';
 import { Button, type ButtonProps } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { Sheet } from '../../components/Sheet';
-import { Stack } from '../../components/Stack';
+import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
 import { useLocale } from '../../i18n';
@@ -16,12 +18,13 @@ import { joinDetails } from '../../lib/text';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables } from '../../store/selectors';
+import { SPACING, useIsNarrow } from '../../theme';
 import { EligibilityButton } from './EligibilityButton';
 import { countOutcomes, type Proposal } from './proposal';
 import { buildProposalSections, listMissingEligibilities, type ProposalRow } from './proposalRows';
 
 function DecisionRow({ row, onLeave }: { row: ProposalRow; onLeave: () => void }): ReactElement {
-  const { title, assigneeName, reason, sectionLabel, schedule } = row;
+  const { title, assigneeName, details, reason, sectionLabel, schedule } = row;
   const openTab = useOpenTab();
 
   function openSchedule(): void {
@@ -34,15 +37,21 @@ function DecisionRow({ row, onLeave }: { row: ProposalRow; onLeave: () => void }
       leading={<Avatar name={assigneeName} />}
       overline={title}
       title={assigneeName}
-      subtitle={reason}
-    />
+      subtitle={details}
+    >
+      {reason ? (
+        <Row style={styles.reason}>
+          <Badge color="success" label={reason} />
+        </Row>
+      ) : null}
+    </ListRow>
   ) : (
     <ListRow
       icon="alert-circle-outline"
       iconColor="warning"
       overline={sectionLabel}
       title={title}
-      subtitle={reason}
+      subtitle={details}
       onPress={schedule && openSchedule}
     />
   );
@@ -52,14 +61,14 @@ function MissingEligibilities({ eligibilities }: { eligibilities: Eligibility[] 
   const { t } = useLocale();
   return (
     <Card>
-      <Stack gap="xs">
-        <Text variant="bodyStrong" color="warning">
-          {t('planning.auto.missingEligibilities', { count: eligibilities.length })}
-        </Text>
-        <Text variant="secondary" color="textMuted">
-          {joinDetails(eligibilities.map(eligibility => t(`people.eligibility.${eligibility}`)))}
-        </Text>
-      </Stack>
+      <Text variant="bodyStrong">
+        {t('planning.auto.missingEligibilities', { count: eligibilities.length })}
+      </Text>
+      <Row wrap gap="sm">
+        {eligibilities.map(eligibility => (
+          <Badge key={eligibility} color="warning" label={t(`people.eligibility.${eligibility}`)} />
+        ))}
+      </Row>
       <EligibilityButton variant="outline" eligibility={eligibilities[0]} />
     </Card>
   );
@@ -81,19 +90,34 @@ export function ProposalSheet({ proposal, mainAction, onUndo, onClose }: Proposa
   const sections = useMemo(() => buildProposalSections(proposal, tables, locale), [proposal, tables, locale]);
   const { filledCount, openCount } = countOutcomes(proposal);
   const missingEligibilities = listMissingEligibilities(proposal);
+  const isNarrow = useIsNarrow();
   const totalCount = filledCount + openCount;
   return (
     <Sheet
       title={t('planning.auto.title')}
-      subtitle={totalCount > 0 ? t('planning.auto.summary', { filledCount, count: totalCount }) : undefined}
+      subtitle={joinDetails([
+        totalCount > 0 && t('planning.auto.summary', { filledCount, count: totalCount }),
+        filledCount > 0 && t('planning.picker.order'),
+      ])}
       onClose={onClose}
       hasList
       footer={
         <ButtonRow>
           {filledCount > 0 && (
-            <Button variant="outline" icon="arrow-undo-outline" label={t('common.undo')} onPress={onUndo} />
+            <Button
+              variant="outline"
+              icon={isNarrow ? undefined : 'arrow-undo-outline'}
+              isCompact={isNarrow}
+              label={t('common.undo')}
+              onPress={onUndo}
+            />
           )}
-          <Button label={t('common.done')} onPress={onClose} {...(filledCount > 0 && mainAction)} />
+          <Button
+            isCompact={isNarrow}
+            label={t('common.done')}
+            onPress={onClose}
+            {...(filledCount > 0 && mainAction)}
+          />
         </ButtonRow>
       }
     >
@@ -119,3 +143,5 @@ export function ProposalSheet({ proposal, mainAction, onUndo, onClose }: Proposa
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ reason: { marginTop: SPACING.xs } });

@@ -5,6 +5,7 @@ import { useLocale } from '../../i18n';
 import { addDays, countDaysBetween, getWeekStart, listWeekStarts } from '../../lib/dates';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
+import { formatWeek } from '../schedules/weekTexts';
 
 const MAX_WEEK_COUNT = 26;
 
@@ -25,9 +26,9 @@ export function WeekRangeFields({
   span: WeekSpan;
   onChange: (span: WeekSpan) => void;
 }): ReactElement {
-  const { t, formatDateRange } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const thisWeekStart = getWeekStart(useAppSelector(selectToday));
-  const formatWeek = (weekStart: string): string => formatDateRange(weekStart, addDays(weekStart, 6));
   const firstWeekStarts = listSpanWeeks({
     firstWeekStart: thisWeekStart,
     weekCount: countDaysBetween(thisWeekStart, span.firstWeekStart) / 7 + MAX_WEEK_COUNT,
@@ -37,7 +38,10 @@ export function WeekRangeFields({
       <SelectField
         label={t('planning.range.firstWeek')}
         value={span.firstWeekStart}
-        options={firstWeekStarts.map(weekStart => ({ value: weekStart, label: formatWeek(weekStart) }))}
+        options={firstWeekStarts.map(weekStart => ({
+          value: weekStart,
+          label: formatWeek(weekStart, locale),
+        }))}
         onChange={firstWeekStart => onChange({ ...span, firstWeekStart })}
       />
       <SelectField
@@ -46,7 +50,7 @@ export function WeekRangeFields({
         value={span.weekCount}
         options={listSpanWeeks({ ...span, weekCount: MAX_WEEK_COUNT }).map((weekStart, index) => ({
           value: index + 1,
-          label: formatWeek(weekStart),
+          label: formatWeek(weekStart, locale),
           description: t('planning.range.weekCount', { count: index + 1 }),
         }))}
         onChange={weekCount => onChange({ ...span, weekCount })}

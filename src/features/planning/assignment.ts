@@ -4,7 +4,8 @@ import { countDaysBetween } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
 import type { Tables } from '../../sync/tables';
 import { createOccurrenceLister, getMeetingKey, type Occurrence } from '../duties/dutyDates';
-import { getPartTitle, getRoomName, isMeetingHeld, listMeetingParts } from '../schedules/agenda';
+import { getDutyName } from '../duties/dutyTypes';
+import { getRoomName, isMeetingHeld, listMeetingParts } from '../schedules/agenda';
 import { PART_TYPES } from '../schedules/partTypes';
 import { getPositionId, listPositions, type Position } from '../schedules/positions';
 
@@ -93,17 +94,20 @@ export function listAssignments(tables: Tables): Assignment[] {
   return [...partAssignments, ...dutyAssignments];
 }
 
-/** Returns "Bible Reading", "Chairman" or "Following Up · Assistant". */
+/** Returns "Bible Reading", "Chairman" or "Following Up (Assistant)". */
 export function getAssignmentTitle({ source }: Assignment, t: Translate): string {
   if (source.kind === 'duty') {
-    return t(`people.eligibility.${source.duty.type}`);
+    return getDutyName(source.duty.type, t);
   }
   const { part, position } = source;
   const roleName = t(`schedules.roles.${position.role.name}`);
   const isNamedByRole = ['chairman', 'prayer', 'counselor'].includes(position.role.name);
-  return joinDetails([
-    isNamedByRole ? roleName : getPartTitle(part, t),
+  const name = isNamedByRole ? roleName : t(`schedules.partTypes.${part.type}`);
+  const details = joinDetails([
     position.field === 'assistantId' && roleName,
     position.room > 0 && getRoomName(position.room, t),
   ]);
+  // The title of a study or a student part does not tell what the person has to do.
+  const title = (position.role.name === 'speaker' && part.title) || name;
+  return details ? `${title} (${details})` : title;
 }

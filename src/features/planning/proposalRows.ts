@@ -7,6 +7,7 @@ import { findRecord, type Tables } from '../../sync/tables';
 import { describeGroupWait, type GroupDecision } from '../duties/cleaningRotation';
 import { getDutyName } from '../duties/dutyTypes';
 import { getPersonName } from '../people/selectors';
+import { formatWeek } from '../schedules/weekTexts';
 import { type Assignment, getAssignmentTitle } from './assignment';
 import type { Decision } from './autoAssign';
 import { describeLastUse } from './candidateTexts';
@@ -20,19 +21,18 @@ export interface ProposalRow {
   title: string;
   /** Absent if the assignment stays open. */
   assigneeName?: string;
-  reason: string;
+  /** The assignee's last use, or why the assignment stays open. */
+  details: string;
+  /** Why the assignee was preferred to someone who has waited longer. */
+  reason?: string;
   /** The schedule that holds the assignment. */
   schedule?: { weekStart: string; tab: MeetingKind | 'duties' };
 }
 
-function getDutySection(
-  weekStart: string,
-  { t, formatDateRange }: Locale,
-): Pick<ProposalRow, 'sectionKey' | 'sectionLabel'> {
-  const weekEnd = addDays(weekStart, 6);
+function getDutySection(weekStart: string, locale: Locale): Pick<ProposalRow, 'sectionKey' | 'sectionLabel'> {
   return {
-    sectionKey: `${weekEnd} duties`,
-    sectionLabel: `${t('duties.title')} · ${formatDateRange(weekStart, weekEnd)}`,
+    sectionKey: `${addDays(weekStart, 6)} duties`,
+    sectionLabel: `${locale.t('duties.title')} · ${formatWeek(weekStart, locale)}`,
   };
 }
 
@@ -61,14 +61,15 @@ function buildDecisionRow(
   if (!suggestion) {
     return {
       ...row,
-      reason: t(`planning.openReasons.${openReason}`),
+      details: t(`planning.openReasons.${openReason}`),
       schedule: findSchedule(assignment, tables),
     };
   }
   return {
     ...row,
     assigneeName: getPersonName(tables.people, personId, locale),
-    reason: `${t(`planning.reasons.${suggestion.reason}`)}\n${describeLastUse(assignment, suggestion.candidate, locale)}`,
+    details: describeLastUse(assignment, suggestion.candidate, locale),
+    reason: suggestion.reason === 'longestWait' ? undefined : t(`planning.reasons.${suggestion.reason}`),
   };
 }
 
@@ -80,7 +81,7 @@ function buildGroupRow(decision: GroupDecision, locale: Locale): ProposalRow {
     title: getDutyName(duty.type, t),
     ...getDutySection(duty.weekStart, locale),
     assigneeName: t('duties.groupName', { name: group.name }),
-    reason: `${t('planning.reasons.longestWait')}\n${describeGroupWait(decision, duty, locale)}`,
+    details: describeGroupWait(decision, duty, locale),
   };
 }
 

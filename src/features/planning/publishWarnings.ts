@@ -23,5 +23,13 @@ export function listPublishWarnings(
     ['openDutyWarning', duties.filter(isDutyOpen).length],
     ['conflictWarning', parts.conflictCount + duties.filter(({ id }) => conflicts.has(id)).length],
   ] as const;
-  return warnings.filter(([, count]) => count > 0).map(([key, count]) => t(`planning.publish.${key}`, { count }));
+  return warnings
+    .filter(([, count]) => count > 0)
+    .map(([key, count]) => t(`planning.publish.${key}`, { count }));
+}
+
+/** Returns the text of a confirmation: `warnings` as a list, then `message`. */
+export function prependWarnings(warnings: string[], message: string): string {
+  const list = warnings.map(warning => `• ${warning}`).join('\n');
+  return list ? `${list}\n\n${message}` : message;
 }

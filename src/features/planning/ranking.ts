@@ -165,7 +165,10 @@ function listCriteria(
     // A reading or a student talk rotates through everyone; demonstrations then even out the totals.
     ['longestWait', ({ lastUse }) => (isStudentPart && !partner ? -countWeeksApart(assignment, lastUse) : 0)],
     ['variety', ({ lastUse }) => Number(isRotated && countWeeksApart(assignment, lastUse) <= 1)],
-    ['fewest', ({ sameKindCount, sameEligibilityCount }) => sameKindCount + repetitionWeight * sameEligibilityCount],
+    [
+      'fewest',
+      ({ sameKindCount, sameEligibilityCount }) => sameKindCount + repetitionWeight * sameEligibilityCount,
+    ],
     ['noRecentPart', candidate => getIntervalDeficit(candidate, STUDENT_INTERVAL_WEEKS)],
     ['roleTurn', ({ roleSurplus }) => Math.sign(roleSurplus)],
   ];

@@ -4,6 +4,7 @@ import { showToast } from '../../components/toast';
 import { useLocale } from '../../i18n';
 import { useSubmitMutation } from '../../store/hooks';
 import { publishMeetings } from '../schedules/mutations';
+import { prependWarnings } from './publishWarnings';
 import { usePublishWarnings } from './usePublishWarnings';
 
 /** Returns a function that confirms and publishes `drafts`, and resolves to whether it did. */
@@ -16,14 +17,11 @@ export function usePublishDrafts(): (drafts: Meeting[]) => Promise<boolean> {
   return async drafts => {
     const count = drafts.length;
     const dates = drafts.map(({ date }) => date).sort();
-    const sentences = [
-      t('planning.publish.message', { dates: formatDateRange(dates[0], dates[count - 1]) }),
-      ...listWarnings(drafts),
-    ];
+    const message = t('planning.publish.message', { dates: formatDateRange(dates[0], dates[count - 1]) });
     const isPublished =
       (await confirm({
         title: t('planning.publish.title', { count }),
-        message: sentences.join('\n\n'),
+        message: prependWarnings(listWarnings(drafts), message),
         confirmLabel: t('planning.publish.confirm'),
       })) && (await submitMutation(publishMeetings, { meetingIds: drafts.map(({ id }) => id) }));
     if (isPublished) {

@@ -4,7 +4,7 @@ import type { Translate } from '../../i18n';
 import type { Assignment } from './assignment';
 import type { Roster } from './Roster';
 
-const NAMED_KIND_COUNT = 3;
+const NAMED_KIND_COUNT = 2;
 
 interface WorkloadFilter {
   fromDate: string;

@@ -12,7 +12,6 @@ import { usePlatform } from '../../platform/context';
 import { useAppSelector } from '../../store/hooks';
 import { selectCongregation, selectIsElder, selectTables } from '../../store/selectors';
 import { useAsyncAction } from '../../store/useAsyncAction';
-
 import { selectMeeting } from '../schedules/selectors';
 import { getDefaultStart } from '../schedules/templates';
 import { ExportSheet } from './ExportSheet';

@@ -19,13 +19,16 @@ const END: Block = { content: html`<div class="overview-end"></div>`, height: 4.
 
 /** A song has no assignee, so it shares a line with the part that follows it. */
 function mergeSongs(parts: PartLine[]): PartLine[] {
-  return parts.reduceRight<PartLine[]>(
-    ([next, ...rest], line) =>
-      next && line.part.type === 'song'
-        ? [{ ...next, title: joinDetails([line.title, next.title]) }, ...rest]
-        : [line, ...(next ? [next] : []), ...rest],
-    [],
-  );
+  const lines: PartLine[] = [];
+  for (const line of parts) {
+    const previous = lines.at(-1);
+    if (previous?.part.type === 'song') {
+      lines[lines.length - 1] = { ...line, title: joinDetails([previous.title, line.title]) };
+    } else {
+      lines.push(line);
+    }
+  }
+  return lines;
 }
 
 function buildCells({ title, roles, namesByRoom, part }: ScheduleLine & Partial<PartLine>): Cell[] {

@@ -14,7 +14,7 @@ export interface Column {
   className?: string;
 }
 
-/** Markup comes with its plain `text`, from which its height is estimated.  See `countLines`. */
+/** Markup comes with its plain `text`, from which its height is estimated. See `countLines`. */
 export interface MarkupCell {
   content: Html;
   text: string;

@@ -8,6 +8,7 @@ import { useLocale } from '../../i18n';
 import { useSubmitMutation } from '../../store/hooks';
 import { useIsNarrow } from '../../theme';
 import { AutoAssignButton } from '../planning/AutoAssignButton';
+import { prependWarnings } from '../planning/publishWarnings';
 import { usePublishWarnings } from '../planning/usePublishWarnings';
 import { type Agenda, isMeetingHeld } from './agenda';
 import { publishMeetings } from './mutations';
@@ -26,7 +27,7 @@ export function DraftFooter({ agenda }: { agenda: Agenda }): ReactElement {
       warnings.length === 0 ||
       (await confirm({
         title: t('schedules.publish.warningTitle'),
-        message: [...warnings, t('schedules.publish.warningMessage')].join('\n\n'),
+        message: prependWarnings(warnings, t('schedules.publish.warningMessage')),
         confirmLabel: t('schedules.publish.anyway'),
       }));
     if (isConfirmed && (await submitMutation(publishMeetings, { meetingIds }))) {

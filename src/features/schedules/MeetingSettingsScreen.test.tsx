@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { pressButton, pressControl, renderScreen, typeInto } from '../../testing/renderScreen';
-import { CURRENT_WEEK, getTestMeeting, readMeeting, UNPLANNED_WEEK } from './testing/meetings';
+import {
+  CIRCUIT_VISIT_WEEK,
+  CURRENT_WEEK,
+  getPart,
+  getTestMeeting,
+  readMeeting,
+  UNPLANNED_WEEK,
+} from './testing/meetings';
 
 async function chooseType(weekStart: string, typeName: string) {
   const { server } = await renderScreen('MeetingSettings', { weekStart, kind: 'midweek' });
@@ -60,4 +67,17 @@ it('restores the study and its people when a circuit visit is undone', async () 
   await pressButton('Undo');
 
   expect(readMeeting(server.tables, CURRENT_WEEK)).toEqual(getTestMeeting(CURRENT_WEEK));
+});
+
+it('gives a changed overseer’s name to both meetings of the visit', async () => {
+  const { server } = await renderScreen('MeetingSettings', {
+    weekStart: CIRCUIT_VISIT_WEEK,
+    kind: 'midweek',
+  });
+
+  await typeInto('Circuit overseer’s name', 'Ivo Marić');
+  await pressButton('Save');
+
+  const weekend = readMeeting(server.tables, CIRCUIT_VISIT_WEEK, 'weekend');
+  expect(getPart(weekend, 'public_talk').speakerExternal).toBe('Ivo Marić');
 });

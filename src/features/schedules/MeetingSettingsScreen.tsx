@@ -8,11 +8,9 @@ import { FormFields } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
-import { addDays } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
 import { useAppSelector, useHasRight } from '../../store/hooks';
 import { isMeetingHeld } from './agenda';
-import { listDayOptions } from './dayOptions';
 import { pickChanges } from './edits';
 import {
   applySettings,
@@ -23,6 +21,7 @@ import {
 } from './meetingSettings';
 import { selectMeetingOrTemplate } from './selectors';
 import { useMeetingChange } from './useMeetingChange';
+import { formatWeek, listDayOptions } from './weekTexts';
 
 const RULES = FIELD_RULES.NewMeeting;
 
@@ -36,7 +35,7 @@ export function MeetingSettingsScreen({
   const { weekStart, kind } = route.params;
   const otherKind = kind === 'midweek' ? 'weekend' : 'midweek';
   const locale = useLocale();
-  const { t, formatDateRange } = locale;
+  const { t } = locale;
   const changeMeetings = useMeetingChange();
   const current = useAppSelector(state => selectMeetingOrTemplate(state, weekStart, kind));
   const otherType = useAppSelector(
@@ -44,12 +43,15 @@ export function MeetingSettingsScreen({
   );
   const [initial] = useState(() => getSettings(current));
   const form = useForm<SettingsForm>({ defaultValues: { ...initial, includesOtherMeeting: true } });
-  const type = useWatch({ control: form.control, name: 'type' });
+  const [type, overseerName] = useWatch({ control: form.control, name: ['type', 'overseerName'] });
   const isHeld = isMeetingHeld({ ...current.meeting, type });
   const isLeavingSharedType =
     type === 'regular' && isWeekWideType(initial.type) && otherType === initial.type;
-  const concernsOtherMeeting =
+  const changesSharedType =
     type !== initial.type && type !== otherType && (isWeekWideType(type) || isLeavingSharedType);
+  const changesSharedOverseer =
+    type === 'circuit_visit' && otherType === type && overseerName !== initial.overseerName;
+  const concernsOtherMeeting = changesSharedType || changesSharedOverseer;
 
   async function saveSettings({ includesOtherMeeting, ...values }: SettingsForm): Promise<boolean> {
     const settings = {
@@ -70,7 +72,9 @@ export function MeetingSettingsScreen({
         weekStart,
         kinds: concernsOtherMeeting && includesOtherMeeting ? [kind, otherKind] : [kind],
         transform: version => applySettings(version, version.meeting.kind === kind ? changes : sharedChanges),
-        message: t(changes.type && !isHeld ? 'schedules.settings.cancelled' : 'schedules.settings.saved'),
+        message: t(
+          changes.type === 'cancelled' ? 'schedules.settings.cancelled' : 'schedules.settings.saved',
+        ),
       })
     );
   }
@@ -89,10 +93,7 @@ export function MeetingSettingsScreen({
     <FormScreen
       form={form}
       title={t('schedules.settings.title')}
-      subtitle={joinDetails([
-        formatDateRange(weekStart, addDays(weekStart, 6)),
-        t(`schedules.kinds.${kind}`),
-      ])}
+      subtitle={joinDetails([formatWeek(weekStart, locale), t(`schedules.kinds.${kind}`)])}
       onSubmit={saveSettings}
     >
       <FormFields
@@ -108,11 +109,6 @@ export function MeetingSettingsScreen({
               label: t(`schedules.meetingTypes.${value}`),
             })),
           },
-          concernsOtherMeeting && {
-            kind: 'switch',
-            name: 'includesOtherMeeting',
-            label: t(`schedules.settings.alsoFor.${otherKind}`),
-          },
           type === 'circuit_visit' && {
             kind: 'text',
             name: 'overseerName',
@@ -120,6 +116,11 @@ export function MeetingSettingsScreen({
             // Without a name the public talk would stay open, and auto-assign would give it to a local speaker.
             rules: { ...FIELD_RULES.PartInput.speakerExternal, isRequired: true },
             input: { autoCapitalize: 'words' },
+          },
+          concernsOtherMeeting && {
+            kind: 'switch',
+            name: 'includesOtherMeeting',
+            label: t(`schedules.settings.alsoFor.${otherKind}`),
           },
           !isHeld && {
             kind: 'text',

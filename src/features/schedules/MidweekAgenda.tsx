@@ -6,9 +6,10 @@ import { useLocale } from '../../i18n';
 import { type Agenda, getAgendaItemTitle } from './agenda';
 import type { PartEditor } from './partEditor';
 import { PartRow } from './PartRow';
+import { buildRowKeys } from './rowKeys';
 import { groupBySection, SECTION_STYLES } from './sections';
 
-/** Rows hold no state and are keyed by index, so that a change of week reuses their native views. */
+/** Rows are keyed by part type, not by id, so that a change of week reuses their native views. */
 export function MidweekAgenda({ agenda, editor }: { agenda: Agenda; editor?: PartEditor }): ReactElement {
   const { t } = useLocale();
   const { meeting, counselorPart } = agenda;
@@ -17,6 +18,7 @@ export function MidweekAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
       {meeting.bibleReading ? <SectionLabel icon="book" label={meeting.bibleReading} /> : null}
       {groupBySection(agenda.items).map((items, index) => {
         const { section } = items[0];
+        const rowKeys = buildRowKeys(items.map(({ part }) => part.type));
         return (
           <Fragment key={index}>
             {section !== 'opening' && (
@@ -25,7 +27,7 @@ export function MidweekAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
             <RowCard>
               {items.map((item, rowIndex) => (
                 <PartRow
-                  key={rowIndex}
+                  key={rowKeys[rowIndex]}
                   meeting={meeting}
                   part={item.part}
                   title={getAgendaItemTitle(item, t)}

@@ -9,6 +9,7 @@ import { ActionSheet } from '../../components/ActionSheet';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
+import { ClosingGap, EnteringRow, useRowTransitions } from '../../components/rowTransitions';
 import { Screen } from '../../components/Screen';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
@@ -50,6 +51,7 @@ function PartOrder({ meeting }: { meeting: Meeting }): ReactElement {
     { ...meeting, partOrder: pendingOrder ?? meeting.partOrder },
     useTable('parts'),
   );
+  const { insertedKeys, gap } = useRowTransitions(items.map(({ part }) => part.id));
   const selected = items.find(({ part }) => part.id === selectedId);
 
   async function movePart(fromIndex: number, toIndex: number): Promise<void> {
@@ -129,8 +131,15 @@ function PartOrder({ meeting }: { meeting: Meeting }): ReactElement {
         data={items}
         keyExtractor={item => item.part.id}
         onReorder={({ from, to }) => movePart(from, to)}
-        renderItem={({ item }) => (
-          <PartOrderRow item={item} actions={listActions(item)} onPress={() => setSelectedId(item.part.id)} />
+        renderItem={({ item, index }) => (
+          <EnteringRow isInserted={insertedKeys.includes(item.part.id)}>
+            <ClosingGap gap={gap} index={index} />
+            <PartOrderRow
+              item={item}
+              actions={listActions(item)}
+              onPress={() => setSelectedId(item.part.id)}
+            />
+          </EnteringRow>
         )}
         initialNumToRender={items.length}
         ListEmptyComponent={

@@ -11,20 +11,42 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
-import { addDays } from '../../lib/dates';
 import { useAppSelector, useHasRight } from '../../store/hooks';
 import { applyProgramme, findProgrammeError } from './programme';
 import { parseProgramme, type Programme } from './programmeParser';
 import { ProgrammePreview } from './ProgrammePreview';
 import { selectMeetingOrTemplate } from './selectors';
 import { useMeetingChange } from './useMeetingChange';
+import { formatWeek } from './weekTexts';
 
 const MAX_TEXT_LENGTH = 20_000;
+
+function ProgrammeExample(): ReactElement {
+  const { t } = useLocale();
+  const formatMinutes = (minutes: number): string =>
+    `(${t('common.minutes', { minutes }).replace(' ', '\u00a0')})`;
+  return (
+    <Card>
+      <Text variant="secondaryStrong">{t('schedules.paste.exampleTitle')}</Text>
+      <Text variant="secondary" color="textMuted">
+        {[
+          t('schedules.paste.exampleReading'),
+          t('schedules.numberedSong', { number: 12 }),
+          `1. ${t('schedules.paste.exampleTalk')} ${formatMinutes(10)}`,
+          `2. ${t('schedules.partTypes.spiritual_gems')} ${formatMinutes(10)}`,
+          `3. ${t('schedules.partTypes.bible_reading')} ${formatMinutes(4)}`,
+          '…',
+        ].join('\n')}
+      </Text>
+    </Card>
+  );
+}
 
 /** Two steps: the pasted text, then a preview in which the result can be corrected. */
 export function PasteProgrammeScreen({ route }: StaticScreenProps<{ weekStart: string }>): ReactElement {
   const { weekStart } = route.params;
-  const { t, formatDateRange } = useLocale();
+  const locale = useLocale();
+  const { t } = locale;
   const changeMeetings = useMeetingChange();
   const current = useAppSelector(state => selectMeetingOrTemplate(state, weekStart, 'midweek'));
   const [text, setText] = useState('');
@@ -33,7 +55,7 @@ export function PasteProgrammeScreen({ route }: StaticScreenProps<{ weekStart: s
   const [error, setError] = useState<string>();
   const form = useForm<Programme>({ defaultValues: parseProgramme('') });
   const closeScreen = useDiscardPrompt(text !== '', isPreviewing ? () => showStep(false) : undefined);
-  const week = formatDateRange(weekStart, addDays(weekStart, 6));
+  const week = formatWeek(weekStart, locale);
 
   function showStep(isPreview: boolean): void {
     setError(undefined);
@@ -114,19 +136,7 @@ export function PasteProgrammeScreen({ route }: StaticScreenProps<{ weekStart: s
         onChange={setText}
         error={error}
       />
-      <Card>
-        <Text variant="secondaryStrong">{t('schedules.paste.exampleTitle')}</Text>
-        <Text variant="secondary" color="textMuted">
-          {[
-            t('schedules.paste.exampleReading'),
-            t('schedules.numberedSong', { number: 12 }),
-            `1. ${t('schedules.paste.exampleTalk')} (10 min.)`,
-            `2. ${t('schedules.partTypes.spiritual_gems')} (10 min.)`,
-            `3. ${t('schedules.partTypes.bible_reading')} (4 min.)`,
-            '…',
-          ].join('\n')}
-        </Text>
-      </Card>
+      <ProgrammeExample />
     </Screen>
   );
 }

@@ -60,7 +60,7 @@ export function PositionLine({
   return (
     <OwnHighlight
       positions={position ? [position] : []}
-      style={[styles.line, !isLargeText && styles.sideBySide]}
+      style={[styles.line, isLargeText ? styles.stacked : styles.sideBySide]}
     >
       <TapArea
         onPress={editor && (() => editor.openPart(part))}
@@ -78,8 +78,9 @@ export function PositionLine({
 
 const styles = StyleSheet.create({
   line: { paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.xs },
+  stacked: { paddingVertical: SPACING.sm },
   sideBySide: { flexDirection: 'row', gap: SPACING.md },
   cell: { minHeight: MIN_TOUCH_SIZE, minWidth: MIN_TOUCH_SIZE, justifyContent: 'center' },
   leading: { flex: 1 },
-  trailing: { maxWidth: '58%' },
+  trailing: { maxWidth: '72%' },
 });

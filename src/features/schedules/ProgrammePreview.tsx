@@ -18,6 +18,7 @@ import { PART_TYPES } from './partTypes';
 import { applyProgramme, insertProgrammePart, isOmitted, isValidPart } from './programme';
 import { parsePartLine, type Programme, type ProgrammePart } from './programmeParser';
 import { ProgrammePartSheet } from './ProgrammePartSheet';
+import { buildRowKeys } from './rowKeys';
 import { SECTION_STYLES } from './sections';
 import type { MeetingWithParts } from './templates';
 import { UnrecognizedLines } from './UnrecognizedLines';
@@ -37,6 +38,7 @@ export function ProgrammePreview({ form, current }: ProgrammePreviewProps): Reac
   const programme = useWatch({ control: form.control }) as Programme;
   const { parts, unrecognizedLines } = programme;
   const [selection, setSelection] = useState<Selection>();
+  const rowKeys = buildRowKeys(parts.map(({ type }) => type));
   const result = applyProgramme(current, programme);
   const removedParts = current.parts.filter(part => !result.meeting.partOrder.includes(part.id));
   const { totalMinutes } = buildAgenda(
@@ -49,7 +51,7 @@ export function ProgrammePreview({ form, current }: ProgrammePreviewProps): Reac
     const { icon, color } = SECTION_STYLES[PART_TYPES[part.type].section ?? 'living'];
     return (
       <ListRow
-        key={partIndex}
+        key={rowKeys[partIndex]}
         icon={icon}
         iconColor={color}
         title={part.title || typeName}

@@ -40,7 +40,7 @@ describe('reading', () => {
   it('returns to the current week', async () => {
     await renderScreen('Schedules', { weekStart: DRAFT_WEEK });
 
-    await pressButton('This week');
+    await pressButton('Today');
 
     expect(screen.getByRole('heading', { name: '11–17 January' })).toBeOnTheScreen();
   });
@@ -86,7 +86,7 @@ describe('editing', () => {
     const { server } = await renderScreen('Schedules', { weekStart: UNPLANNED_WEEK });
 
     await pressButton('Copy another week');
-    await pressButton(/^11 February 2027/);
+    await pressButton(/^Thursday 11 February/);
 
     const copy = readMeeting(server.tables, UNPLANNED_WEEK);
     expect(listTypes(copy)).toEqual(listTypes(readMeeting(server.tables, DRAFT_WEEK)));

@@ -7,6 +7,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
+import { buildRowKeys } from './rowKeys';
 
 /** A whole workbook page has many lines of notes and questions, which start collapsed. */
 const MAX_EXPANDED_LINE_COUNT = 3;
@@ -20,6 +21,7 @@ interface UnrecognizedLinesProps {
 export function UnrecognizedLines({ lines, onSelect }: UnrecognizedLinesProps): ReactElement {
   const { t } = useLocale();
   const [isExpanded, setIsExpanded] = useState(lines.length <= MAX_EXPANDED_LINE_COUNT);
+  const rowKeys = buildRowKeys(lines);
   return (
     <>
       <SectionTitle title={t('schedules.paste.unrecognized')} />
@@ -30,7 +32,7 @@ export function UnrecognizedLines({ lines, onSelect }: UnrecognizedLinesProps): 
         <RowCard>
           {lines.map((line, lineIndex) => (
             <ListRow
-              key={lineIndex}
+              key={rowKeys[lineIndex]}
               title={line}
               titleColor="textMuted"
               aria-label={`${t('schedules.part.add')}: ${line}`}

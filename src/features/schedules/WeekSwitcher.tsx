@@ -13,7 +13,7 @@ import { addDays } from '../../lib/dates';
 import { joinDetails } from '../../lib/text';
 import { useAppSelector, useTable } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { MIN_TOUCH_SIZE, SPACING, useIsLargeText } from '../../theme';
+import { MIN_TOUCH_SIZE, SPACING, useIsLargeText, useIsNarrow } from '../../theme';
 import { getPersonName } from '../people/selectors';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { type Agenda, countOpenPositions, isMeetingHeld } from './agenda';
@@ -36,7 +36,9 @@ export function WeekSwitcher({ weekStart, agenda, onStep, onReset }: WeekSwitche
   const isCurrentYear = useAppSelector(selectToday).startsWith(year);
   const isDraft = agenda?.meeting.status === 'draft';
   const isLargeText = useIsLargeText();
-  const showsChairman = !isDraft && !onReset && !isLargeText;
+  const isNarrow = useIsNarrow();
+  // The agenda also names him, so the line does only where it has the width.
+  const showsChairman = !isDraft && !onReset && !isLargeText && !isNarrow;
   const openCount = agenda ? countOpenPositions(agenda) : 0;
 
   function describeMeeting({ meeting, endTime, chairmanId }: Agenda): string {
@@ -74,9 +76,9 @@ export function WeekSwitcher({ weekStart, agenda, onStep, onReset }: WeekSwitche
         <WaitingBadge recordId={agenda?.meeting.id} />
         {onReset && (
           <Touchable onPress={onReset} style={styles.link}>
-            <Icon name="arrow-undo" size={isLargeText ? 22 : 14} />
+            <Icon name="today-outline" size={isLargeText ? 22 : 14} />
             <Text variant="secondaryStrong" color="accent">
-              {t('common.thisWeek')}
+              {t('schedules.today')}
             </Text>
           </Touchable>
         )}

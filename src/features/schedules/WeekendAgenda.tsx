@@ -1,20 +1,23 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Part } from '../../api/types';
 import { RowCard } from '../../components/Card';
 import { SectionLabel } from '../../components/Headings';
+import { Icon } from '../../components/Icon';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import { joinDetails } from '../../lib/text';
-import { SPACING } from '../../theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { type Agenda, type AgendaItem, getPartTitle } from './agenda';
 import { ROW_PADDING, TapArea } from './agendaParts';
+import { CardStack } from './CardStack';
 import { PartBadges } from './PartBadges';
 import type { PartEditor } from './partEditor';
 import { PositionLine } from './PositionLine';
 import { listPositions } from './positions';
-import { SECTION_STYLES } from './sections';
+import { SECTION_STYLES, SONG_STYLE } from './sections';
 import { TalkCard } from './TalkCard';
 
 export function WeekendAgenda({ agenda, editor }: { agenda: Agenda; editor?: PartEditor }): ReactElement {
@@ -56,6 +59,18 @@ export function WeekendAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
     );
   }
 
+  function renderSong({ part, startTime }: AgendaItem): ReactElement {
+    return (
+      <TapArea onPress={editor && (() => editor.openPart(part))} style={styles.song}>
+        <Icon name={SONG_STYLE.icon} color={SONG_STYLE.color} size={16} />
+        <Text variant="secondary" color="textMuted" style={styles.songTitle}>
+          {joinDetails([startTime, getPartTitle(part, t)])}
+        </Text>
+        <WaitingBadge recordId={part.id} />
+      </TapArea>
+    );
+  }
+
   function renderItem(item: AgendaItem): ReactElement {
     const { part, startTime } = item;
     if (part.type === 'public_talk' || part.type === 'circuit_talk') {
@@ -68,6 +83,9 @@ export function WeekendAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
     }
     if (part.type === 'watchtower_study') {
       return renderStudy(item);
+    }
+    if (part.type === 'song') {
+      return renderSong(item);
     }
     return (
       <RowCard>
@@ -84,17 +102,27 @@ export function WeekendAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
 
   return (
     <>
-      {agenda.items.map(item => (
-        <Fragment key={item.part.id}>{renderItem(item)}</Fragment>
-      ))}
+      <CardStack items={agenda.items} getKey={({ part }) => part.id} renderItem={renderItem} />
       {outgoingTalks.length > 0 && <SectionLabel icon="car" label={t('schedules.talks.outgoingTitle')} />}
-      {outgoingTalks.map(part => (
-        <TalkCard key={part.id} meeting={meeting} part={part} editor={editor} />
-      ))}
+      <CardStack
+        items={outgoingTalks}
+        getKey={part => part.id}
+        renderItem={part => <TalkCard meeting={meeting} part={part} editor={editor} />}
+      />
     </>
   );
 }
 
 const styles = StyleSheet.create({
   studyTitle: { paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.md },
+  // A line between two cards, whose touch target overlaps the gaps around it.
+  song: {
+    minHeight: MIN_TOUCH_SIZE,
+    marginVertical: -SPACING.sm,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+  songTitle: { flexShrink: 1 },
 });

@@ -48,7 +48,9 @@ export const publishMeetings: MutationDefinition<{ meetingIds: string[] }> = {
   listDependencyIds: ({ meetingIds }, tables) =>
     meetingIds.flatMap(id => {
       const meeting = findRecord(tables.meetings, id);
-      return meeting ? [id, ...meeting.partOrder, ...listMeetingDuties(tables.duties, meeting).map(duty => duty.id)] : [];
+      return meeting
+        ? [id, ...meeting.partOrder, ...listMeetingDuties(tables.duties, meeting).map(duty => duty.id)]
+        : [];
     }),
   describe: ({ meetingIds }, locale, tables) =>
     locale.t('schedules.edits.publish', {

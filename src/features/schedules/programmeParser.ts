@@ -132,7 +132,7 @@ export function parseProgramme(text: string): Programme {
   };
   let section: ProgrammeSection = 'treasures';
 
-  function listDetail(detail: string): void {
+  function addUnrecognizedDetail(detail: string): void {
     if (detail) {
       programme.unrecognizedLines.push(detail);
     }
@@ -148,16 +148,16 @@ export function parseProgramme(text: string): Programme {
     } else if (songNumber && programme.songNumbers[songIndex] === null) {
       programme.songNumbers[songIndex] = songNumber;
       section = songIndex > 0 ? 'living' : section;
-      listDetail(parsePartLine(line, section).detail);
+      addUnrecognizedDetail(parsePartLine(line, section).detail);
     } else if (COMMENT_KEYS.some(commentKey => key.startsWith(commentKey))) {
       // Every meeting already has its opening and concluding comments.
-      listDetail(parsePartLine(line, section).detail);
+      addUnrecognizedDetail(parsePartLine(line, section).detail);
     } else if (!programme.bibleReading && programme.parts.length === 0 && isBibleReading(line)) {
       programme.bibleReading = line;
     } else if (MINUTES_PATTERN.test(line)) {
       const { part, detail } = parsePartLine(line, section);
       programme.parts.push(part);
-      listDetail(detail);
+      addUnrecognizedDetail(detail);
       section = getNextSection(part, section);
     } else {
       programme.unrecognizedLines.push(line);

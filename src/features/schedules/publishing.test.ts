@@ -1,11 +1,13 @@
 /** A publication must not reach the server without the earlier edits that the elder saw. */
-import { act } from '@testing-library/react-native';
-
+import { openWorkspace } from '../../store/workspace';
 import type { MutationDefinition } from '../../sync/mutation';
+import { createMemoryStorage } from '../../testing/fakes/memoryStorage';
 import { createApiError, createUnreliableApi, NETWORK_ERROR } from '../../testing/fakes/unreliableApi';
-import { getTestCongregation, renderScreen } from '../../testing/renderScreen';
+import { getTestCongregation } from '../../testing/renderScreen';
+import { DemoServer } from '../demo/DemoServer';
 import { createDuties } from '../duties/mutations';
 import { buildMissingDuties } from '../duties/templates';
+import { MUTATION_REGISTRY } from '../mutationRegistry';
 import { buildAddedPart } from './edits';
 import { assignPositions, createPart, deletePart, publishMeetings } from './mutations';
 import { buildPart } from './templates';
@@ -24,20 +26,24 @@ function buildAssignment(weekStart: string): Edit {
 
 /** Queues `edits` offline, then reconnects. The server refuses the first of them. */
 async function sendEdits(...edits: Edit[]) {
-  let api: ReturnType<typeof createUnreliableApi>;
-  const { server, workspace } = await renderScreen('Schedules', undefined, {
-    wrapApi: client => (api = createUnreliableApi(client)).client,
+  const server = new DemoServer(getTestCongregation());
+  const { client, faults } = createUnreliableApi(server.createClient(elderId));
+  const { engine, store } = await openWorkspace({
+    api: client,
+    storage: createMemoryStorage(),
+    registry: MUTATION_REGISTRY,
+    viewerId: elderId,
+    isDemo: false,
+    onUnauthorized: jest.fn(),
   });
-  const { engine, store } = workspace;
-  await act(async () => {
-    api.faults.error = NETWORK_ERROR;
-    for (const [definition, payload] of edits) {
-      await engine.submit(definition, [payload]);
-    }
-    await engine.synchronize();
-    Object.assign(api.faults, { error: undefined, mutationErrors: [createApiError(409, 'conflict')] });
-    await engine.synchronize();
-  });
+  await engine.synchronize();
+  faults.error = NETWORK_ERROR;
+  for (const [definition, payload] of edits) {
+    await engine.submit(definition, [payload]);
+  }
+  await engine.synchronize();
+  Object.assign(faults, { error: undefined, mutationErrors: [createApiError(409, 'conflict')] });
+  await engine.synchronize();
   return {
     engine,
     mutations: store.getState().sync.mutations,
@@ -47,7 +53,13 @@ async function sendEdits(...edits: Edit[]) {
 
 it.each<[string, Edit]>([
   ['assignment', buildAssignment(DRAFT_WEEK)],
-  ['new part', [createPart, { meetingId: meeting.id, part: buildAddedPart(meeting, buildPart(meeting, 'new', 'song'), []) }]],
+  [
+    'new part',
+    [
+      createPart,
+      { meetingId: meeting.id, part: buildAddedPart(meeting, buildPart(meeting, 'new', 'song'), []) },
+    ],
+  ],
   ['deletion', [deletePart, { id: parts[0].id, meetingId: meeting.id }]],
   ['new duty', [createDuties, { duties: buildMissingDuties(tables, [DRAFT_WEEK]) }]],
 ])('lists the publication as failed after a refused %s', async (_name, edit) => {
@@ -74,11 +86,9 @@ it('rejects a new publication while a refused edit is listed', async () => {
 it.each(['retry', 'discard'] as const)('publishes on retry after the refused edit’s %s', async action => {
   const { engine, mutations, getStatus } = await sendEdits(buildAssignment(DRAFT_WEEK), PUBLICATION);
 
-  await act(async () => {
-    await engine[action](mutations[0].id);
-    await engine.retry(mutations[1].id);
-    await engine.synchronize();
-  });
+  await engine[action](mutations[0].id);
+  await engine.retry(mutations[1].id);
+  await engine.synchronize();
 
   expect(getStatus()).toBe('published');
 });
@@ -86,11 +96,9 @@ it.each(['retry', 'discard'] as const)('publishes on retry after the refused edi
 it('publishes anew while only the earlier publication is listed', async () => {
   const { engine, mutations, getStatus } = await sendEdits(buildAssignment(DRAFT_WEEK), PUBLICATION);
 
-  await act(async () => {
-    await engine.discard(mutations[0].id);
-    await engine.submit(publishMeetings, [{ meetingIds: [meeting.id] }]);
-    await engine.synchronize();
-  });
+  await engine.discard(mutations[0].id);
+  await engine.submit(publishMeetings, [{ meetingIds: [meeting.id] }]);
+  await engine.synchronize();
 
   expect(getStatus()).toBe('published');
 });

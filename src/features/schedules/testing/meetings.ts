@@ -6,6 +6,7 @@ import { type Agenda, buildAgenda, listMeetingParts } from '../agenda';
 import { buildMeetingFromTemplate, getMeetingId, type MeetingWithParts } from '../templates';
 
 // Weeks of the test congregation.
+export const CIRCUIT_VISIT_WEEK = '2026-11-09';
 export const CURRENT_WEEK = '2027-01-11';
 export const DRAFT_WEEK = '2027-02-08';
 export const UNPLANNED_WEEK = '2027-02-15';

@@ -10,3 +10,8 @@ export function listDayOptions(weekStart: string, { formatDate }: Locale): Optio
     label: capitalizeText(formatDate(date, 'weekdayDayMonth')),
   }));
 }
+
+/** Returns "11–17 January". */
+export function formatWeek(weekStart: string, { formatDateRange }: Locale): string {
+  return formatDateRange(weekStart, addDays(weekStart, 6));
+}
