@@ -30,12 +30,14 @@ CONGREGATION_STEPS: list[Callable[[Write], None]] = [
 ]
 
 
-def run_periodic_job(engine: Engine, *, settings: Settings, now: datetime) -> None:
+def run_periodic_job(engine: Engine, *, settings: Settings, now: datetime) -> int:
+    """Return the number of congregations for which the job failed."""
     with Session(engine) as database:
         auth.delete_expired_rows(database, now)
         sync.delete_expired_rows(database, now)
         database.commit()
         congregation_ids = database.exec(select(Congregation.id).where(~col(Congregation.is_pending))).all()
+    failure_count = 0
     for congregation_id in congregation_ids:
         try:
             with Session(engine, expire_on_commit=False) as database:
@@ -46,6 +48,8 @@ def run_periodic_job(engine: Engine, *, settings: Settings, now: datetime) -> No
         except Exception:
             # One congregation's failure must not hold up the others.
             logger.exception("periodic_job_failed", congregation_id=str(congregation_id))
+            failure_count += 1
+    return failure_count
 
 
 async def repeat_periodic_job(engine: Engine, *, settings: Settings) -> None:

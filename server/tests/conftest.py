@@ -2,14 +2,11 @@ from datetime import UTC, datetime
 
 import pytest
 import time_machine
-from fastapi.testclient import TestClient
 
-from lampstand.config import Settings
-from lampstand.main import create_app
 from lampstand.migration import migrate_database
 from lampstand.people.models import Role
 from tests.databases import create_temporary_database, record_statements
-from tests.factories import CongregationFactory
+from tests.factories import CongregationFactory, create_client
 from tests.scoping import list_unscoped_statements
 
 # A Monday, 10:00 in Berlin.
@@ -20,8 +17,7 @@ NOW = datetime(2027, 1, 11, 9, tzinfo=UTC)
 def shared_client():
     with create_temporary_database() as database_url:
         migrate_database(database_url)
-        settings = Settings(database_url=database_url, secret_key="test" * 8, job_interval_seconds=0)
-        with TestClient(create_app(settings)) as test_client:
+        with create_client(database_url) as test_client:
             yield test_client
 
 

@@ -5,14 +5,24 @@ from datetime import UTC, datetime
 from uuid import uuid4
 
 from fastapi.encoders import jsonable_encoder
+from fastapi.testclient import TestClient
 from sqlmodel import Session, select
 
 from lampstand.auth.secrets import encrypt_secret, generate_code, hash_code
 from lampstand.auth.sessions import create_session
+from lampstand.config import Settings
 from lampstand.congregations.models import Congregation
+from lampstand.main import create_app
 from lampstand.people.models import Person
 from lampstand.sync.transaction import begin_write, commit_write
 from lampstand.tables import Synced
+
+SECRET_KEY = "test" * 8
+
+
+def create_client(database_url):
+    settings = Settings(database_url=database_url, secret_key=SECRET_KEY, job_interval_seconds=0)
+    return TestClient(create_app(settings))
 
 
 class CongregationFactory:

@@ -2,11 +2,10 @@ import json
 from uuid import uuid4
 
 import pytest
-from fastapi.testclient import TestClient
 from pydantic import ValidationError
 
 from lampstand.config import Settings
-from lampstand.main import create_app
+from tests.factories import create_client
 
 
 def test_health_needs_no_token(client):
@@ -14,9 +13,9 @@ def test_health_needs_no_token(client):
 
 
 def test_readiness_is_a_503_without_a_database(tmp_path):
-    settings = Settings(database_url=f"postgresql:///missing?host={tmp_path}", secret_key="test" * 8)
+    client = create_client(f"postgresql:///missing?host={tmp_path}")
 
-    assert TestClient(create_app(settings)).get("/ready").status_code == 503
+    assert client.get("/ready").status_code == 503
 
 
 def test_settings_reject_a_short_secret_key():
