@@ -1,4 +1,8 @@
-"""Base classes and column helpers for table models."""
+"""Base classes and column helpers for table models.
+
+Models declare `default=[]`, which Pydantic copies for each row. With `default_factory=list`, SQLModel
+would inspect the factory's signature for each row, which takes longer than the rest of the constructor.
+"""
 
 from enum import StrEnum
 from typing import Any

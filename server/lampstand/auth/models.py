@@ -33,7 +33,7 @@ class SecondFactor(CongregationRow, table=True):
     encrypted_totp_secret: str
     # A code of this or an earlier time step is refused, so that each code works once.
     last_totp_step: int = 0
-    recovery_code_hashes: list[str] = Field(default_factory=list, sa_type=ARRAY(String))
+    recovery_code_hashes: list[str] = Field(default=[], sa_type=ARRAY(String))
     failure_count: int = 0
     locked_until: datetime | None = None
 

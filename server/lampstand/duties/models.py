@@ -25,9 +25,7 @@ class Duty(WeekRow, table=True):
 
     type: DutyType = Field(sa_type=build_enum_type(DutyType))
     # The meetings at which it is done. Empty for cleaning, which has its own `date` and `time`.
-    meeting_kinds: list[MeetingKind] = Field(
-        default_factory=list, sa_type=ARRAY(build_enum_type(MeetingKind))
-    )
+    meeting_kinds: list[MeetingKind] = Field(default=[], sa_type=ARRAY(build_enum_type(MeetingKind)))
     date: datetime.date | None = None
     time: str | None = None
     person_id: UUID | None = declare_reference("people", nullable=True)

@@ -6,8 +6,6 @@ from uuid import UUID
 from sqlmodel import col
 
 from lampstand.auth.context import CongregationContext
-from lampstand.imports.records import SkippedRowError
-from lampstand.imports.schemas import SkipReason
 from lampstand.imports.text import build_key
 from lampstand.people.models import Person
 from lampstand.reports.models import PioneerEnrolment, ReportCategory
@@ -36,13 +34,13 @@ class Directory:
     def __init__(self, context: CongregationContext) -> None:
         self.people_by_name_key: dict[str, list[Person]] = defaultdict(list)
         self.enrolments_by_person_id: dict[UUID, list[PioneerEnrolment]] = defaultdict(list)
-        for person in context.list_rows(Person, ~col(Person.is_erased)):
+        self.people_by_id = {
+            person.id: person for person in context.list_rows(Person, ~col(Person.is_erased))
+        }
+        for person in self.people_by_id.values():
             self.people_by_name_key[build_name_key(person.first_name, person.last_name)].append(person)
         for enrolment in context.list_rows(PioneerEnrolment):
             self.enrolments_by_person_id[enrolment.person_id].append(enrolment)
 
-    def find_person(self, first_name: str, last_name: str) -> Person | None:
-        people = self.people_by_name_key.get(build_name_key(first_name, last_name), [])
-        if len(people) > 1:
-            raise SkippedRowError(SkipReason.AMBIGUOUS_NAME)
-        return next(iter(people), None)
+    def list_namesakes(self, first_name: str, last_name: str) -> list[Person]:
+        return self.people_by_name_key.get(build_name_key(first_name, last_name), [])

@@ -9,6 +9,7 @@ from lampstand.audit.service import record_audit_entry
 from lampstand.auth.context import CongregationContext
 from lampstand.groups.service import check_group_limit
 from lampstand.imports.directory import Directory, build_enrolment, build_name_key
+from lampstand.imports.matching import find_match
 from lampstand.imports.person_entries import PersonEntry, detect_genders, parse_person_entry
 from lampstand.imports.records import Record, SkippedRowError
 from lampstand.imports.schemas import ImportRow, RowStatus, SkipReason
@@ -60,14 +61,11 @@ class PeopleImport:
 
     def plan_person(self, record: Record) -> PlannedPerson:
         entry = parse_person_entry(record, self.genders)
+        match = find_match(entry, self.directory.list_namesakes(entry.first_name, entry.last_name))
         same_name_plans = self.plans_by_name_key[build_name_key(entry.first_name, entry.last_name)]
         for earlier_plan in same_name_plans:
-            # A stored person can match only one row, so only new people can share a name.
-            if not earlier_plan.is_new or entry.has_same_details(earlier_plan.entry):
+            if earlier_plan.person is match or entry.has_same_details(earlier_plan.entry):
                 raise SkippedRowError(SkipReason.DUPLICATE_ROW, value=str(earlier_plan.row_number))
-        match = self.directory.find_person(entry.first_name, entry.last_name)
-        if match and not match.active:
-            raise SkippedRowError(SkipReason.DEACTIVATED)
         person = match or Person(
             congregation_id=self.context.congregation.id,
             first_name=entry.first_name,

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass, replace
 
 from lampstand.imports import vocabulary
-from lampstand.imports.records import Record, SkippedRowError
+from lampstand.imports.records import Record, SkippedRowError, clean_cell
 from lampstand.imports.schemas import ImportField, SkipReason
 from lampstand.imports.text import build_key
 from lampstand.people.models import Eligibility, Gender, Privilege
@@ -52,8 +52,8 @@ def detect_genders(records: list[Record]) -> dict[str, Gender]:
 def parse_statuses(record: Record) -> set[str]:
     """Combine the privilege, pioneer and yes-or-no columns. A cell can list several statuses."""
     texts = record.list_texts(ImportField.PRIVILEGE)
-    parts = [part for text in texts for part in STATUS_SEPARATOR.split(text) if part.strip()]
-    split_record = replace(record, cells={ImportField.PRIVILEGE: parts})
+    parts = [clean_cell(part) for text in texts for part in STATUS_SEPARATOR.split(text)]
+    split_record = replace(record, cells={ImportField.PRIVILEGE: list(filter(None, parts))})
     return {
         *split_record.parse_choices(ImportField.PRIVILEGE, vocabulary.STATUSES),
         *record.parse_choices(ImportField.PIONEER, vocabulary.PIONEER_CATEGORIES),

@@ -25,6 +25,15 @@ class SkippedRowError(Exception):
         self.details = {"reason": reason, "field": field, "value": value[:MAX_SHOWN_VALUE_LENGTH]}
 
 
+def clean_cell(cell: str) -> str:
+    """Return the text of `cell` on one line, or an empty string for a placeholder."""
+    text = " ".join(cell.split())
+    if text in PLACEHOLDERS:
+        return ""
+    match = PROTECTED_TEXT.fullmatch(text)
+    return match[1] or match[2] if match else text
+
+
 def split_full_name(full_name: str) -> tuple[str, str]:
     """Split "Last, First" at the comma, and "First Last" before the last word or a particle such as "van"."""
     if "," in full_name:
@@ -38,18 +47,13 @@ def split_full_name(full_name: str) -> tuple[str, str]:
 @dataclass(frozen=True)
 class Record:
     number: int
-    # The non-empty cells. Several columns can map to one field.
+    # The non-empty results of `clean_cell`. Several columns can map to one field.
     cells: dict[ColumnField, list[str]]
     # True if the row is wider than the header, as after an unquoted delimiter that shifts the cells.
     has_extra_cells: bool
 
     def list_texts(self, field: ColumnField) -> list[str]:
-        texts = (" ".join(cell.split()) for cell in self.cells.get(field, []))
-        return [
-            match[1] or match[2] if (match := PROTECTED_TEXT.fullmatch(text)) else text
-            for text in texts
-            if text not in PLACEHOLDERS
-        ]
+        return self.cells.get(field, [])
 
     def parse_text(self, field: ColumnField, max_length: int = MAX_NAME_LENGTH) -> str:
         text = next(iter(self.list_texts(field)), "")
@@ -58,11 +62,12 @@ class Record:
         return text
 
     def parse_choices(self, field: ColumnField, values_by_key: Mapping[str, ValueT]) -> list[ValueT]:
-        texts = self.list_texts(field)
-        for text in texts:
-            if build_key(text) not in values_by_key:
+        values = []
+        for text in self.list_texts(field):
+            if (key := build_key(text)) not in values_by_key:
                 raise SkippedRowError(SkipReason.INVALID_VALUE, field, text)
-        return [values_by_key[build_key(text)] for text in texts]
+            values.append(values_by_key[key])
+        return values
 
     def parse_choice(self, field: ColumnField, values_by_key: Mapping[str, ValueT]) -> ValueT | None:
         return next(iter(self.parse_choices(field, values_by_key)), None)

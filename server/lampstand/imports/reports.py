@@ -6,18 +6,19 @@ from sqlmodel import select
 
 from lampstand.audit.models import AuditAction
 from lampstand.audit.service import record_audit_entry
-from lampstand.auth.context import RequestContext
+from lampstand.auth.context import CongregationContext
 from lampstand.clock import add_months
 from lampstand.imports import vocabulary
-from lampstand.imports.directory import Directory, build_enrolment
+from lampstand.imports.directory import Directory
 from lampstand.imports.months import parse_month
 from lampstand.imports.records import Record, SkippedRowError
+from lampstand.imports.report_entries import ReportEntry, store_entries
 from lampstand.imports.schemas import DateOrder, ImportField, ImportRow, RowStatus, SkipReason
 from lampstand.imports.table import Table
 from lampstand.people.models import Person
 from lampstand.reports.enrolments import get_category
 from lampstand.reports.locks import list_locked_months
-from lampstand.reports.models import MAX_HOURS, MAX_STUDIES, ReportCategory, ServiceReport, derive_report_id
+from lampstand.reports.models import MAX_HOURS, MAX_STUDIES, ReportCategory, ServiceReport
 from lampstand.schemas import MAX_YEAR_DISTANCE
 from lampstand.sync.write import Write
 
@@ -29,8 +30,7 @@ FIRST_MONTH_WITHOUT_PUBLISHER_HOURS = "2023-11"
 class ReportImport:
     """The constructor plans without changing anything; `apply_plan` then stores the plan."""
 
-    def __init__(self, context: RequestContext, table: Table, date_order: DateOrder | None) -> None:
-        self.context = context
+    def __init__(self, context: CongregationContext, table: Table, date_order: DateOrder | None) -> None:
         self.date_order = date_order
         self.has_auxiliary_column = ImportField.IS_AUXILIARY in table.fields
         self.directory = Directory(context)
@@ -42,7 +42,7 @@ class ReportImport:
         )
         self.stored_keys = {(person_id, month) for person_id, month in context.database.exec(query)}
         self.row_numbers_by_key: dict[tuple[UUID, str], int] = {}
-        self.new_reports: list[tuple[Person, ServiceReport]] = []
+        self.entries: list[ReportEntry] = []
         self.rows = [self.plan_row(record) for record in table.records]
 
     def plan_row(self, record: Record) -> ImportRow:
@@ -57,12 +57,12 @@ class ReportImport:
                 return record.build_preview_row(RowStatus.MATCHED, month=month)
             if month in self.locked_months:
                 raise SkippedRowError(SkipReason.MONTH_LOCKED)
-            report = self.build_report(record, person, month)
+            entry = self.parse_entry(record, person, month)
         except SkippedRowError as error:
             return record.build_preview_row(RowStatus.SKIPPED, month=month, **error.details)
         self.row_numbers_by_key[person.id, month] = record.number
-        self.new_reports.append((person, report))
-        return record.build_preview_row(RowStatus.NEW, month=month, category=report.category)
+        self.entries.append(entry)
+        return record.build_preview_row(RowStatus.NEW, month=month, category=entry.category)
 
     def parse_report_month(self, record: Record) -> str:
         if not (text := record.parse_text(ImportField.MONTH)):
@@ -74,12 +74,14 @@ class ReportImport:
         return month
 
     def get_publisher(self, first_name: str, last_name: str) -> Person:
-        person = self.directory.find_person(first_name, last_name)
-        if person is None:
+        people = self.directory.list_namesakes(first_name, last_name)
+        if not people:
             raise SkippedRowError(SkipReason.UNKNOWN_PERSON)
-        if person.publisher_since is None:
+        if len(people) > 1:
+            raise SkippedRowError(SkipReason.AMBIGUOUS_NAME)
+        if people[0].publisher_since is None:
             raise SkippedRowError(SkipReason.NOT_A_PUBLISHER)
-        return person
+        return people[0]
 
     def infer_category(
         self, record: Record, person: Person, month: str, *, has_hours: bool
@@ -102,7 +104,7 @@ class ReportImport:
             return ReportCategory.REGULAR
         return current_category
 
-    def build_report(self, record: Record, person: Person, month: str) -> ServiceReport:
+    def parse_entry(self, record: Record, person: Person, month: str) -> ReportEntry:
         studies = record.parse_count(ImportField.STUDIES, MAX_STUDIES)
         hours = record.parse_count(ImportField.HOURS, MAX_HOURS)
         participated = record.parse_choice(ImportField.PARTICIPATED, vocabulary.BOOLEANS)
@@ -111,41 +113,17 @@ class ReportImport:
             raise SkippedRowError(SkipReason.EMPTY_REPORT)
         if participated is False and has_activity:
             raise SkippedRowError(SkipReason.CONTRADICTORY_REPORT)
-        return ServiceReport(
-            id=derive_report_id(person.id, month),
-            congregation_id=person.congregation_id,
+        return ReportEntry(
             person_id=person.id,
             month=month,
-            counted_month=month,
             category=self.infer_category(record, person, month, has_hours=bool(hours)),
             participated=participated or has_activity,
             studies=studies or 0,
             hours=hours,
             credit_hours=record.parse_count(ImportField.CREDIT_HOURS, MAX_HOURS),
             comment=record.parse_text(ImportField.COMMENT, MAX_COMMENT_LENGTH),
-            submitted_at=self.context.now,
-            entered_by_id=self.context.person.id,
         )
-
-    def enrol_pioneer(self, write: Write, person: Person, report: ServiceReport) -> None:
-        """Cover the report's month with an enrolment, if possible by extending the next month's."""
-        enrolments = self.directory.enrolments_by_person_id[person.id]
-        if any(enrolment.includes_month(report.month) for enrolment in enrolments):
-            return
-        for enrolment in enrolments:
-            if enrolment.category == report.category and enrolment.start_month == add_months(report.month, 1):
-                write.save_row(enrolment, {"start_month": report.month})
-                return
-        enrolments.append(
-            build_enrolment(person, report.category, start_month=report.month, end_month=report.month)
-        )
-        write.save_row(enrolments[-1])
 
     def apply_plan(self, write: Write) -> None:
-        for person, report in sorted(self.new_reports, key=lambda pair: pair[1].month, reverse=True):
-            write.save_row(report)
-            if person.publisher_since and report.month < person.publisher_since:
-                write.save_row(person, {"publisher_since": report.month})
-            if report.category != ReportCategory.PUBLISHER:
-                self.enrol_pioneer(write, person, report)
-        record_audit_entry(write, AuditAction.REPORTS_IMPORTED, detail=str(len(self.new_reports)))
+        store_entries(write, self.entries, self.directory)
+        record_audit_entry(write, AuditAction.REPORTS_IMPORTED, detail=str(len(self.entries)))

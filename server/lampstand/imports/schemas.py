@@ -60,6 +60,7 @@ class SkipReason(StrEnum):
     HAS_LEFT = "has_left"
     DUPLICATE_ROW = "duplicate_row"
     AMBIGUOUS_NAME = "ambiguous_name"
+    DIFFERENT_DETAILS = "different_details"
     DEACTIVATED = "deactivated"
     UNKNOWN_PERSON = "unknown_person"
     NOT_A_PUBLISHER = "not_a_publisher"

@@ -5,7 +5,7 @@ from collections import defaultdict
 from dataclasses import dataclass
 
 from lampstand.imports.headers import FIELDS_BY_HEADER_KEY
-from lampstand.imports.records import Record
+from lampstand.imports.records import Record, clean_cell
 from lampstand.imports.schemas import ColumnField, ImportColumn, ImportField, ImportKind, ImportOptions
 from lampstand.imports.sheets import Sheet, SheetRow
 from lampstand.imports.text import build_key
@@ -60,7 +60,7 @@ def get_cell(row: SheetRow, index: int) -> str:
 def build_record(row: SheetRow, columns: list[ImportColumn], *, width: int) -> Record:
     cells = defaultdict(list)
     for column in columns:
-        if column.field and (text := get_cell(row, column.index)):
+        if column.field and (text := clean_cell(get_cell(row, column.index))):
             cells[column.field].append(text)
     return Record(number=row.number, cells=dict(cells), has_extra_cells=any(row.cells[width:]))
 

@@ -82,9 +82,9 @@ class Person(SyncedRow, table=True):
     last_name: str
     gender: Gender | None = Field(default=None, sa_type=build_enum_type(Gender))
     role: Role = Field(default=Role.PUBLISHER, sa_type=build_enum_type(Role))
-    rights: list[Right] = Field(default_factory=lambda: list(Right), sa_type=ARRAY(build_enum_type(Right)))
-    privileges: list[Privilege] = Field(default_factory=list, sa_type=ARRAY(build_enum_type(Privilege)))
-    eligibility: list[Eligibility] = Field(default_factory=list, sa_type=ARRAY(build_enum_type(Eligibility)))
+    rights: list[Right] = Field(default=list(Right), sa_type=ARRAY(build_enum_type(Right)))
+    privileges: list[Privilege] = Field(default=[], sa_type=ARRAY(build_enum_type(Privilege)))
+    eligibility: list[Eligibility] = Field(default=[], sa_type=ARRAY(build_enum_type(Eligibility)))
     group_id: UUID | None = declare_reference("groups", nullable=True)
     # People with the same value share a household.
     household_id: UUID | None = None

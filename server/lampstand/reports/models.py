@@ -25,6 +25,10 @@ def derive_report_id(person_id: UUID, month: str) -> UUID:
     return uuid5(person_id, month)
 
 
+def get_month_partition_key(month: str) -> str:
+    return f"reports:{month}"
+
+
 class ServiceReport(SyncedRow, table=True):
     __tablename__ = "service_reports"
     __table_args__ = (
@@ -54,7 +58,7 @@ class ServiceReport(SyncedRow, table=True):
 
     def get_partition_key(self) -> str:
         # A month's partition holds everything that its totals count.
-        return f"reports:{self.counted_month}"
+        return get_month_partition_key(self.counted_month)
 
 
 class MonthLock(SyncedRow, table=True):
@@ -78,7 +82,7 @@ class MonthLock(SyncedRow, table=True):
     regular_studies: int
 
     def get_partition_key(self) -> str:
-        return f"reports:{self.month}"
+        return get_month_partition_key(self.month)
 
 
 class PioneerEnrolment(SyncedRow, table=True):
@@ -118,7 +122,7 @@ class AttendanceCount(SyncedRow, table=True):
     online: int
 
     def get_partition_key(self) -> str:
-        return f"reports:{format_month(self.date)}"
+        return get_month_partition_key(format_month(self.date))
 
 
 class ReportReminder(SyncedRow, table=True):

@@ -72,7 +72,7 @@ class MergeableRow(WeekRow):
     """A row on which edits to different fields do not conflict; see `merging.py`."""
 
     # `{"version", "device_id"}` of the last edit, by field name or position key.
-    field_edits: dict[str, dict[str, Any]] = Field(default_factory=dict, sa_type=JSONB)
+    field_edits: dict[str, dict[str, Any]] = Field(default={}, sa_type=JSONB)
 
 
 class Meeting(MergeableRow, table=True):
@@ -91,7 +91,7 @@ class Meeting(MergeableRow, table=True):
     no_meeting_reason: str = ""
     bible_reading: str = ""
     classroom_count: int = 0
-    part_order: list[UUID] = Field(default_factory=list, sa_type=ARRAY(Uuid))
+    part_order: list[UUID] = Field(default=[], sa_type=ARRAY(Uuid))
 
     @property
     def is_held(self) -> bool:
@@ -112,7 +112,7 @@ class Part(MergeableRow, table=True):
     assignee_id: UUID | None = declare_reference("people", nullable=True)
     assistant_id: UUID | None = declare_reference("people", nullable=True)
     # `{"assignee_id", "assistant_id"}` for each auxiliary classroom, in order.
-    classrooms: list[dict[str, str | None]] = Field(default_factory=list, sa_type=JSONB)
+    classrooms: list[dict[str, str | None]] = Field(default=[], sa_type=JSONB)
     speaker_external: str = ""
     # A visiting speaker's congregation, or the host of an outgoing talk.
     external_congregation: str = ""
