@@ -3,6 +3,7 @@ import type { Locator } from '@playwright/test';
 import { getLocale, LANGUAGES } from '../src/i18n';
 import { MIN_TOUCH_SIZE } from '../src/theme/tokens';
 import { expect, test } from './support/fixtures';
+import { openGroups } from './support/people';
 
 const TAB_NAMES = ['Schedules', 'Ministry', 'Reports'] as const;
 const NARROW_VIEWPORT = { width: 320, height: 640 };
@@ -36,6 +37,20 @@ for (const language of LANGUAGES) {
     }
   });
 }
+
+test('a form scrolls to an invalid picker field', async ({ seed, openPhone }) => {
+  const phone = await openPhone((await seed()).logins.admin, { viewport: { width: 320, height: 320 } });
+  await openGroups(phone);
+  await phone.press('North');
+  await phone.press('Edit group');
+  await phone.press('Overseer');
+  await phone.fill('Search', 'Noah');
+  await phone.press('Noah Kimani', 'radio');
+
+  await phone.press('Save');
+
+  await expect(phone.getText('Choose someone other than the overseer.')).toBeInViewport();
+});
 
 // The other tests run with reduced motion.
 test('a sheet opens and closes with animations enabled', async ({ seed, openPhone }) => {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, MIN_TOUCH_SIZE, RADIUS, SPACING, tintColor, useTheme } from '../theme';
+import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -19,11 +20,19 @@ export function Chip({ label, isSelected, onPress, color, role = 'radio' }: Chip
   const activeColor = color ?? 'accent';
   const isTinted = isSelected || color !== undefined;
   const backgroundColor = isTinted ? tintColor(colors[activeColor]) : colors.surfaceRaised;
+  const labelColor = isTinted ? activeColor : 'text';
   const borderColor = isSelected ? colors[activeColor] : 'transparent';
   return (
     <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, { backgroundColor, borderColor }]}>
-        <Text variant="secondaryStrong" color={isTinted ? activeColor : 'text'}>
+        {role === 'checkbox' && (
+          <Icon
+            name={isSelected ? 'checkmark' : 'add'}
+            color={isSelected ? labelColor : 'textMuted'}
+            size={16}
+          />
+        )}
+        <Text variant="secondaryStrong" color={labelColor} style={styles.label}>
           {label}
         </Text>
       </View>
@@ -38,5 +47,14 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xs,
     justifyContent: 'center',
   },
-  chip: { paddingHorizontal: SPACING.md, paddingVertical: 7, borderRadius: RADIUS.control, borderWidth: 1 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 7,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+  label: { flexShrink: 1 },
 });

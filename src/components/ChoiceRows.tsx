@@ -26,7 +26,12 @@ export function CheckboxRow({ isChecked, onChange, ...props }: ChoiceRowProps): 
 }
 
 export function RadioRow({ isChecked, onChange, ...props }: ChoiceRowProps): ReactElement {
-  const icon = isChecked ? <Icon name="checkmark" /> : null;
+  const icon = (
+    <Icon
+      name={isChecked ? 'radio-button-on' : 'radio-button-off'}
+      color={isChecked ? 'accent' : 'textMuted'}
+    />
+  );
   return (
     <ListRow
       role="radio"

@@ -16,7 +16,7 @@ interface SectionTitleProps {
 export function SectionTitle({ title, action }: SectionTitleProps): ReactElement {
   return (
     <Row justify="space-between" wrap gap="none" style={styles.title}>
-      <Text variant="title" role="heading" style={styles.text}>
+      <Text variant="title" role="heading" style={[styles.text, styles.titleText]}>
         {title}
       </Text>
       {action && <Button variant="text" isCompact {...action} />}
@@ -53,6 +53,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
     alignContent: 'center',
   },
+  titleText: { paddingVertical: SPACING.sm },
   label: { marginBottom: -SPACING.xs, marginTop: SPACING.xs },
   text: { flexShrink: 1 },
   upperCase: { textTransform: 'uppercase', letterSpacing: 0.6 },

@@ -1,5 +1,5 @@
-import { type ReactElement, useEffect, useRef } from 'react';
-import { Keyboard, ScrollView, type ScrollViewProps, TextInput } from 'react-native';
+import { createContext, type ReactElement, useCallback, useEffect, useRef } from 'react';
+import { Keyboard, ScrollView, type ScrollViewProps, TextInput, type View } from 'react-native';
 
 /** Leaves room for the hint or error below an input. */
 const INPUT_MARGIN = 36;
@@ -15,13 +15,16 @@ export function getRevealDistance(input: VerticalExtent, viewport: VerticalExten
   return Math.max(Math.min(overflow, input.top - viewport.top), 0);
 }
 
+/** Scrolls the surrounding `InputScrollView` so that `view` is at its top. */
+export const ScrollToViewContext = createContext<((view: View) => void) | null>(null);
+
 interface InputScrollViewProps extends ScrollViewProps {
   /** A change scrolls back to the top. */
   scrollKey?: string;
 }
 
 /** Keeps the focused input in view when the keyboard shrinks the viewport or the input grows. */
-export function InputScrollView({ scrollKey, ...props }: InputScrollViewProps): ReactElement {
+export function InputScrollView({ scrollKey, children, ...props }: InputScrollViewProps): ReactElement {
   const scrollView = useRef<ScrollView>(null);
   const scrollOffset = useRef(0);
   const hasFocusedInput = useRef(false);
@@ -40,6 +43,16 @@ export function InputScrollView({ scrollKey, ...props }: InputScrollViewProps): 
       });
     });
   }
+
+  const scrollToView = useCallback((view: View) => {
+    // With the keyboard open, the next layout would scroll back to the focused input.
+    Keyboard.dismiss();
+    scrollView.current?.getNativeScrollRef()?.measureInWindow((_x, viewportTop) => {
+      view.measureInWindow((_viewX, top) => {
+        scrollView.current?.scrollTo({ y: scrollOffset.current + top - viewportTop });
+      });
+    });
+  }, []);
 
   useEffect(() => {
     if (scrollOffset.current > 0) {
@@ -71,6 +84,8 @@ export function InputScrollView({ scrollKey, ...props }: InputScrollViewProps): 
       onLayout={revealFocusedInput}
       onContentSizeChange={revealFocusedInput}
       {...props}
-    />
+    >
+      <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+    </ScrollView>
   );
 }

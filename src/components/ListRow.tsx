@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { type ColorName, createStyles, SPACING, tintColor, useIsLargeText } from '../theme';
+import { Avatar } from './Avatar';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -17,7 +18,9 @@ export interface ListRowProps extends Pick<
   overline?: string;
   icon?: IconName;
   iconColor?: ColorName;
-  /** An avatar or a date tile, in place of `icon`. */
+  /** Starts the row with the initials of `title`, except at large text sizes, where a name needs the width. */
+  hasAvatar?: boolean;
+  /** A date tile or another picture, in place of `icon`. */
   leading?: ReactNode;
   /** A badge, a value or a button. At large text sizes it moves below the title. */
   trailing?: ReactNode;
@@ -38,6 +41,7 @@ export function ListRow(props: ListRowProps): ReactElement {
     overline,
     icon,
     iconColor,
+    hasAvatar,
     leading,
     trailing,
     accessory,
@@ -52,6 +56,7 @@ export function ListRow(props: ListRowProps): ReactElement {
   const content = (
     <>
       {icon ? <Icon name={icon} color={iconColor} /> : leading}
+      {hasAvatar && !isLargeText && <Avatar name={title} />}
       <View style={styles.text}>
         {overline ? (
           <Text variant="secondary" color="textMuted">

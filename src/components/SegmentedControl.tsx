@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Animated, View } from 'react-native';
 
-import { createStyles, MIN_TOUCH_SIZE, RADIUS } from '../theme';
+import { createStyles, MIN_TOUCH_SIZE, RADIUS, tintColor } from '../theme';
 import { type SegmentMotion, useSegmentMotion, useSegmentTransition } from './segmentMotion';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -10,6 +10,8 @@ interface SegmentedControlProps<Value> {
   options: { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** For a control below another one, or inside a section. */
+  isSecondary?: boolean;
   /** From `useSegmentMotion`, for a control that remounts when `value` changes. */
   motion?: SegmentMotion;
 }
@@ -18,6 +20,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  isSecondary,
   motion: parentMotion,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
@@ -25,6 +28,8 @@ export function SegmentedControl<Value extends string | number>({
   const ownMotion = useSegmentMotion();
   const motion = parentMotion ?? ownMotion;
   useSegmentTransition(motion, selectedIndex);
+  const selectedColor = isSecondary ? 'accent' : 'onPrimary';
+  const selectedStyle = isSecondary ? styles.selectedSecondary : styles.selected;
   // The highlight is a child of the selected segment, and slides there from the previous one.
   const highlightPosition = { transform: [{ translateX: motion.highlightOffset }] };
 
@@ -45,12 +50,12 @@ export function SegmentedControl<Value extends string | number>({
               !isSelected && styles.aboveHighlight,
             ]}
           >
-            <Animated.View style={[styles.highlight, isSelected && styles.selected, highlightPosition]} />
+            <Animated.View style={[styles.highlight, isSelected && selectedStyle, highlightPosition]} />
             <Text
               variant="secondaryStrong"
               maxScale={1.4}
               align="center"
-              color={isSelected ? 'onPrimary' : 'textMuted'}
+              color={isSelected ? selectedColor : 'textMuted'}
             >
               {option.label}
             </Text>
@@ -80,8 +85,13 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: HIGHLIGHT_INSET,
     paddingHorizontal: HIGHLIGHT_INSET + 2,
   },
-  half: { minWidth: '46%' },
+  half: { minWidth: '49.5%' },
   aboveHighlight: { zIndex: 1 },
   highlight: { position: 'absolute', inset: HIGHLIGHT_INSET, borderRadius: RADIUS.control },
   selected: { backgroundColor: colors.primary },
+  selectedSecondary: {
+    borderWidth: 1,
+    borderColor: colors.accent,
+    backgroundColor: tintColor(colors.accent),
+  },
 }));

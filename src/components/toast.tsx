@@ -16,7 +16,7 @@ interface ToastAction {
   onPress: () => void;
 }
 
-function show(type: 'success' | 'error', message: string, action?: ToastAction): void {
+function showMessage(type: 'success' | 'error', message: string, action?: ToastAction): void {
   const visibilityTime = type === 'error' || action ? LONG_DURATION_MS : SHORT_DURATION_MS;
   Toast.show({ type, text1: message, visibilityTime, props: { action } });
   AccessibilityInfo.announceForAccessibility(message);
@@ -24,11 +24,11 @@ function show(type: 'success' | 'error', message: string, action?: ToastAction):
 
 /** `action` is for Undo. */
 export function showToast(message: string, action?: ToastAction): void {
-  show('success', message, action);
+  showMessage('success', message, action);
 }
 
 export function showErrorToast(message: string, action?: ToastAction): void {
-  show('error', message, action);
+  showMessage('error', message, action);
 }
 
 function ToastBody({
@@ -79,6 +79,9 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     borderRadius: RADIUS.card,
+    // In the dark theme, a toast has the colour of the banners and controls below it.
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.textMuted,
     backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
     boxShadow: '0 4px 16px #00000047',
   },

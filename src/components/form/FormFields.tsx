@@ -11,6 +11,7 @@ import { useLocale } from '../../i18n';
 import { RowCard } from '../Card';
 import { SwitchRow } from '../ChoiceRows';
 import type { Option } from '../OptionSheet';
+import { FocusTarget } from './FocusTarget';
 import { ChipsField, DateTimeField, SelectField } from './PickerFields';
 import { checkRules, type FieldRules } from './rules';
 import { type InputOptions, NumberField, TextField } from './TextField';
@@ -69,18 +70,28 @@ export function FormFields<Values extends FieldValues>({
         return <Input {...common} ref={field.ref} {...returnKey} {...definition.input} />;
       }
       case 'select':
-        return <SelectField {...common} options={definition.options} />;
+        return (
+          <FocusTarget ref={field.ref}>
+            <SelectField {...common} options={definition.options} />
+          </FocusTarget>
+        );
       case 'chips':
-        return <ChipsField {...common} options={definition.options} />;
+        return (
+          <FocusTarget ref={field.ref}>
+            <ChipsField {...common} options={definition.options} />
+          </FocusTarget>
+        );
       case 'date':
       case 'time':
         return (
-          <DateTimeField
-            {...common}
-            mode={definition.kind}
-            initialValue={definition.initialValue}
-            isClearable={definition.isClearable}
-          />
+          <FocusTarget ref={field.ref}>
+            <DateTimeField
+              {...common}
+              mode={definition.kind}
+              initialValue={definition.initialValue}
+              isClearable={definition.isClearable}
+            />
+          </FocusTarget>
         );
       case 'switch':
         return (

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { useLocale } from '../../i18n';
 import { toggleItem } from '../../lib/collections';
+import { getLocalDate } from '../../lib/dates';
 import { usePlatform } from '../../platform/context';
 import { MIN_TOUCH_SIZE, SPACING } from '../../theme';
 import { Chip } from '../Chip';
@@ -95,7 +96,7 @@ export function DateTimeField({
   isClearable,
   ...frame
 }: DateTimeFieldProps): ReactElement {
-  const { DateTimePicker } = usePlatform();
+  const { DateTimePicker, getDeviceSettings } = usePlatform();
   const { formatDate } = useLocale();
   const [isOpen, setIsOpen] = useState(false);
   const isDate = mode === 'date';
@@ -118,7 +119,11 @@ export function DateTimeField({
         <DateTimePicker
           title={frame.label}
           mode={mode}
-          value={value ?? initialValue ?? (isDate ? new Date().toISOString().slice(0, 10) : '10:00')}
+          value={
+            value ??
+            initialValue ??
+            (isDate ? getLocalDate(Date.now(), getDeviceSettings().timeZone) : '10:00')
+          }
           onSelect={selectValue}
           onCancel={() => setIsOpen(false)}
         />
@@ -153,6 +158,6 @@ export function ChipsField<Value>({
 
 const styles = StyleSheet.create({
   picker: { flex: 1, minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: SPACING.sm },
   chips: { columnGap: SPACING.sm },
 });

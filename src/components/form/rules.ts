@@ -9,6 +9,22 @@ export interface FieldRules {
   maximum?: number;
 }
 
+/** Counts the code points of a text, as the server does. A chosen value counts as 1. */
+function getLength(value: unknown): number {
+  if (typeof value === 'string') {
+    return [...value.trim()].length;
+  }
+  if (Array.isArray(value)) {
+    return value.length;
+  }
+  return value === null ? 0 : 1;
+}
+
+/** An empty `email` is valid; `isRequired` rejects it. */
+export function checkEmail(email: string, t: Translate): string | undefined {
+  return /^([^@\s]+@[^@\s]+\.[^@\s]+)?$/.test(email.trim()) ? undefined : t('common.validation.email');
+}
+
 /** Returns the message for the first rule that `value` breaks. */
 export function checkRules(value: unknown, rules: FieldRules, t: Translate): string | undefined {
   const { minLength = 0, maxLength = Infinity, minimum = 0, maximum = Number.MAX_SAFE_INTEGER } = rules;
@@ -17,12 +33,7 @@ export function checkRules(value: unknown, rules: FieldRules, t: Translate): str
       ? undefined
       : t('common.validation.range', { minimum, maximum });
   }
-  const length =
-    typeof value === 'string'
-      ? [...value.trim()].length
-      : Array.isArray(value)
-        ? value.length
-        : Number(value !== null);
+  const length = getLength(value);
   if (length === 0 && (rules.isRequired || minLength > 0)) {
     return t('common.validation.required');
   }

@@ -4,26 +4,32 @@ import { useRef } from 'react';
 import { useLocale } from '../../i18n';
 import { useConfirm } from '../confirm';
 
+/** Returns a function that asks whether to discard unsaved input. */
+export function useConfirmDiscard(): () => Promise<boolean> {
+  const { t } = useLocale();
+  const confirm = useConfirm();
+  return () =>
+    confirm({
+      title: t('common.discard.title'),
+      message: t('common.discard.message'),
+      confirmLabel: t('common.discard.confirm'),
+      cancelLabel: t('common.discard.cancel'),
+    });
+}
+
 /**
  * Asks before the screen closes with unsaved input, or calls `showPreviousStep` if it is given.
  * Returns a function that closes the screen without either.
  */
 export function useDiscardPrompt(hasUnsavedInput: boolean, showPreviousStep?: () => void): () => void {
-  const { t } = useLocale();
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const isClosingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    const question = {
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-      cancelLabel: t('common.discard.cancel'),
-    };
     if (showPreviousStep && !isClosingAllowed.current) {
       showPreviousStep();
-    } else if (isClosingAllowed.current || (await confirm(question))) {
+    } else if (isClosingAllowed.current || (await confirmDiscard())) {
       navigation.dispatch(data.action);
     }
   });
