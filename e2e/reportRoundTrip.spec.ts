@@ -7,8 +7,10 @@ import { chooseCsvFile } from './support/people';
 import type { Phone } from './support/Phone';
 import { openReports } from './support/reports';
 
+const COMMENTS = ['=1+1; "a", b', '01711234567'];
+
 async function importReports(phone: Phone, csv: string): Promise<void> {
-  await phone.press('Import earlier reports');
+  await phone.press('Import past reports');
   await chooseCsvFile(phone, csv);
   await phone.press('Continue');
   await phone.press(/^Import \d+ reports/);
@@ -28,7 +30,11 @@ for (const language of ['en', 'de', 'es', 'fr'] as const) {
     const { logins, tables } = await seed(({ tables: seededTables, elderId }) => {
       reports = listExportedReports(seededTables, ['2026-12'])
         .filter(report => !report.isLate)
-        .map(report => ({ ...report, comment: '=1+1; "a", b', enteredById: elderId }));
+        .map((report, index) => ({
+          ...report,
+          comment: COMMENTS[index % COMMENTS.length],
+          enteredById: elderId,
+        }));
       Object.assign(seededTables, { serviceReports: {}, pioneerEnrolments: {} });
     });
     const phone = await openReports(await openPhone(logins.admin));

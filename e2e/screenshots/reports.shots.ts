@@ -20,6 +20,7 @@ test('my report', async ({ seed, openPhone, t, capture }) => {
   await phone.press(DECEMBER);
   await capture(phone, 'reports-mine-waiting');
 
+  await phone.getText(t('reports.mine.saved')).waitFor({ state: 'hidden' });
   await phone.press(t('reports.mine.card'));
   await capture(phone, 'reports-card');
   await phone.press(t('common.previous.year'));
@@ -60,6 +61,10 @@ test('congregation reports', async ({ seed, openPhone, t, capture }) => {
   await phone.press(t('reports.export.cards'));
   await capture(phone, 'reports-export-cards');
   await phone.press(t('common.close'));
+  await phone.press(t('reports.export.title'));
+  await phone.press(t('reports.export.csv'));
+  await capture(phone, 'reports-export-csv');
+  await phone.press(t('common.close'));
 
   await phone.press(t('reports.tabs.mine'), 'tab');
   await capture(phone, 'reports-mine-elder');
@@ -92,8 +97,9 @@ test('report details', async ({ seed, openPhone, t, capture }) => {
   await phone.press(t('common.next.month'));
   await capture(phone, 'reports-attendance');
   await phone.press(new RegExp(t('reports.state.missing')));
+  await phone.fill(t('reports.attendance.inPerson'), '104');
   await capture(phone, 'reports-attendance-form');
-  await phone.press(t('common.back'));
+  await phone.press(t('common.save'));
   await phone.press(t('common.back'));
 
   await phone.press(t('reports.pioneers.title'));

@@ -1,14 +1,18 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useForm } from 'react-hook-form';
+import { Controller, useForm, useWatch } from 'react-hook-form';
 
 import { FIELD_RULES } from '../../api/metadata';
 import type { MeetingKind } from '../../api/types';
+import { RowCard } from '../../components/Card';
 import { useConfirm } from '../../components/confirm';
-import { FormFields } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
+import { checkRules } from '../../components/form/rules';
+import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
+import { sumBy } from '../../lib/collections';
 import { getMonth } from '../../lib/dates';
 import { deriveId } from '../../lib/ids';
 import { useSubmitFormMutation } from '../../store/hooks';
@@ -16,6 +20,7 @@ import { getCongregation } from '../../store/selectors';
 import type { Tables } from '../../sync/tables';
 import { HistoryState } from './HistoryState';
 import { deleteAttendance, saveAttendance } from './mutations';
+import { StepperRow } from './StepperRow';
 import type { AttendanceCount } from './types';
 import { useReportTables } from './useReportTables';
 
@@ -55,6 +60,30 @@ function AttendanceForm({ tables, date, kind }: AttendanceFormParams & { tables:
     defaultValues: { inPerson: count?.inPerson ?? null, online: count?.online ?? null },
   });
 
+  const figures = useWatch({ control: form.control, name: ['inPerson', 'online'] });
+
+  function renderStepper(name: keyof AttendanceFormValues): ReactElement {
+    const isRequired = name === 'inPerson';
+    return (
+      <Controller
+        control={form.control}
+        name={name}
+        rules={{ validate: value => checkRules(value, { ...RULES[name], isRequired }, t) }}
+        render={({ field, fieldState }) => (
+          <StepperRow
+            ref={field.ref}
+            label={t(`reports.attendance.${name}`)}
+            maximum={RULES[name].maximum}
+            autoFocus={isRequired && !count}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+    );
+  }
+
   function saveCount({ inPerson, online }: AttendanceFormValues): Promise<boolean> {
     const id = count?.id ?? deriveId(getCongregation(tables).id, `attendance:${date}:${kind}`);
     return submitMutation(saveAttendance, { id, date, kind, inPerson: inPerson ?? 0, online: online ?? 0 });
@@ -79,24 +108,17 @@ function AttendanceForm({ tables, date, kind }: AttendanceFormParams & { tables:
         count && { label: t('reports.attendance.delete'), onDelete: () => confirmDeletion(count) }
       }
     >
-      <FormFields
-        form={form}
-        fields={[
-          {
-            kind: 'number',
-            name: 'inPerson',
-            label: t('reports.attendance.inPerson'),
-            rules: { ...RULES.inPerson, isRequired: true },
-            input: { autoFocus: !count },
-          },
-          {
-            kind: 'number',
-            name: 'online',
-            label: t('reports.attendance.online'),
-            rules: RULES.online,
-          },
-        ]}
-      />
+      <RowCard>
+        {renderStepper('inPerson')}
+        {renderStepper('online')}
+      </RowCard>
+      <RowCard>
+        <ListRow
+          icon="people-outline"
+          title={t('reports.columns.total')}
+          accessory={<Text variant="figure">{sumBy(figures, figure => figure ?? 0)}</Text>}
+        />
+      </RowCard>
     </FormScreen>
   );
 }

@@ -96,8 +96,8 @@ export function CongregationReports({
         {isAdmin && (
           <ListRow
             icon="download-outline"
-            title={t('reports.import.title')}
-            subtitle={t('reports.import.summary')}
+            title={t('imports.reports.title')}
+            subtitle={t('imports.description')}
             onPress={() => navigation.navigate('ImportFile', { kind: 'reports' })}
           />
         )}

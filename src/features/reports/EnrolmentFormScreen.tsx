@@ -49,13 +49,11 @@ export function EnrolmentFormScreen({ route }: StaticScreenProps<EnrolmentFormPa
     defaultValues: { personId, category, startMonth, endMonth, monthlyGoal },
   });
   const chosenStartMonth = useWatch({ control: form.control, name: 'startMonth' });
-  const monthOptions = listMonthsUntil(
-    addMonths(currentMonth, FUTURE_MONTH_COUNT),
-    HISTORY_YEAR_COUNT * 12,
-  ).map(value => ({
-    value,
-    label: formatMonthTitle(value, locale),
-  }));
+  const recentMonths = listMonthsUntil(addMonths(currentMonth, FUTURE_MONTH_COUNT), HISTORY_YEAR_COUNT * 12);
+  // The months of an old enrolment can precede `recentMonths`.
+  const monthOptions = [...new Set([startMonth, endMonth ?? startMonth, ...recentMonths])]
+    .sort()
+    .map(value => ({ value, label: formatMonthTitle(value, locale) }));
 
   // A category brings its usual goal and, in a new enrolment, its usual duration: one month, or continuous.
   useEffect(

@@ -96,7 +96,13 @@ export function MonthReportsScreen({
         })}
         getKey={({ person }) => person.id}
         renderItem={({ person, report }) => (
-          <ReportRow title={getFullName(person)} report={report} onPress={() => openReport(person.id)} />
+          <ReportRow
+            hasAvatar
+            isStateImplied
+            title={getFullName(person)}
+            report={report}
+            onPress={() => openReport(person.id)}
+          />
         )}
         emptyState={
           source.isComplete ? (

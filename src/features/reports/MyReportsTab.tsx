@@ -17,6 +17,7 @@ import { MyMonthReport } from './MyMonthReport';
 import { Panel } from './Panel';
 import { selectOwnQueuedReports } from './queuedReports';
 import { getFormMonth } from './reporters';
+import { findReport } from './reportIndex';
 import { ServiceYearCard } from './ServiceYearCard';
 import type { ReportsTabProps } from './types';
 
@@ -42,9 +43,13 @@ export function MyReportsTab({
   const month = months.find(candidate => candidate === requestedMonth) ?? defaultMonth;
   const serviceYear = getServiceYear(month);
 
+  // The status of a report that was just sent or refused is at the top, and its button far below.
+  const scrollKey = findReport(tables, personId, month) ? 'report' : 'form';
+
   return (
-    <Screen isRoot {...screenProps}>
+    <Screen isRoot scrollKey={scrollKey} {...screenProps}>
       <SegmentedControl
+        isSecondary={Boolean(screenProps.toolbar)}
         options={months.map(value => ({ value, label: formatMonthTitle(value, locale, 'month') }))}
         value={month}
         onChange={onMonthChange}

@@ -1,7 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { Avatar } from '../../components/Avatar';
 import { Chip } from '../../components/Chip';
 import { ChipBar } from '../../components/ChipBar';
 import { EmptyState } from '../../components/EmptyState';
@@ -19,6 +18,7 @@ import { selectSortedPeople } from '../people/selectors';
 import { ACTIVITY_MONTH_COUNT, type ActivityStatus, filterByStatus, listActivities } from './activity';
 import { formatMonthTitle } from './describeReport';
 import { HistoryState } from './HistoryState';
+import { ParticipationStrip } from './ParticipationStrip';
 import { useReportTables } from './useReportTables';
 
 const FILTERS = [
@@ -65,18 +65,23 @@ export function PublisherActivityScreen({ route }: StaticScreenProps<{ month: st
         }
         sections={[{ items: filterByStatus(activities, shownStatus) }]}
         getKey={({ person }) => person.id}
-        renderItem={({ person, participatedMonthCount, monthCount }) => (
+        renderItem={({ person, participation }) => (
           <ListRow
-            leading={<Avatar name={getFullName(person)} />}
+            hasAvatar
             title={getFullName(person)}
             subtitle={joinDetails([
-              t('reports.activity.months', { participated: participatedMonthCount, count: monthCount }),
+              t('reports.activity.months', {
+                participated: participation.filter(Boolean).length,
+                count: participation.length,
+              }),
               findRecord(source.tables.groups, person.groupId)?.name,
             ])}
             onPress={() =>
               navigation.navigate('RecordCard', { personId: person.id, serviceYear: getServiceYear(month) })
             }
-          />
+          >
+            <ParticipationStrip participation={participation} />
+          </ListRow>
         )}
         emptyState={
           source.isComplete ? (

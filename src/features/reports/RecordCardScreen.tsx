@@ -99,7 +99,7 @@ export function RecordCardScreen({
             </RowCard>
           )}
           <RowCard>
-            {rows.map(renderRow)}
+            {rows.filter(({ month }) => month <= currentMonth).map(renderRow)}
             {totalHours > 0 && (
               <ListRow
                 title={t('reports.card.totalHours')}

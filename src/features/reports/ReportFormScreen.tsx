@@ -3,8 +3,8 @@ import { type ReactElement, useState } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { useConfirm } from '../../components/confirm';
 import { FormScreen } from '../../components/form/FormScreen';
+import { useConfirmDiscard } from '../../components/form/useDiscardPrompt';
 import { Screen } from '../../components/Screen';
 import { showToast } from '../../components/toast';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
@@ -60,7 +60,7 @@ function ReportEntry({
   const locale = useLocale();
   const { t } = locale;
   const navigation = useNavigation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const people = useAppSelector(state => selectSortedPeople(state, locale));
   const isLate = getEntryMode(tables, personId, month, useAppSelector(selectToday)) === 'late';
   const { form, category, saveReport } = useReportForm(tables, personId, month, isLate);
@@ -91,12 +91,7 @@ function ReportEntry({
   }
 
   async function skipPerson(): Promise<void> {
-    const question = {
-      title: t('common.discard.title'),
-      message: t('common.discard.message'),
-      confirmLabel: t('common.discard.confirm'),
-    };
-    if (!form.formState.isDirty || (await confirm(question))) {
+    if (!form.formState.isDirty || (await confirmDiscard())) {
       showNextPerson({ isSaved: false });
     }
   }

@@ -10,15 +10,18 @@ import { describeReport, STATE_COLORS } from './describeReport';
 import { getReportState } from './reporters';
 import type { ReportCategory, ServiceReport } from './types';
 
-interface ReportRowProps extends Pick<ListRowProps, 'title' | 'onPress'> {
+interface ReportRowProps extends Pick<ListRowProps, 'title' | 'hasAvatar' | 'onPress'> {
   report: ServiceReport | undefined;
   /** The category that the row does not repeat. */
   impliedCategory?: ReportCategory;
+  /** True in a section whose label names the report's state. */
+  isStateImplied?: boolean;
 }
 
 export function ReportRow({
   report,
   impliedCategory = 'publisher',
+  isStateImplied,
   ...rowProps
 }: ReportRowProps): ReactElement {
   const locale = useLocale();
@@ -33,7 +36,7 @@ export function ReportRow({
         isWaiting ? (
           <WaitingBadge recordId={report?.id} />
         ) : (
-          <Badge color={STATE_COLORS[state]} label={locale.t(`reports.state.${state}`)} />
+          !isStateImplied && <Badge color={STATE_COLORS[state]} label={locale.t(`reports.state.${state}`)} />
         )
       }
     >

@@ -42,7 +42,7 @@ export function ReportSummaryCard({ report, status }: ReportSummaryCardProps): R
       <ListRow
         key={name}
         title={t(`reports.figures.${name}`)}
-        trailing={<Text variant="figureSmall">{value}</Text>}
+        accessory={<Text variant="figureSmall">{value}</Text>}
       />
     );
   }
@@ -62,7 +62,7 @@ export function ReportSummaryCard({ report, status }: ReportSummaryCardProps): R
       </Stack>
       <ListRow
         title={t('reports.form.sharedInMinistry')}
-        trailing={<Text variant="bodyStrong">{t(report.participated ? 'common.yes' : 'common.no')}</Text>}
+        accessory={<Text variant="bodyStrong">{t(report.participated ? 'common.yes' : 'common.no')}</Text>}
       />
       {report.participated && renderFigure('studies', report.studies)}
       {hours !== null && renderFigure('hours', hours)}

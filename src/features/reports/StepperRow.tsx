@@ -15,6 +15,7 @@ const MAX_DIGIT_COUNT = 4;
 
 interface StepperRowProps extends FieldProps<number | null> {
   maximum: number;
+  autoFocus?: boolean;
   ref?: Ref<TextInput>;
 }
 
@@ -26,6 +27,7 @@ export function StepperRow({
   onChange,
   error,
   maximum,
+  autoFocus,
   ref,
 }: StepperRowProps): ReactElement {
   const { t } = useLocale();
@@ -73,8 +75,14 @@ export function StepperRow({
             maxLength={MAX_DIGIT_COUNT}
             keyboardType="number-pad"
             returnKeyType="done"
+            autoFocus={autoFocus}
             selectTextOnFocus
-            style={[styles.input, isLargeText && styles.wideInput, Boolean(error) && styles.invalid]}
+            style={[
+              styles.input,
+              maximum > 999 && styles.fourDigitInput,
+              isLargeText && styles.wideInput,
+              Boolean(error) && styles.invalid,
+            ]}
           />
           {renderStepButton('increase', Math.min(number + 1, maximum))}
         </Row>
@@ -97,6 +105,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surfaceRaised,
   },
   input: { width: 60, minHeight: MIN_TOUCH_SIZE, padding: 0, textAlign: 'center' },
+  fourDigitInput: { width: 72 },
   wideInput: { width: 104 },
   invalid: { color: colors.primaryText },
 }));

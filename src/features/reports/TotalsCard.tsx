@@ -7,7 +7,7 @@ import { SectionTitle } from '../../components/Headings';
 import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { showToast } from '../../components/toast';
-import { Touchable } from '../../components/Touchable';
+import { Touchable, type TouchableProps } from '../../components/Touchable';
 import { useLocale } from '../../i18n';
 import { usePlatform } from '../../platform/context';
 import type { Tables } from '../../sync/tables';
@@ -40,15 +40,29 @@ export function TotalsCard({ tables, month, totals }: TotalsCardProps): ReactEle
     showToast(message);
   }
 
+  function getCopyProps(label: string, value: number | null): TouchableProps {
+    return {
+      'aria-label': t('reports.totals.copyFigure', { label, value: value ?? NO_FIGURE }),
+      disabled: value === null,
+      onPress: () => copyWithToast(String(value), t('reports.totals.copiedFigure', { value })),
+    };
+  }
+
+  function renderHeadline(name: (typeof HEADLINE_TOTALS)[number]): ReactElement {
+    const label = t(`reports.totals.${name}`);
+    return (
+      <Touchable key={name} {...getCopyProps(label, totals[name])} style={styles.headline}>
+        <Text variant="figure">{totals[name] ?? NO_FIGURE}</Text>
+        <Text variant="secondary" color="textMuted" maxScale={1.4}>
+          {label}
+        </Text>
+      </Touchable>
+    );
+  }
+
   function renderFigure(label: string, value: number | null): ReactElement {
     return (
-      <Touchable
-        key={label}
-        aria-label={t('reports.totals.copyFigure', { label, value: value ?? NO_FIGURE })}
-        disabled={value === null}
-        onPress={() => copyWithToast(String(value), t('reports.totals.copiedFigure', { value }))}
-        style={[cellStyle, styles.figure]}
-      >
+      <Touchable key={label} {...getCopyProps(label, value)} style={[cellStyle, styles.figure]}>
         <Text variant="bodyStrong" color={value === null ? 'textMuted' : 'text'} maxScale={1.6}>
           {value ?? NO_FIGURE}
         </Text>
@@ -56,10 +70,10 @@ export function TotalsCard({ tables, month, totals }: TotalsCardProps): ReactEle
     );
   }
 
-  function renderRow(label: string, cells: ReactNode, isStacked = isLargeText): ReactElement {
+  function renderRow(label: string, cells: ReactNode): ReactElement {
     return (
       <Row key={label} gap="none" wrap justify="flex-end" style={styles.row}>
-        <View style={isStacked ? styles.stackedLabel : styles.label}>
+        <View style={isLargeText ? styles.stackedLabel : styles.label}>
           {label ? (
             <Text variant="secondary" style={styles.labelText}>
               {label}
@@ -81,10 +95,9 @@ export function TotalsCard({ tables, month, totals }: TotalsCardProps): ReactEle
         }}
       />
       <RowCard>
-        {HEADLINE_TOTALS.map(name => {
-          const label = t(`reports.totals.${name}`);
-          return renderRow(label, renderFigure(label, totals[name]), false);
-        })}
+        <Row align="flex-start" style={styles.row}>
+          {HEADLINE_TOTALS.map(renderHeadline)}
+        </Row>
         {renderRow(
           '',
           TOTAL_FIGURES.map(figure => (
@@ -119,6 +132,7 @@ export function TotalsCard({ tables, month, totals }: TotalsCardProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14 },
+  headline: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
   label: { flex: 1 },
   stackedLabel: { width: '100%' },
   labelText: { paddingVertical: SPACING.xs },

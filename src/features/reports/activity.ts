@@ -11,16 +11,15 @@ export type ActivityStatus = 'active' | 'irregular' | 'inactive';
 interface Activity {
   person: Person;
   status: ActivityStatus;
-  participatedMonthCount: number;
-  /** Of the six months, those in which the person was a publisher. */
-  monthCount: number;
+  /** Whether the person participated, for each of the six months in which they were a publisher. */
+  participation: boolean[];
 }
 
-function getActivityStatus(participatedMonthCount: number, monthCount: number): ActivityStatus {
-  if (participatedMonthCount === 0) {
+function getActivityStatus(participation: boolean[]): ActivityStatus {
+  if (!participation.includes(true)) {
     return 'inactive';
   }
-  return participatedMonthCount < monthCount ? 'irregular' : 'active';
+  return participation.includes(false) ? 'irregular' : 'active';
 }
 
 /** Each publisher's activity over the six months that end with `month`. Keeps the order of `people`. */
@@ -31,17 +30,10 @@ export function listActivities(tables: Tables, month: string, people?: Person[])
   }));
   return listReporters(tables, month, people).map(({ person }) => {
     const publisherSince = findRecord(tables.profiles, person.id)?.publisherSince ?? '';
-    const publisherMonths = months.filter(entry => entry.month >= publisherSince);
-    const monthCount = publisherMonths.length;
-    const participatedMonthCount = publisherMonths.filter(
-      ({ reports }) => reports.get(person.id)?.participated,
-    ).length;
-    return {
-      person,
-      status: getActivityStatus(participatedMonthCount, monthCount),
-      participatedMonthCount,
-      monthCount,
-    };
+    const participation = months
+      .filter(entry => entry.month >= publisherSince)
+      .map(({ reports }) => reports.get(person.id)?.participated === true);
+    return { person, status: getActivityStatus(participation), participation };
   });
 }
 

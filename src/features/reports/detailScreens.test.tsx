@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { deleteRecords } from '../../sync/tables';
+import { deleteRecords, putRecords } from '../../sync/tables';
 import {
   getTestCongregation,
   pressButton,
@@ -8,6 +8,7 @@ import {
   renderScreen,
   typeInto,
 } from '../../testing/renderScreen';
+import { buildEnrolment } from '../../testing/reports';
 import { ALL_GROUPS } from './groupProgress';
 import { listEnrolments } from './pioneers';
 import { listMissingPeople, listReporters } from './reporters';
@@ -81,6 +82,13 @@ describe('RecordCard', () => {
     expect(screen.getByRole('button', { name: 'December' })).toHaveTextContent(/Missing/);
   });
 
+  it('lists no future month', async () => {
+    await renderScreen('RecordCard', { personId: publisherId });
+
+    expect(screen.getByText('January')).toBeOnTheScreen();
+    expect(screen.queryByText('February')).toBeNull();
+  });
+
   it('is closed to another publisher', async () => {
     await renderScreen('RecordCard', { personId: elderId }, { viewer: 'publisher' });
 
@@ -143,6 +151,18 @@ describe('PioneerEnrolments', () => {
 });
 
 describe('EnrolmentForm', () => {
+  it('shows a first month that precedes the selectable months', async () => {
+    const enrolment = buildEnrolment(elderId, '2017-09');
+
+    await renderScreen(
+      'EnrolmentForm',
+      { personId: elderId, enrolmentId: enrolment.id },
+      { arrange: tables => putRecords(tables.pioneerEnrolments, [enrolment]) },
+    );
+
+    expect(screen.getByRole('button', { name: 'First month: September 2017' })).toBeOnTheScreen();
+  });
+
   it('rejects months that overlap another enrolment', async () => {
     await renderScreen('EnrolmentForm', { personId: publisherId });
 
@@ -173,6 +193,15 @@ describe('Attendance', () => {
 });
 
 describe('AttendanceForm', () => {
+  it('adds up both counts', async () => {
+    await renderScreen('AttendanceForm', { date: '2027-01-10', kind: 'weekend' });
+
+    await typeInto('In person', '120');
+    await pressButton('Increase: Online (optional)');
+
+    expect(screen.getByText('121')).toBeOnTheScreen();
+  });
+
   it('requires the count in person', async () => {
     await renderScreen('AttendanceForm', { date: '2027-01-10', kind: 'weekend' });
 

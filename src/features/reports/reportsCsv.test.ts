@@ -20,6 +20,13 @@ it.each(['=1+1', '+1', '-1', '@SUM(A1)', ' =1'])('keeps the comment %s as text',
   expect(buildCsv(comment)).toContain(`,'${comment},`);
 });
 
+it.each(['01711234567', '12345678901234567890', '1E5', '1/2'])(
+  'keeps the comment %s from conversion to a number or date',
+  comment => {
+    expect(buildCsv(comment)).toContain(`,'${comment},`);
+  },
+);
+
 it('quotes a comment with a quotation mark, a delimiter or a line break', () => {
   expect(buildCsv('Said "no",\nthen yes')).toContain(',"Said ""no"",\nthen yes",');
 });

@@ -10,12 +10,16 @@ type CsvValue = string | number | null | undefined;
 /** Excel reads a file as UTF-8 only if it starts with this mark. */
 const BYTE_ORDER_MARK = '\uFEFF';
 
-/** An apostrophe keeps a spreadsheet from evaluating text that starts like a formula. */
+const FORMULA_PATTERN = /^\s*[=+\-@]/;
+/** Text that a spreadsheet would alter by reading it as a number or a date. `YYYY-MM` is meant as a date. */
+const CONVERTED_TEXT_PATTERN = /^(?!\d{4}-\d{2}$)(0\d+|\d{16,}|\d+[e./-]\d+)$/i;
+
+/** An apostrophe keeps a spreadsheet from evaluating or converting text. */
 function formatField(value: CsvValue): string {
   if (typeof value !== 'string') {
     return String(value ?? '');
   }
-  const text = /^\s*[=+\-@]/.test(value) ? `'${value}` : value;
+  const text = FORMULA_PATTERN.test(value) || CONVERTED_TEXT_PATTERN.test(value) ? `'${value}` : value;
   return /[",;\t\r\n]/.test(text) ? `"${text.replace(/"/g, '""')}"` : text;
 }
 
