@@ -29,6 +29,9 @@ test('create congregation', async ({ openPhone, t, capture }) => {
   await phone.press(t('auth.create.title'));
   await phone.fill(t('auth.fields.name'), 'Riverside');
   await capture(phone, 'create-details');
+  await phone.press(t('auth.fields.timeZone'));
+  await capture(phone, 'create-time-zone');
+  await phone.press(t('common.close'));
 
   await phone.press(t('common.continue'));
   await capture(phone, 'create-meetings');

@@ -60,6 +60,10 @@ test('import', async ({ seed, openPhone, t, capture }) => {
   const phone = await openPhone((await seed(keepOnlyAdmin)).logins.admin);
   await openPeople(phone, t);
   await capture(phone, 'people-empty');
+  await phone.press(t('common.moreActions'));
+  await phone.press(t('people.cards.title'));
+  await capture(phone, 'people-cards-empty');
+  await phone.press(t('common.back'));
 
   await phone.press(t('imports.people.title'));
   await chooseCsvFile(phone, '\0', t);
@@ -75,6 +79,23 @@ test('import', async ({ seed, openPhone, t, capture }) => {
   await capture(phone, 'people-cards-select');
   await phone.press(t('people.cards.generate', { count: 2 }));
   await capture(phone, 'people-cards-issued');
+});
+
+test('a deactivated person', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed()).logins.admin);
+  await openPeople(phone, t);
+  await openPerson(phone, 'Ana Ribeiro', t);
+  await phone.press(t('people.deactivate.action'));
+  await capture(phone, 'people-deactivate');
+  await phone.press(t('people.deactivate.confirm'));
+  await phone.getText(t('people.deactivate.banner')).scrollIntoViewIfNeeded();
+  await capture(phone, 'people-deactivated');
+});
+
+test('no groups', async ({ seed, openPhone, t, capture }) => {
+  const phone = await openPhone((await seed(keepOnlyAdmin)).logins.admin);
+  await openGroups(phone, t);
+  await capture(phone, 'groups-empty');
 });
 
 test('my group', async ({ seed, openPhone, t, capture }) => {

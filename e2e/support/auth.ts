@@ -38,7 +38,7 @@ export function enterTotp(
 }
 
 export async function readSetupKey(phone: Phone): Promise<string> {
-  return (await phone.getText(/^([A-Z2-7]{4} ){7}[A-Z2-7]{4}$/).innerText()).replaceAll(' ', '');
+  return (await phone.getText(/^([A-Z2-7]{4}\s){7}[A-Z2-7]{4}$/).innerText()).replace(/\s/g, '');
 }
 
 export async function confirmCodesSaved(phone: Phone, t: Translate = ENGLISH): Promise<void> {

@@ -187,5 +187,11 @@ const useStyles = createStyles(({ colors }) => ({
   // A scroll view grows by default, and Yoga would then stretch the panel to the full height.
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  footer: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg, paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.border },
+  footer: {
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
 }));

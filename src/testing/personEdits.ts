@@ -1,4 +1,5 @@
 import type { Schemas } from '../api/types';
+import { getPersonInput } from '../features/people/personForm';
 import type { Tables } from '../sync/tables';
 
 /** Returns the payload of an `updatePerson` that changes only the first name. */
@@ -7,21 +8,5 @@ export function buildRenaming(
   id: string,
   firstName: string,
 ): { id: string; values: Schemas['PersonInput'] } {
-  const { lastName, groupId } = tables.people[id];
-  const { gender, privileges, eligibility, householdId, publisherSince, phone, email } = tables.profiles[id];
-  return {
-    id,
-    values: {
-      firstName,
-      lastName,
-      groupId,
-      gender,
-      privileges,
-      eligibility,
-      householdId,
-      publisherSince,
-      phone,
-      email,
-    },
-  };
+  return { id, values: getPersonInput({ ...tables.people[id], ...tables.profiles[id], firstName }) };
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import type { Person, Role } from '../../api/types';
-import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { RowCard } from '../../components/Card';
@@ -34,7 +33,7 @@ export function AccessListScreen(): ReactElement {
     return (
       <ListRow
         key={person.id}
-        leading={<Avatar name={getFullName(person)} />}
+        hasAvatar
         title={getFullName(person)}
         subtitle={role === 'elder' ? describeRights(rights, t) : undefined}
         trailing={person.id === viewerId && <Badge label={t('common.you')} />}

@@ -27,7 +27,7 @@ export function AdministrationScreen(): ReactElement {
   );
   const copyText = useCopyText();
   const [isPickingPerson, setIsPickingPerson] = useState(false);
-  const meetingTimes = `${formatWeekday(midweekDay)} ${midweekTime} · ${formatWeekday(weekendDay)} ${weekendTime}`;
+  const meetingTimes = `${formatWeekday(midweekDay)}\u00A0${midweekTime} · ${formatWeekday(weekendDay)}\u00A0${weekendTime}`;
 
   return (
     <Screen title={t('admin.title')} subtitle={name}>

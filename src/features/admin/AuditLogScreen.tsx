@@ -4,6 +4,7 @@ import { buildRequest } from '../../api/request';
 import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
+import type { IconName } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { ScreenChromeContext } from '../../components/screenContext';
@@ -19,9 +20,28 @@ import { useResponse } from '../auth/useResponse';
 import { buildDemoAuditPage } from './demoResponses';
 import { type AuditEntry, describeAuditEntry } from './describeAuditEntry';
 
+const ACTION_ICONS: Record<AuditEntry['action'], IconName> = {
+  role_changed: 'key-outline',
+  rights_changed: 'key-outline',
+  code_issued: 'qr-code-outline',
+  person_deactivated: 'person-remove-outline',
+  person_reactivated: 'person-add-outline',
+  person_erased: 'trash-outline',
+  people_imported: 'document-attach-outline',
+  reports_imported: 'document-attach-outline',
+  month_locked: 'lock-closed-outline',
+  month_unlocked: 'lock-open-outline',
+  totp_enrolled: 'shield-checkmark-outline',
+  mfa_reset: 'refresh-outline',
+  recovery_codes_replaced: 'document-lock-outline',
+  passkey_added: 'finger-print',
+  passkey_removed: 'finger-print',
+  data_exported: 'download-outline',
+};
+
 function AuditRow({ entry }: { entry: AuditEntry }): ReactElement {
   const { action, subject, origin } = describeAuditEntry(entry, useTable('people'), useLocale());
-  return <ListRow overline={origin} title={action} subtitle={subject} />;
+  return <ListRow icon={ACTION_ICONS[entry.action]} overline={origin} title={action} subtitle={subject} />;
 }
 
 export function AuditLogScreen(): ReactElement {

@@ -11,7 +11,7 @@ import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
-import { useLocale } from '../../i18n';
+import { type Translate, useLocale } from '../../i18n';
 import { useAppSelector, useWorkspace } from '../../store/hooks';
 import { selectCongregation, selectToday } from '../../store/selectors';
 import { buildFileName } from '../printing/fileName';
@@ -24,6 +24,10 @@ type ExportFile = Schemas['ExportFile'];
 const MIME_TYPES: Record<ExportFormat, string> = { json: 'application/json', csv: 'text/csv' };
 const FORMATS = Object.keys(MIME_TYPES) as ExportFormat[];
 
+function getFileTitle({ name }: ExportFile, t: Translate): string {
+  return t(`admin.export.tables.${name as 'all'}`, { defaultValue: name });
+}
+
 function ExportFileRow({ file, format }: { file: ExportFile; format: ExportFormat }): ReactElement {
   const { t } = useLocale();
   const congregation = useAppSelector(selectCongregation);
@@ -33,7 +37,7 @@ function ExportFileRow({ file, format }: { file: ExportFile; format: ExportForma
   return (
     <ListRow
       icon="document-text-outline"
-      title={t(`admin.export.tables.${file.name as 'all'}`, { defaultValue: file.name })}
+      title={getFileTitle(file, t)}
       subtitle={t('admin.export.rowCount', { count: file.rowCount })}
       accessory={<Icon name="share-outline" />}
       onPress={() => shareFile(() => ({ fileName, mimeType: MIME_TYPES[format], content: file.content }))}
@@ -42,7 +46,7 @@ function ExportFileRow({ file, format }: { file: ExportFile; format: ExportForma
 }
 
 export function ExportDataScreen(): ReactElement {
-  const { t } = useLocale();
+  const { t, compareText } = useLocale();
   const { engine } = useWorkspace();
   const { secondStepSheet, isRunning, runVerifiedAction } = useVerifiedAction();
   const [format, setFormat] = useState<ExportFormat>('json');
@@ -51,7 +55,10 @@ export function ExportDataScreen(): ReactElement {
 
   async function exportData(): Promise<void> {
     const response = await engine.send(buildRequest('post', '/exports', { body: { format } }));
-    setFilesByFormat({ ...filesByFormat, [format]: response.files });
+    const sortedFiles = response.files.sort((first, second) =>
+      compareText(getFileTitle(first, t), getFileTitle(second, t)),
+    );
+    setFilesByFormat({ ...filesByFormat, [format]: sortedFiles });
   }
 
   return (

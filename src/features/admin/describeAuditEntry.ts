@@ -28,9 +28,10 @@ export function describeAuditEntry(
 ): { action: string; subject: string; origin: string } {
   const { t, formatTimestamp } = locale;
   const author = getPersonName(people, entry.authorId, locale) || t('admin.audit.operator');
+  const personName = entry.personId !== entry.authorId && getPersonName(people, entry.personId, locale);
   return {
     action: t(`admin.audit.actions.${entry.action}`),
-    subject: joinDetails([getPersonName(people, entry.personId, locale), describeDetail(entry, locale)]),
+    subject: joinDetails([personName, describeDetail(entry, locale)]),
     origin: t('admin.audit.origin', { time: formatTimestamp(entry.createdAt), author }),
   };
 }

@@ -13,6 +13,11 @@ import { useCopyText } from '../../components/useCopyText';
 import { useLocale } from '../../i18n';
 import { SPACING } from '../../theme';
 
+/** Groups of four characters, and four groups a line. */
+function formatSetupKey(secret: string): string {
+  return secret.replace(/.{4}(?!$)/g, (group, offset: number) => group + (offset % 16 === 12 ? '\n' : ' '));
+}
+
 /** The three ways to give an authenticator app the secret: a QR code, a link and the key as text. */
 export function AuthenticatorCard({ secret, uri }: Schemas['TotpEnrolment']): ReactElement {
   const { t } = useLocale();
@@ -34,8 +39,8 @@ export function AuthenticatorCard({ secret, uri }: Schemas['TotpEnrolment']): Re
           <Text variant="secondary" color="textMuted">
             {t('auth.enrolment.key')}
           </Text>
-          <Text variant="secondaryStrong" selectable>
-            {secret.replace(/.{4}(?!$)/g, '$& ')}
+          <Text variant="bodyStrong" maxScale={1.5} selectable>
+            {formatSetupKey(secret)}
           </Text>
         </Stack>
         <IconButton

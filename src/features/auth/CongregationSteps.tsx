@@ -8,6 +8,7 @@ import type { Schemas } from '../../api/types';
 import { Button } from '../../components/Button';
 import { FieldError } from '../../components/form/FieldFrame';
 import { type FieldDefinition, FormFields } from '../../components/form/FormFields';
+import { checkEmail } from '../../components/form/rules';
 import { useDiscardPrompt } from '../../components/form/useDiscardPrompt';
 import { type Locale, useLocale } from '../../i18n';
 import { usePlatform } from '../../platform/context';
@@ -19,7 +20,6 @@ import { useRequest } from './useRequest';
 export const FORM_STEPS = ['details', 'meetings', 'creator'] as const;
 
 const DEFAULT_MEETING_TIMES = { midweekDay: 4, midweekTime: '19:00', weekendDay: 7, weekendTime: '10:00' };
-const EMAIL_PATTERN = /^[^@\s]+@[^@\s]+\.[^@\s]+$/;
 
 function buildCreatorFields({ t }: Locale): FieldDefinition<Schemas['CreatorInput']>[] {
   const rules = FIELD_RULES.CreatorInput;
@@ -44,7 +44,7 @@ function buildCreatorFields({ t }: Locale): FieldDefinition<Schemas['CreatorInpu
       label: t('auth.fields.email'),
       hint: t('auth.fields.emailHint'),
       rules: rules.email,
-      validate: ({ email }) => (EMAIL_PATTERN.test(email.trim()) ? undefined : t('auth.fields.emailInvalid')),
+      validate: ({ email }) => checkEmail(email, t),
       input: {
         keyboardType: 'email-address',
         autoCapitalize: 'none',

@@ -18,7 +18,8 @@ function listTimeZoneOptions(initialTimeZone: string): Option<string>[] {
   const names = moment.tz.names().filter(name => GEOGRAPHIC_ZONE_PATTERN.test(name));
   return [...new Set([initialTimeZone, ...names])].map(value => ({
     value,
-    label: value.replace(/_/g, ' ').split('/').reverse().join(', '),
+    label: value.slice(value.lastIndexOf('/') + 1).replace(/_/g, ' '),
+    description: value,
   }));
 }
 

@@ -2,7 +2,6 @@ import { joinDetails } from '../../lib/text';
 import type { ReactElement, ReactNode } from 'react';
 
 import type { Group, Person } from '../../api/types';
-import { Avatar } from '../../components/Avatar';
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { VirtualList } from '../../components/VirtualList';
@@ -39,7 +38,7 @@ export function GroupMemberList({ group, members, header, onSelect }: GroupMembe
         const isViewer = member.id === viewerId;
         return (
           <ListRow
-            leading={<Avatar name={getFullName(member)} />}
+            hasAvatar
             title={getFullName(member)}
             subtitle={joinDetails([office && t(`groups.${office}`), isViewer && t('common.you')])}
             isHighlighted={isViewer}

@@ -26,7 +26,7 @@ function GroupRow({ group, memberCount }: { group: Group; memberCount: number })
   const subtitle = getPersonName(useTable('people'), group.overseerId, locale) || t('groups.noOverseer');
   return (
     <ListRow
-      leading={<Avatar name={group.name} />}
+      hasAvatar
       title={group.name}
       aria-label={[group.name, subtitle, t('people.count', { count: memberCount })].join(', ')}
       subtitle={subtitle}

@@ -7,7 +7,8 @@ import { type BlockGroup, paginateGroups } from '../printing/pagination';
 import { buildTable, type Cell } from '../printing/table';
 import { getOffice, listGroupMembers } from './membership';
 
-const COLUMNS = [{ weight: 1 }, { weight: 1 }, { weight: 1 }];
+/** The first column is wider, because it holds the offices. */
+const COLUMNS = [{ weight: 1.5 }, { weight: 1 }, { weight: 1 }, { weight: 1 }];
 
 function buildGroupTable(context: DocumentContext, group: Group | undefined, members: Person[]): BlockGroup {
   const { t } = context.locale;

@@ -21,7 +21,7 @@ export function RowCounts({ preview }: { preview: ImportPreview }): ReactElement
   const { newGroupNames } = preview;
   return (
     <Card>
-      <Row wrap justify="space-around">
+      <Row gap="xs" align="flex-start" justify="space-around">
         {(['new', 'matched', 'skipped'] as const).map(status => (
           <Stack
             key={status}
@@ -33,7 +33,7 @@ export function RowCounts({ preview }: { preview: ImportPreview }): ReactElement
             <Text variant="figure" color={STATUS_STYLES[status].color}>
               {countRows(preview, status)}
             </Text>
-            <Text variant="secondary" color="textMuted">
+            <Text variant="secondary" color="textMuted" maxScale={1.2}>
               {t(`imports.status.${status}`)}
             </Text>
           </Stack>

@@ -3,11 +3,14 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { Card, RowCard } from '../../components/Card';
+import { DateTile } from '../../components/DateTile';
 import { SectionTitle } from '../../components/Headings';
 import { ListRow } from '../../components/ListRow';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
+import { capitalizeText } from '../../i18n/format';
+import { getMonth } from '../../lib/dates';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables, selectToday } from '../../store/selectors';
 import { describeAssignment, listPersonAssignments } from '../assignments/personAssignments';
@@ -37,6 +40,7 @@ export function AssignmentHistory({ personId }: { personId: string }): ReactElem
     <>
       <SectionTitle title={t('people.history.title')} />
       <SegmentedControl
+        isSecondary
         value={period}
         onChange={setPeriod}
         options={PERIODS.map(value => ({
@@ -53,8 +57,9 @@ export function AssignmentHistory({ personId }: { personId: string }): ReactElem
           {assignments.slice(0, rowCount).map(assignment => (
             <ListRow
               key={assignment.key}
+              leading={<DateTile date={assignment.date} />}
               title={describeAssignment(assignment, locale, tables).title}
-              subtitle={`${locale.formatDate(assignment.date, 'full')} · ${assignment.time}`}
+              subtitle={`${capitalizeText(locale.formatMonth(getMonth(assignment.date)))} · ${assignment.time}`}
               trailing={assignment.isDraft && <Badge color="warning" label={t('people.history.draft')} />}
             />
           ))}

@@ -20,6 +20,16 @@ it('issues codes to the members of the group who have none', async () => {
   );
 });
 
+it('says so if the group has nobody to choose', async () => {
+  await renderScreen(
+    'CodeCards',
+    { groupId },
+    { arrange: ({ people }) => Object.values(people).forEach(person => (person.groupId = null)) },
+  );
+
+  expect(screen.getByRole('heading', { name: 'Nobody to choose' })).toBeOnTheScreen();
+});
+
 it('prints the issued codes', async () => {
   const { platform } = await renderScreen(
     'CodeCards',

@@ -64,7 +64,7 @@ export function CodeCardsScreen({ route }: StaticScreenProps<{ groupId?: string 
       }
     >
       <MemberChecklist
-        header={<Text color="textMuted">{t('people.cards.hint')}</Text>}
+        header={members.length > 0 && <Text color="textMuted">{t('people.cards.hint')}</Text>}
         members={members}
         checkedIds={checkedIds}
         onChange={setCheckedIds}

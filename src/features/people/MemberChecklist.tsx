@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { CheckboxRow } from '../../components/ChoiceRows';
 import { Row } from '../../components/Stack';
@@ -43,7 +42,7 @@ export function MemberChecklist({
       header={
         <>
           {header}
-          {controls}
+          {members.length > 0 && controls}
           {matches.length > 0 && (
             <Row justify="space-between" wrap gap="none">
               <Text variant="secondary" color="textMuted">
@@ -63,7 +62,7 @@ export function MemberChecklist({
       getKey={member => member.id}
       renderItem={member => (
         <CheckboxRow
-          leading={<Avatar name={getFullName(member)} />}
+          hasAvatar
           title={getFullName(member)}
           subtitle={describeMember(member)}
           trailing={renderBadge?.(member)}

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { ActionSheet } from '../../components/ActionSheet';
-import { Avatar } from '../../components/Avatar';
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -87,7 +86,7 @@ export function PeopleScreen(): ReactElement {
         getKey={member => member.id}
         renderItem={member => (
           <ListRow
-            leading={<Avatar name={getFullName(member)} />}
+            hasAvatar
             title={getFullName(member)}
             subtitle={describeMember(member)}
             trailing={<WaitingBadge recordId={member.id} />}

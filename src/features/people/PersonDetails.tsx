@@ -2,7 +2,6 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Card, RowCard } from '../../components/Card';
 import { SectionTitle } from '../../components/Headings';
@@ -72,7 +71,7 @@ export function HouseholdSection({ member }: { member: Member }): ReactElement |
         {relatives.map(relative => (
           <ListRow
             key={relative.id}
-            leading={<Avatar name={getFullName(relative)} size={32} />}
+            hasAvatar
             title={getFullName(relative)}
             onPress={() => navigation.dispatch(StackActions.push('Person', { personId: relative.id }))}
           />

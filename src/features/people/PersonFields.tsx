@@ -3,6 +3,7 @@ import { Controller, type UseFormReturn, useWatch } from 'react-hook-form';
 
 import { ENUM_VALUES, FIELD_RULES } from '../../api/metadata';
 import { FormFields } from '../../components/form/FormFields';
+import { checkEmail } from '../../components/form/rules';
 import { SectionTitle } from '../../components/Headings';
 import { useLocale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
@@ -17,7 +18,6 @@ import { STANDINGS } from './standing';
 
 const RULES = FIELD_RULES.PersonInput;
 const SELECTABLE_MONTH_COUNT = 60;
-const EMAIL_PATTERN = /^([^\s@]+@[^\s@]+)?$/;
 
 /** Next month and the recent past, newest first, plus `selectedMonth` if it is older. */
 function listMonths(currentMonth: string, selectedMonth: string): string[] {
@@ -125,8 +125,7 @@ export function PersonFields({
             label: t('people.email'),
             hint: t('people.contactHint'),
             rules: RULES.email,
-            validate: ({ email }) =>
-              EMAIL_PATTERN.test(email.trim()) ? undefined : t('people.invalidEmail'),
+            validate: ({ email }) => checkEmail(email, t),
             input: { keyboardType: 'email-address', autoCapitalize: 'none', autoCorrect: false },
           },
         ]}

@@ -40,6 +40,15 @@ it('shows an error beside a missing name', async () => {
   expect(screen.getByText('Fill this in.')).toBeOnTheScreen();
 });
 
+it('marks an email address without a top-level domain', async () => {
+  await renderScreen('PersonForm', {});
+
+  await typeInto('Email', 'ana@example');
+  await pressButton('Save');
+
+  expect(screen.getByText('Enter an address like name@example.org.')).toBeOnTheScreen();
+});
+
 it('asks before discarding typed input', async () => {
   await renderScreen('PersonForm', {});
 

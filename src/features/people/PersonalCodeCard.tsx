@@ -17,10 +17,10 @@ function CodeRow({ label, code, text }: { label: string; code: string; text: str
   return (
     <Row style={styles.codeRow}>
       <Stack fill gap="none" accessible aria-label={`${label}: ${[...code].join(' ')}`}>
-        <Text variant="secondary" color="textMuted">
+        <Text variant="secondary" color="textMuted" maxScale={1.5}>
           {label}
         </Text>
-        <Text variant="button" maxScale={1.2} style={styles.code}>
+        <Text variant="button" maxScale={1.4} style={styles.code}>
           {text}
         </Text>
       </Stack>
@@ -33,26 +33,26 @@ function CodeRow({ label, code, text }: { label: string; code: string; text: str
   );
 }
 
-/** Both codes that a person signs in with, as a QR code and as text. */
+/** Both codes that a person signs in with, as text in the order of Sign in, and as a QR code. */
 export function PersonalCodeCard(props: { congregationCode: string; personalCode: string }): ReactElement {
   const { congregationCode, personalCode } = props;
   const { t } = useLocale();
   return (
     <Stack>
+      <RowCard>
+        <CodeRow label={t('people.code.congregation')} code={congregationCode} text={congregationCode} />
+        <CodeRow
+          label={t('people.code.personal')}
+          code={personalCode}
+          text={formatPersonalCode(personalCode)}
+        />
+      </RowCard>
       <Card>
         <QrCode value={buildSignInLink(congregationCode, personalCode)} label={t('people.code.qr')} />
         <Text variant="secondary" color="textMuted" align="center">
           {t('people.code.scanHint')}
         </Text>
       </Card>
-      <RowCard>
-        <CodeRow
-          label={t('people.code.personal')}
-          code={personalCode}
-          text={formatPersonalCode(personalCode)}
-        />
-        <CodeRow label={t('people.code.congregation')} code={congregationCode} text={congregationCode} />
-      </RowCard>
     </Stack>
   );
 }

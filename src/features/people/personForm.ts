@@ -62,7 +62,7 @@ export function buildPersonEdits(formValues: PersonFormValues, tables: Tables): 
   return { values, relativeEdit: { id: relative.id, values: { ...getPersonInput(relative), householdId } } };
 }
 
-function getPersonInput(member: Member): PersonInput {
+export function getPersonInput(member: Member): PersonInput {
   const { firstName, lastName, gender, groupId, householdId, phone, email } = member;
   const { privileges, eligibility, publisherSince } = member;
   return {

@@ -71,9 +71,16 @@ export function useMemberFilter(members: Member[]): MemberFilter {
       query,
       member => `${getFullName(member)} ${describeMember(member)}`,
     ),
-    emptyState: (
-      <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />
-    ),
+    emptyState:
+      members.length === 0 ? (
+        <EmptyState
+          icon="people"
+          title={t('people.selection.empty')}
+          message={t('people.selection.emptyMessage')}
+        />
+      ) : (
+        <EmptyState icon="search" title={t('common.noMatches')} message={t('common.noMatchesHint')} />
+      ),
     describeMember,
   };
 }
