@@ -26,6 +26,12 @@ from seeding import router as seeding_router
 SERVER_URL = os.environ.get("DATABASE_URL", "postgresql:///postgres")
 DEV_SECRET_KEY = Path(__file__).with_name("secret_key.txt").read_text().strip()
 
+# `DROP DATABASE ... WITH (FORCE)` would fail while an autovacuum worker is connected.
+TERMINATE_CONNECTIONS = (
+    "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+    " WHERE datname = %s AND usename = current_user"
+)
+
 CONNECTION_HELP = """Cannot use PostgreSQL at DATABASE_URL (default postgresql:///postgres): {error}
 Start PostgreSQL, and give your role the right to create databases:
     sudo -u postgres createuser --createdb "$USER"
@@ -37,7 +43,8 @@ def prepare_database(name: str, *, is_fresh: bool) -> str:
     try:
         with psycopg.connect(SERVER_URL, autocommit=True) as connection:
             if is_fresh:
-                connection.execute(f"DROP DATABASE IF EXISTS {name} WITH (FORCE)")
+                connection.execute(TERMINATE_CONNECTIONS, [name])
+                connection.execute(f"DROP DATABASE IF EXISTS {name}")
             if not connection.execute("SELECT 1 FROM pg_database WHERE datname = %s", [name]).fetchone():
                 connection.execute(f"CREATE DATABASE {name} TEMPLATE template0 ENCODING 'UTF8'")
     except psycopg.Error as error:

@@ -15,6 +15,14 @@ def execute_on_server(statement):
         connection.execute(statement)
 
 
+def terminate_connections(database_name):
+    """End the current role's connections to the database."""
+    execute_on_server(
+        "SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity"
+        f" WHERE datname = '{database_name}' AND usename = current_user"
+    )
+
+
 @contextmanager
 def create_temporary_database():
     name = f"lampstand_test_{uuid4().hex[:12]}"
@@ -22,7 +30,9 @@ def create_temporary_database():
     try:
         yield make_url(SERVER_URL).set(database=name).render_as_string(hide_password=False)
     finally:
-        execute_on_server(f"DROP DATABASE {name} WITH (FORCE)")
+        # `WITH (FORCE)` fails while an autovacuum worker is connected, which a plain drop stops.
+        terminate_connections(name)
+        execute_on_server(f"DROP DATABASE {name}")
 
 
 @contextmanager
