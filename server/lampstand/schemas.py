@@ -7,6 +7,8 @@ from pydantic import AfterValidator, BaseModel, ConfigDict, Field, StringConstra
 from pydantic.alias_generators import to_camel
 
 MAX_YEAR_DISTANCE = 10
+MAX_NAME_LENGTH = 100
+MAX_COMMENT_LENGTH = 1000
 
 
 class RequestModel(BaseModel):
@@ -46,14 +48,16 @@ def validate_month(month: str) -> str:
     return month
 
 
-Name = Annotated[str, constrain_text(100, min_length=1)]
-OptionalName = Annotated[str, constrain_text(100)]
+Name = Annotated[str, constrain_text(MAX_NAME_LENGTH, min_length=1)]
+OptionalName = Annotated[str, constrain_text(MAX_NAME_LENGTH)]
 Title = Annotated[str, constrain_text(200)]
-Comment = Annotated[str, constrain_text(1000)]
+Comment = Annotated[str, constrain_text(MAX_COMMENT_LENGTH)]
 NearDate = Annotated[date, AfterValidator(validate_date)]
 Month = Annotated[
     str, StringConstraints(pattern=r"^[0-9]{4}-(0[1-9]|1[0-2])$"), AfterValidator(validate_month)
 ]
+# For a stored value, which ages past the limit of `Month`.
+AnyMonth = Annotated[str, StringConstraints(pattern=r"^(19|20)[0-9]{2}-(0[1-9]|1[0-2])$")]
 LocalTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
 Language = Literal["en", "de", "es", "fr"]
 

@@ -3,10 +3,9 @@ from datetime import UTC, datetime
 import pytest
 import time_machine
 
-from lampstand.migration import migrate_database
 from lampstand.people.models import Role
-from tests.databases import create_temporary_database, record_statements
-from tests.factories import CongregationFactory, create_client
+from tests.databases import record_statements
+from tests.factories import CongregationFactory, open_client_on_new_database
 from tests.scoping import list_unscoped_statements
 
 # A Monday, 10:00 in Berlin.
@@ -15,10 +14,8 @@ NOW = datetime(2027, 1, 11, 9, tzinfo=UTC)
 
 @pytest.fixture(scope="session")
 def shared_client():
-    with create_temporary_database() as database_url:
-        migrate_database(database_url)
-        with create_client(database_url) as test_client:
-            yield test_client
+    with open_client_on_new_database() as test_client:
+        yield test_client
 
 
 @pytest.fixture

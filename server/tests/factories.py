@@ -13,9 +13,11 @@ from lampstand.auth.sessions import create_session
 from lampstand.config import Settings
 from lampstand.congregations.models import Congregation
 from lampstand.main import create_app
+from lampstand.migration import migrate_database
 from lampstand.people.models import Person
 from lampstand.sync.transaction import begin_write, commit_write
 from lampstand.tables import Synced
+from tests.databases import create_temporary_database
 
 SECRET_KEY = "test" * 8
 
@@ -23,6 +25,14 @@ SECRET_KEY = "test" * 8
 def create_client(database_url):
     settings = Settings(database_url=database_url, secret_key=SECRET_KEY, job_interval_seconds=0)
     return TestClient(create_app(settings))
+
+
+@contextmanager
+def open_client_on_new_database():
+    with create_temporary_database() as database_url:
+        migrate_database(database_url)
+        with create_client(database_url) as client:
+            yield client
 
 
 class CongregationFactory:

@@ -3,6 +3,7 @@
 import csv
 import io
 import json
+import re
 from collections.abc import Mapping
 from typing import Any
 
@@ -27,6 +28,8 @@ INTERNAL_COLUMNS = {
 
 # A spreadsheet evaluates a cell that starts with one of these.
 FORMULA_PREFIXES = ("=", "+", "-", "@", "\t", "\r", "\n")
+# A spreadsheet converts these to a number or a date: 007, 16 or more digits, 1E5, 3/4. Months are exempt.
+CONVERTED_TEXT = re.compile(r"0\d+|\d{16,}|\d+[eE]\d+|(?!\d{4}-\d{2}$)\d+[./-]\d+")
 # Without it, Excel reads UTF-8 as the system's code page.
 BYTE_ORDER_MARK = "\ufeff"
 
@@ -50,7 +53,8 @@ def load_rows(context: CongregationContext, table: Table) -> Rows:
 
 def format_cell(value: Any) -> Any:
     if isinstance(value, str):
-        return f"'{value}" if value.startswith(FORMULA_PREFIXES) else value
+        needs_protection = value.startswith(FORMULA_PREFIXES) or CONVERTED_TEXT.fullmatch(value)
+        return f"'{value}" if needs_protection else value
     if isinstance(value, bool | list | dict):
         return json.dumps(value, ensure_ascii=False)
     return value

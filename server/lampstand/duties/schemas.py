@@ -5,6 +5,7 @@ from uuid import UUID
 from pydantic import Field, model_validator
 
 from lampstand.duties.models import DutyType
+from lampstand.schedules.inputs import WeekStart
 from lampstand.schedules.models import MeetingKind
 from lampstand.schemas import LocalTime, NearDate, RequestModel, ResponseModel, declare_collection
 
@@ -30,7 +31,7 @@ class DutyTiming(RequestModel):
 
 class NewDuty(DutyTiming, DutyAssignee):
     id: UUID
-    week_start: NearDate
+    week_start: WeekStart
     type: DutyType
 
 

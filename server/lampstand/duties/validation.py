@@ -14,8 +14,6 @@ MAX_WEEKLY_DUTY_COUNT = 40
 
 
 def check_timing(duty: Duty) -> None:
-    if duty.week_start.isoweekday() != 1:
-        raise ApiError(422, "invalid_request", f"weekStart {duty.week_start} is not a Monday.")
     if duty.type != DutyType.CLEANING:
         has_distinct_kinds = len(set(duty.meeting_kinds)) == len(duty.meeting_kinds) > 0
         if not has_distinct_kinds or duty.date or duty.time:

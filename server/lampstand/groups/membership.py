@@ -42,6 +42,7 @@ def vacate_group_offices(write: Write, person_ids: set[UUID]) -> None:
 def move_people(write: Write, people: Iterable[Person], *, group_id: UUID | None) -> None:
     check_group(write, group_id)
     moved_people = [person for person in people if person.group_id != group_id]
-    vacate_group_offices(write, {person.id for person in moved_people})
+    if moved_people:
+        vacate_group_offices(write, {person.id for person in moved_people})
     for person in moved_people:
         write.save_row(person, {"group_id": group_id})

@@ -102,13 +102,14 @@ class PeopleImport:
 
     def save_person(self, write: Write, plan: PlannedPerson, household_id: UUID | None) -> None:
         entry = plan.entry
+        is_publisher = plan.is_new if entry.is_publisher is None else entry.is_publisher
         values = {
             "gender": entry.gender,
             "phone": entry.phone,
             "email": entry.email,
             "privileges": entry.privileges,
             "eligibility": entry.eligibility,
-            "publisher_since": self.start_month if entry.is_publisher else None,
+            "publisher_since": self.start_month if is_publisher else None,
             "household_id": household_id,
             "group_id": plan.group and plan.group.id,
         }

@@ -27,7 +27,8 @@ class PersonEntry:
     gender: Gender | None
     phone: str
     email: str
-    is_publisher: bool
+    # None if the row does not say.
+    is_publisher: bool | None
     privileges: list[Privilege]
     eligibility: list[Eligibility]
     pioneer_category: ReportCategory | None
@@ -78,6 +79,11 @@ def parse_person_entry(record: Record, genders: dict[str, Gender]) -> PersonEntr
     pioneer_category = next(
         (category for category in reversed(vocabulary.PIONEER_SPELLINGS) if category in statuses), None
     )
+    is_publisher = None
+    if privileges or pioneer_category:
+        is_publisher = True
+    elif record.list_texts(ImportField.PRIVILEGE):
+        is_publisher = vocabulary.NOT_A_PUBLISHER not in statuses
     overseer_name = record.parse_text(ImportField.GROUP_OVERSEER)
     is_overseer = build_key(overseer_name) in (
         build_key(first_name + last_name),
@@ -90,7 +96,7 @@ def parse_person_entry(record: Record, genders: dict[str, Gender]) -> PersonEntr
         gender=record.parse_choice(ImportField.GENDER, genders),
         phone=parse_phone(record),
         email=record.parse_text(ImportField.EMAIL),
-        is_publisher=bool(privileges or pioneer_category) or vocabulary.NOT_A_PUBLISHER not in statuses,
+        is_publisher=is_publisher,
         privileges=privileges,
         eligibility=[value for value in Eligibility if record.parse_flag(value)],
         pioneer_category=pioneer_category,

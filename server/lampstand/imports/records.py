@@ -8,10 +8,10 @@ from typing import TypeVar
 from lampstand.imports.schemas import ColumnField, ImportField, ImportRow, RowStatus, SkipReason
 from lampstand.imports.text import build_key, fold_text
 from lampstand.imports.vocabulary import BOOLEANS, PLACEHOLDERS
+from lampstand.schemas import MAX_NAME_LENGTH
 
 ValueT = TypeVar("ValueT")
 
-MAX_NAME_LENGTH = 100
 MAX_SHOWN_VALUE_LENGTH = 40
 WHOLE_NUMBER = re.compile(r"([0-9]{1,9})(?:[.,]0{1,2})?")
 # Spreadsheets protect text from conversion with a leading apostrophe, or as the formula ="text".

@@ -19,10 +19,9 @@ from lampstand.people.models import Person
 from lampstand.reports.enrolments import get_category
 from lampstand.reports.locks import list_locked_months
 from lampstand.reports.models import MAX_HOURS, MAX_STUDIES, ReportCategory, ServiceReport
-from lampstand.schemas import MAX_YEAR_DISTANCE
+from lampstand.schemas import MAX_COMMENT_LENGTH, MAX_YEAR_DISTANCE
 from lampstand.sync.write import Write
 
-MAX_COMMENT_LENGTH = 1000
 # Before this month every publisher reported hours, so hours did not imply a pioneer.
 FIRST_MONTH_WITHOUT_PUBLISHER_HOURS = "2023-11"
 

@@ -14,6 +14,7 @@ from itertools import islice
 import charset_normalizer
 import openpyxl
 
+from lampstand.archives import MAX_UNPACKED_BYTES, read_member
 from lampstand.errors import ApiError
 from lampstand.schemas import UploadedFile
 
@@ -21,7 +22,6 @@ MAX_ROW_COUNT = 10_000
 MAX_COLUMN_COUNT = 200
 # Counts empty cells too: a tiny XLSX file can address billions of them.
 MAX_CELL_COUNT = 2_000_000
-MAX_UNPACKED_BYTES = 20_000_000
 DELIMITERS = ",;\t|"
 DELIMITER_SAMPLE_ROW_COUNT = 50
 # In order of preference. cp1252 is the Windows code page of all four supported languages.
@@ -123,11 +123,7 @@ def unpack_archive(content: bytes) -> io.BytesIO:
         if sum(member.file_size for member in source.infolist()) > MAX_UNPACKED_BYTES:
             raise OversizedFileError(f"The file unpacks to more than {MAX_UNPACKED_BYTES} bytes.")
         for member in source.infolist():
-            # `zipfile` bounds the output of these two methods only.
-            if member.compress_type not in (zipfile.ZIP_STORED, zipfile.ZIP_DEFLATED):
-                raise UnsupportedFileError
-            with source.open(member) as stream:
-                target.writestr(member.filename, stream.read(member.file_size))
+            target.writestr(member.filename, read_member(source, member))
     return unpacked
 
 

@@ -7,7 +7,8 @@ from lampstand.errors import ApiError, build_error_response
 
 
 def parse_version(text: str) -> list[int]:
-    return [int(number) for number in re.findall(r"[0-9]{1,9}", text)[:3]]
+    """Return the major, minor and patch number. A missing one is 0."""
+    return [*map(int, re.findall(r"[0-9]{1,9}", text)), 0, 0, 0][:3]
 
 
 class AppVersionMiddleware:

@@ -1,10 +1,11 @@
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field
 
 from lampstand.people.models import MAX_PERSON_COUNT, Eligibility, Gender, Privilege, Right, Role
 from lampstand.schemas import (
+    AnyMonth,
     Name,
     OptionalName,
     RequestModel,
@@ -27,8 +28,7 @@ class PersonInput(RequestModel):
     eligibility: EligibilityList
     group_id: UUID | None
     household_id: UUID | None
-    # Not a `Month`, whose year must be near today: a stored value ages past that limit.
-    publisher_since: Annotated[str, StringConstraints(pattern=r"^(19|20)[0-9]{2}-(0[1-9]|1[0-2])$")] | None
+    publisher_since: AnyMonth | None
     phone: Annotated[str, constrain_text(MAX_PHONE_LENGTH)]
     email: OptionalName
 

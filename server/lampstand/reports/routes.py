@@ -15,7 +15,7 @@ from lampstand.reports.schemas import (
     ReportInput,
 )
 from lampstand.schedules.models import MeetingKind
-from lampstand.schemas import Month, NearDate
+from lampstand.schemas import AnyMonth, Month, NearDate
 from lampstand.sync.transaction import MemberWrite, WriteResult, authorize_write, commit_write
 from lampstand.sync.write import RequestWrite
 
@@ -25,7 +25,7 @@ ReportsWrite = Annotated[RequestWrite, authorize_write(Access(right=Right.REPORT
 
 
 @router.get("/reports")
-def list_report_history(context: MemberRead, before: Month) -> ReportHistoryPage:
+def list_report_history(context: MemberRead, before: AnyMonth) -> ReportHistoryPage:
     return load_history_page(context, before=before)
 
 

@@ -6,7 +6,7 @@ from pydantic import Field, model_validator
 
 from lampstand.reports.models import MAX_ATTENDANCE, MAX_HOURS, MAX_STUDIES, ReportCategory
 from lampstand.schedules.models import MeetingKind
-from lampstand.schemas import Comment, Month, RequestModel, ResponseModel, declare_collection
+from lampstand.schemas import AnyMonth, Comment, Month, RequestModel, ResponseModel, declare_collection
 
 Hours = Annotated[int, Field(ge=0, le=MAX_HOURS)]
 Headcount = Annotated[int, Field(ge=0, le=MAX_ATTENDANCE)]
@@ -45,8 +45,8 @@ class MonthTotals(RequestModel):
 class EnrolmentInput(RequestModel):
     person_id: UUID
     category: Literal["auxiliary", "regular", "special"]
-    start_month: Month
-    end_month: Month | None
+    start_month: AnyMonth
+    end_month: AnyMonth | None
     monthly_goal: int = Field(ge=1, le=MAX_HOURS)
 
     @model_validator(mode="after")

@@ -107,5 +107,7 @@ def delete_meeting(write: RequestWrite, meeting_id: UUID) -> None:
     check_deletion_conflict(write, meeting)
     for part in write.list_rows(Part, Part.meeting_id == meeting.id):
         check_deletion_conflict(write, part)
-    # The foreign key deletes its parts.
+        write.delete_row(part)
+    # Without this flush, the foreign key's cascade could delete the parts first.
+    write.database.flush()
     write.delete_row(meeting)

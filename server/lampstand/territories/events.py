@@ -10,7 +10,8 @@ from lampstand.clock import add_months, format_month, get_first_day
 from lampstand.errors import ApiError, ForbiddenError
 from lampstand.notifications.models import NotificationType
 from lampstand.notifications.sending import notify_people
-from lampstand.people.models import Person, Right
+from lampstand.people.eligibility import get_active_person
+from lampstand.people.models import Right
 from lampstand.sync.write import RequestWrite, Write
 from lampstand.territories.models import (
     Territory,
@@ -78,10 +79,7 @@ def return_territory(write: Write, territory: Territory, *, event_id: UUID, at: 
 
 def assign_territory(write: RequestWrite, territory: Territory, *, values: TerritoryAssignment) -> None:
     write.check_conflict(territory)
-    person = write.get_row(Person, values.person_id)
-    if not person.active:
-        message = f"Person {person.id} is deactivated."
-        raise ApiError(422, "territory_person_inactive", message, {"personId": person.id})
+    person = get_active_person(write, values.person_id)
     check_event_date(write, territory, at=values.at)
     if territory.assignee_id:
         return_territory(write, territory, event_id=uuid5(values.id, "returned"), at=values.at)

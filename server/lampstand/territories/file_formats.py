@@ -1,4 +1,4 @@
-"""Reads the shapes of a GeoJSON, KML or KMZ file, without judging them."""
+"""Reads the shapes of a GeoJSON, KML or KMZ file, without validating them."""
 
 import json
 import re
@@ -12,9 +12,9 @@ from zipfile import BadZipFile, ZipFile
 
 from defusedxml import ElementTree
 
+from lampstand.archives import MAX_UNPACKED_BYTES, read_member
 from lampstand.errors import ApiError
 
-MAX_KML_BYTES = 20_000_000
 MAX_SHAPE_COUNT = 5000
 # Byte order marks, the zero bytes of UTF-16, and white space.
 LEADING_BYTES = b"\xef\xbb\xbf\xff\xfe\x00 \t\r\n"
@@ -60,6 +60,9 @@ def parse_geojson(content: bytes) -> list[Shape]:
 
 
 def parse_placemark(placemark: Element) -> Shape:
+    # KML forbids this, and each level would be searched again, which takes quadratic time.
+    if placemark.find(".//{*}Placemark") is not None:
+        raise ValueError("a Placemark contains another Placemark")
     properties = {tag: placemark.findtext(f"{{*}}{tag}") for tag in ("name", "description")}
     for data in placemark.iterfind(".//{*}Data"):
         properties.setdefault(data.get("name", ""), data.findtext("{*}value"))
@@ -85,11 +88,10 @@ def extract_kml(content: bytes) -> bytes:
         entry = next((entry for entry in archive.infolist() if entry.filename.lower().endswith(".kml")), None)
         if entry is None:
             raise ValueError("the archive holds no .kml file")
-        if entry.file_size > MAX_KML_BYTES:
-            message = f"The unpacked KML exceeds {MAX_KML_BYTES} bytes."
-            raise ApiError(413, "body_too_large", message, {"limit": MAX_KML_BYTES})
-        with archive.open(entry) as file:
-            return file.read(MAX_KML_BYTES)
+        if entry.file_size > MAX_UNPACKED_BYTES:
+            message = f"The unpacked KML exceeds {MAX_UNPACKED_BYTES} bytes."
+            raise ApiError(413, "body_too_large", message, {"limit": MAX_UNPACKED_BYTES})
+        return read_member(archive, entry)
 
 
 def parse_content(content: bytes) -> list[Shape]:

@@ -6,33 +6,21 @@ from lampstand.absences.models import Absence
 from lampstand.notices.models import Notice, NoticeRead
 from lampstand.notifications.models import Notification, NotificationSettings, NotificationType
 from lampstand.people.models import Eligibility, Group, Role
-from lampstand.reports.models import PioneerEnrolment, ReportCategory, ServiceReport
-from lampstand.shifts.models import ShiftKind, ShiftSignup, ShiftSlot
+from lampstand.reports.models import ReportCategory, ServiceReport
 from tests.auth.support import add_person_with_code, enrol_totp
+from tests.reports.builders import add_enrolment
 from tests.schedules.builders import assign_person, publish_meetings, start_meeting
-
-
-def add_signup(congregation, person, day):
-    times = {"start_time": "10:00", "end_time": "12:00"}
-    slot = congregation.add_row(
-        ShiftSlot, date=day, kind=ShiftKind.PUBLIC_WITNESSING, location="Station", capacity=2, **times
-    )
-    congregation.add_row(
-        ShiftSignup, date=day, slot_id=slot.id, person_id=person.id, created_at=datetime.now(UTC)
-    )
+from tests.shifts.builders import add_signup, add_slot
 
 
 def add_report(congregation, person):
-    category = ReportCategory.REGULAR
-    congregation.add_row(
-        PioneerEnrolment, person_id=person.id, category=category, start_month="2026-09", monthly_goal=50
-    )
+    add_enrolment(congregation, person)
     congregation.add_row(
         ServiceReport,
         person_id=person.id,
         month="2026-12",
         counted_month="2026-12",
-        category=category,
+        category=ReportCategory.REGULAR,
         participated=True,
         hours=52,
         submitted_at=datetime.now(UTC),
@@ -64,8 +52,8 @@ def member(congregation, admin):
     enrol_totp(congregation.sign_in(person))
     congregation.add_row(Group, name="North", overseer_id=person.id)
     congregation.add_row(Absence, person_id=person.id, start_date=date(2027, 3, 1), end_date=date(2027, 3, 5))
-    add_signup(congregation, person, date(2026, 12, 5))
-    add_signup(congregation, person, date(2027, 2, 6))
+    for day in (date(2026, 12, 5), date(2027, 2, 6)):
+        add_signup(congregation, add_slot(congregation, date=day), person)
     add_report(congregation, person)
     add_notification_rows(congregation, person, admin.person)
     meeting = start_meeting(admin)

@@ -5,7 +5,7 @@ from sqlalchemy import select
 from sqlmodel import SQLModel
 
 from lampstand.reports.models import MonthLock
-from tests.auth.support import get_error_code
+from tests.support import get_error
 
 
 def find_tables_holding(congregation, value):
@@ -77,7 +77,7 @@ def test_erased_person_cannot_be_reactivated(admin, member):
 
 
 def test_last_admin_cannot_be_erased(admin):
-    assert get_error_code(erase_person(admin, admin.person)) == (422, "last_admin")
+    assert get_error(erase_person(admin, admin.person)) == (422, "last_admin")
 
 
 def test_elder_cannot_erase(elder, publisher):

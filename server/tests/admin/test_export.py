@@ -55,6 +55,17 @@ def test_csv_keeps_a_formula_as_text(congregation, admin, name):
     assert f"'{name}" in [row["first_name"] for row in export_csv_rows(admin, "people")]
 
 
+@pytest.mark.parametrize("phone", ["01711234567", "1" * 16, "1E5", "3/4", "1.50"])
+def test_csv_keeps_digits_that_a_spreadsheet_would_convert_as_text(congregation, admin, phone):
+    congregation.add_person(phone=phone)
+
+    assert f"'{phone}" in [row["phone"] for row in export_csv_rows(admin, "people")]
+
+
+def test_csv_leaves_a_month_unchanged(admin):
+    assert export_csv_rows(admin, "people")[0]["publisher_since"] == "2020-01"
+
+
 def test_csv_keeps_quotes_commas_and_line_breaks(congregation, admin):
     congregation.add_person(last_name='O"Neil,\n& Co')
 

@@ -4,7 +4,8 @@ import pytest
 
 from lampstand.auth.models import SecondFactor
 from lampstand.people.models import Role
-from tests.auth.support import Visitor, add_person_with_code, enrol_totp, generate_totp, get_error_code
+from tests.auth.support import Visitor, add_person_with_code, enrol_totp, generate_totp
+from tests.support import get_error
 
 
 @pytest.fixture
@@ -41,7 +42,7 @@ def test_demoted_admin_keeps_the_code_and_loses_the_second_factor(client, congre
 
 
 def test_last_admin_cannot_be_demoted(admin):
-    assert get_error_code(change_role(admin, admin.person, "elder")) == (422, "last_admin")
+    assert get_error(change_role(admin, admin.person, "elder")) == (422, "last_admin")
 
 
 def test_elder_cannot_change_a_role(elder):
@@ -91,7 +92,7 @@ def test_sensitive_action_requires_the_second_step_again(
     enrol_totp(admin)
     path = path.format(id=other_admin.person.id, elder_id=elder.person.id)
     clock.shift(timedelta(minutes=6))
-    assert get_error_code(admin.send(method, path, body)) == (403, "mfa_not_recent")
+    assert get_error(admin.send(method, path, body)) == (403, "mfa_not_recent")
 
     admin.post("/auth/mfa", {"code": generate_totp()})
 

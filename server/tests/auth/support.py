@@ -44,7 +44,3 @@ def enrol_totp(device):
         recovery_code_hashes=[hash_code(settings, code) for code in RECOVERY_CODES],
     )
     return RECOVERY_CODES
-
-
-def get_error_code(response):
-    return response.status_code, response.json()["code"]

@@ -3,7 +3,8 @@ from datetime import UTC, datetime, timedelta
 import pytest
 
 from lampstand.jobs import run_periodic_job
-from tests.auth.support import generate_totp, get_error_code
+from tests.auth.support import generate_totp
+from tests.support import get_error
 
 CONGREGATION = {
     "name": "Lakeside",
@@ -85,4 +86,4 @@ def test_invalid_value_is_a_422_that_names_the_field(visitor, values, field):
 def test_recently_expired_session_outlives_the_cleanup(client, admin, clock):
     run_job_after(client, clock, timedelta(days=1))
 
-    assert get_error_code(admin.get("/sync")) == (401, "session_expired")
+    assert get_error(admin.get("/sync")) == (401, "session_expired")

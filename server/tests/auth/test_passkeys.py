@@ -6,7 +6,7 @@ from lampstand.auth.models import Passkey
 from lampstand.auth.webauthn import encode_base64url
 from lampstand.people.models import Role
 from tests.auth.authenticator import RP_ID, Authenticator, encode_fields
-from tests.auth.support import get_error_code
+from tests.support import get_error
 
 FINGERPRINT = ":".join(["AB"] * 32)
 
@@ -75,7 +75,9 @@ def test_challenge_of_another_session_is_rejected(admin, pending_admin, authenti
 
 def test_passkey_of_another_admin_is_rejected(congregation, pending_admin):
     other_authenticator = Authenticator()
-    register_passkey(congregation.sign_in(congregation.add_person(role=Role.ADMIN)), other_authenticator)
+    register_passkey(
+        congregation.sign_in(congregation.add_person(role=Role.ADMIN)), other_authenticator
+    ).raise_for_status()
 
     assert pending_admin.post("/auth/mfa", build_proof(pending_admin, other_authenticator)).status_code == 403
 
@@ -103,11 +105,11 @@ def test_admin_of_another_congregation_cannot_remove_a_passkey(
 
 
 def test_registration_requires_the_second_step(pending_admin):
-    assert get_error_code(register_passkey(pending_admin, Authenticator())) == (401, "mfa_required")
+    assert get_error(register_passkey(pending_admin, Authenticator())) == (401, "mfa_required")
 
 
 def test_credential_is_registered_once(admin, authenticator):
-    assert get_error_code(register_passkey(admin, authenticator)) == (409, "passkey_exists")
+    assert get_error(register_passkey(admin, authenticator)) == (409, "passkey_exists")
 
 
 def test_eleventh_passkey_is_refused(admin):
@@ -117,7 +119,7 @@ def test_eleventh_passkey_is_refused(admin):
 def test_passkeys_are_off_without_a_domain(admin, settings):
     settings.passkey_domain = ""
 
-    assert get_error_code(admin.post("/auth/passkey-challenges")) == (409, "passkeys_disabled")
+    assert get_error(admin.post("/auth/passkey-challenges")) == (409, "passkeys_disabled")
 
 
 def test_apple_association_names_the_app(client):

@@ -5,7 +5,8 @@ import pytest
 
 from lampstand.notifications.models import Notification
 from lampstand.people.models import Role
-from tests.auth.support import generate_totp, get_error_code
+from tests.auth.support import generate_totp
+from tests.support import get_error
 
 
 def submit_code(device, code):
@@ -36,9 +37,9 @@ def test_one_step_of_clock_drift_is_allowed(pending_admin, offset_seconds, statu
 
 
 def test_code_is_accepted_once(admin, pending_admin):
-    submit_code(admin, generate_totp())
+    submit_code(admin, generate_totp()).raise_for_status()
 
-    assert get_error_code(submit_code(pending_admin, generate_totp())) == (403, "totp_reused")
+    assert get_error(submit_code(pending_admin, generate_totp())) == (403, "totp_reused")
 
 
 def test_fifth_failure_returns_423(pending_admin):
@@ -49,7 +50,7 @@ def test_lock_refuses_the_right_code_on_a_new_session(congregation, pending_admi
     fail_second_step(pending_admin, 5)
     new_device = congregation.sign_in(pending_admin.person, is_mfa_passed=False)
 
-    assert get_error_code(submit_code(new_device, generate_totp())) == (423, "mfa_locked")
+    assert get_error(submit_code(new_device, generate_totp())) == (423, "mfa_locked")
 
 
 def test_lock_ends_after_fifteen_minutes(pending_admin, clock):
@@ -121,11 +122,11 @@ def test_enrolment_refuses_a_code_of_another_secret(admin):
 
     response = admin.post("/auth/totp/confirmation", {"code": generate_totp()})
 
-    assert get_error_code(response) == (422, "totp_mismatch")
+    assert get_error(response) == (422, "totp_mismatch")
 
 
 def test_personal_code_alone_cannot_replace_the_secret(pending_admin):
-    assert get_error_code(pending_admin.post("/auth/totp/enrolment")) == (403, "mfa_not_recent")
+    assert get_error(pending_admin.post("/auth/totp/enrolment")) == (403, "mfa_not_recent")
 
 
 def test_enrolment_is_void_once_another_session_has_enrolled(congregation, admin):
@@ -142,4 +143,4 @@ def test_replaced_secret_stops_working(admin, recovery_codes, clock):
 
     clock.shift(timedelta(minutes=1))
 
-    assert get_error_code(submit_code(admin, generate_totp())) == (403, "mfa_invalid")
+    assert get_error(submit_code(admin, generate_totp())) == (403, "mfa_invalid")

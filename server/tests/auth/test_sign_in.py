@@ -6,8 +6,9 @@ import pytest
 from lampstand.auth.anonymous import get_network
 from lampstand.auth.models import AuthSession
 from lampstand.people.models import Person, Role
-from tests.auth.support import Visitor, add_person_with_code, get_error_code
+from tests.auth.support import Visitor, add_person_with_code
 from tests.factories import Device
+from tests.support import get_error
 
 
 def fail_sign_in(visitor, attempt_count):
@@ -36,7 +37,7 @@ def test_wrong_congregation_code_and_wrong_personal_code_give_the_same_401(visit
 
     responses = [visitor.sign_in("ZZZZZZ"), visitor.sign_in(congregation.code, "ZZZZZZZZ")]
 
-    assert get_error_code(responses[0]) == (401, "invalid_codes")
+    assert get_error(responses[0]) == (401, "invalid_codes")
     assert responses[0].content == responses[1].content
 
 
@@ -58,7 +59,7 @@ def test_sign_in_returns_429_after_ten_failures(visitor, congregation):
 
     response = visitor.sign_in(congregation.code)
 
-    assert get_error_code(response) == (429, "too_many_attempts")
+    assert get_error(response) == (429, "too_many_attempts")
     assert response.headers["Retry-After"] == "900"
 
 
@@ -106,7 +107,7 @@ def test_ipv6_addresses_of_one_subscriber_share_a_network():
 def test_admin_token_reaches_no_data_before_the_second_step(visitor, congregation):
     device = open_device(visitor, congregation, role=Role.ADMIN)
 
-    assert get_error_code(device.get("/sync")) == (401, "mfa_required")
+    assert get_error(device.get("/sync")) == (401, "mfa_required")
 
 
 @pytest.mark.parametrize(
@@ -124,7 +125,7 @@ def test_session_expires_after_the_lifetime_of_its_role(congregation, clock, rol
 
     clock.shift(timedelta(seconds=1))
 
-    assert get_error_code(device.get("/sync")) == (401, "session_expired")
+    assert get_error(device.get("/sync")) == (401, "session_expired")
 
 
 def test_sign_out_ends_only_this_session(congregation, publisher):
@@ -132,7 +133,7 @@ def test_sign_out_ends_only_this_session(congregation, publisher):
 
     publisher.post("/auth/sign-out")
 
-    assert get_error_code(publisher.get("/sync")) == (401, "session_revoked")
+    assert get_error(publisher.get("/sync")) == (401, "session_revoked")
     assert other_device.get("/sync").status_code == 200
 
 

@@ -3,7 +3,8 @@ import pytest
 from lampstand.notifications.models import Notification
 from lampstand.people.models import Eligibility
 from tests.duties.builders import CLEANING, assign_duties, create_duty
-from tests.schedules.builders import list_notification_types, start_meeting
+from tests.schedules.builders import start_meeting
+from tests.support import list_notification_types
 
 
 def test_duty_at_a_draft_notifies_nobody(congregation, elder, technician):
@@ -11,7 +12,7 @@ def test_duty_at_a_draft_notifies_nobody(congregation, elder, technician):
 
     create_duty(elder, personId=technician.id)
 
-    assert list_notification_types(congregation, technician) == []
+    assert list_notification_types(congregation, technician.id) == []
 
 
 @pytest.mark.usefixtures("published_midweek")
@@ -21,8 +22,8 @@ def test_reassignment_notifies_the_old_and_the_new_person(congregation, elder, t
 
     assign_duties(elder, [duty_id], person_id=replacement.id)
 
-    assert "assignment_removed" in list_notification_types(congregation, technician)
-    assert list_notification_types(congregation, replacement) == ["assignment_added"]
+    assert "assignment_removed" in list_notification_types(congregation, technician.id)
+    assert list_notification_types(congregation, replacement.id) == ["assignment_added"]
 
 
 def test_cleaning_notifies_the_active_members_of_the_group(congregation, elder, group):
@@ -49,7 +50,7 @@ def test_new_cleaning_time_notifies_the_assignee(congregation, elder, technician
 
     elder.put(f"/duties/{duty_id}", {"meetingKinds": [], "date": "2027-01-23", "time": "14:00"})
 
-    assert "assignment_changed" in list_notification_types(congregation, technician)
+    assert "assignment_changed" in list_notification_types(congregation, technician.id)
 
 
 def test_deletion_notifies_the_assignee(congregation, elder, technician):
@@ -57,10 +58,10 @@ def test_deletion_notifies_the_assignee(congregation, elder, technician):
 
     elder.delete(f"/duties/{duty_id}")
 
-    assert "assignment_removed" in list_notification_types(congregation, technician)
+    assert "assignment_removed" in list_notification_types(congregation, technician.id)
 
 
 def test_past_duty_notifies_nobody(congregation, elder, technician):
     create_duty(elder, personId=technician.id, **CLEANING | {"weekStart": "2027-01-04", "date": "2027-01-09"})
 
-    assert list_notification_types(congregation, technician) == []
+    assert list_notification_types(congregation, technician.id) == []

@@ -5,8 +5,9 @@ import zipfile
 
 import pytest
 
-from lampstand.imports.sheets import MAX_ROW_COUNT, MAX_UNPACKED_BYTES
-from tests.imports.support import build_workbook, get_preview, list_names, list_outcomes, send_preview
+from lampstand.archives import MAX_UNPACKED_BYTES
+from lampstand.imports.sheets import MAX_ROW_COUNT
+from tests.imports.builders import build_workbook, get_preview, list_names, list_outcomes, send_preview
 
 CLEAN_FILE = "First name,Last name\nRenée,Böhm\nJoão,Peña\n"
 EXPECTED_NAMES = [("Renée", "Böhm"), ("João", "Peña")]

@@ -3,7 +3,7 @@
 import pytest
 
 from lampstand.people.models import Person
-from tests.imports.support import get_preview, import_file, list_outcomes
+from tests.imports.builders import get_preview, import_file, list_outcomes
 
 
 def test_repeated_name_is_skipped(elder):

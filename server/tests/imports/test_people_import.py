@@ -3,7 +3,7 @@ import pytest
 from lampstand.imports.records import split_full_name
 from lampstand.people.models import Group, Person, Role
 from lampstand.reports.models import PioneerEnrolment
-from tests.imports.support import build_body, get_preview, import_file, list_outcomes
+from tests.imports.builders import build_body, get_preview, import_file, list_outcomes
 from tests.reports.builders import lock_month
 
 SPREADSHEET = """Hillside list;;;;
@@ -123,6 +123,17 @@ def test_matched_person_gains_only_empty_details(congregation, elder):
 
     stored = congregation.get_row(Person, person.id)
     assert (stored.last_name, stored.phone, stored.email) == ("Peña", "030 5550100", "lucia@example.org")
+
+
+@pytest.mark.parametrize(("status", "expected_month"), [("", None), ("Publisher", "2026-12")])
+def test_stored_student_becomes_a_publisher_only_if_the_row_says_so(
+    congregation, elder, status, expected_month
+):
+    person = congregation.add_person(first_name="Kim", last_name="Lund", publisher_since=None)
+
+    import_file(elder, f"Name,Status,Pioneer\nKim Lund,{status},no\n")
+
+    assert congregation.get_row(Person, person.id).publisher_since == expected_month
 
 
 def test_unknown_value_skips_the_row_and_names_the_cell(elder):

@@ -5,7 +5,7 @@ import pytest
 from lampstand.imports.months import parse_month
 from lampstand.people.models import Person
 from lampstand.reports.models import PioneerEnrolment, ServiceReport
-from tests.imports.support import build_body, build_workbook, get_preview, import_file, list_outcomes
+from tests.imports.builders import build_body, build_workbook, get_preview, import_file, list_outcomes
 from tests.reports.builders import build_report_body, lock_month
 
 HEADER = "FirstName,LastName,Date,SharedInMinistry,BibleStudies,AP,Hours,Credit,Remarks\n"

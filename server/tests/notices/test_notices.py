@@ -54,9 +54,9 @@ def test_edit_of_a_stale_notice_is_a_conflict(admin, notice_path):
 
 
 def test_notice_of_another_congregation_is_a_404(other_congregation, notice_path):
-    stranger = other_congregation.sign_in(other_congregation.add_person(role=Role.ELDER))
+    outsider = other_congregation.sign_in(other_congregation.add_person(role=Role.ELDER))
 
-    assert stranger.delete(notice_path).status_code == 404
+    assert outsider.delete(notice_path).status_code == 404
 
 
 def test_deleting_removes_the_notice_and_its_notifications(elder, publisher, notice_path):

@@ -9,12 +9,11 @@ from pathlib import Path
 
 import pytest
 
-from lampstand.migration import migrate_database
 from lampstand.notices.models import Notice
 from lampstand.people.models import Group, Role
 from tests.auth.support import Visitor, add_person_with_code, enrol_totp
 from tests.databases import create_temporary_database
-from tests.factories import SECRET_KEY, create_client
+from tests.factories import SECRET_KEY, create_client, open_client_on_new_database
 
 SERVER_DIRECTORY = Path(__file__).parents[2]
 GUIDE = (SERVER_DIRECTORY.parent / "docs/deployment.md").read_text()
@@ -37,10 +36,8 @@ def empty_database_url():
 @pytest.fixture
 def client():
     """Has a database of its own, since the commands reach every congregation."""
-    with create_temporary_database() as database_url:
-        migrate_database(database_url)
-        with create_client(database_url) as test_client:
-            yield test_client
+    with open_client_on_new_database() as test_client:
+        yield test_client
 
 
 @pytest.fixture

@@ -23,7 +23,9 @@ def test_settings_reject_a_short_secret_key():
         Settings(database_url="postgresql:///lampstand", secret_key="changeme")
 
 
-@pytest.mark.parametrize(("version", "expected_status"), [("0.10.9", 426), ("1.0.0", 204), ("10.0.0", 204)])
+@pytest.mark.parametrize(
+    ("version", "expected_status"), [("0.10.9", 426), ("1.0", 204), ("1.0.0", 204), ("10.0.0", 204)]
+)
 def test_app_below_the_minimum_version_gets_a_426(client, version, expected_status):
     assert client.get("/health", headers={"X-App-Version": version}).status_code == expected_status
 

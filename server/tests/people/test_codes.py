@@ -59,8 +59,9 @@ def test_admin_resets_the_code_of_an_elder(admin, elder):
 
 
 def test_refused_batch_replaces_no_code(congregation, elder, publisher):
-    issue_codes(elder, publisher.person, congregation.add_person(active=False))
+    response = issue_codes(elder, publisher.person, congregation.add_person(active=False))
 
+    assert response.json()["code"] == "person_inactive"
     assert publisher.get("/sync").status_code == 200
 
 

@@ -61,7 +61,7 @@ def test_several_people_move_at_once(congregation, elder, group):
 
 
 def test_overseer_who_moves_out_leaves_the_office(congregation, elder, group):
-    elder.put(f"/groups/{group.id}", build_group_input(overseerId=elder.person.id))
+    elder.put(f"/groups/{group.id}", build_group_input(overseerId=elder.person.id)).raise_for_status()
 
     elder.post("/group-moves", {"personIds": [elder.person.id], "groupId": None})
 

@@ -1,21 +1,7 @@
 from uuid import uuid4
 
 from lampstand.people.models import Group, Person, Right, Role
-
-
-def build_person_input(**values):
-    return {
-        "firstName": "Łukasz",
-        "lastName": "Żółć",
-        "gender": "male",
-        "privileges": [],
-        "eligibility": ["bible_reading"],
-        "groupId": None,
-        "householdId": None,
-        "publisherSince": "2026-09",
-        "phone": "",
-        "email": "",
-    } | values
+from tests.people.builders import build_person_input
 
 
 def test_created_person_is_synced(elder):

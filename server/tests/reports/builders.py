@@ -39,7 +39,3 @@ def add_enrolment(congregation, person, **values):
 def get_only_report(congregation):
     (report,) = congregation.list_rows(ServiceReport)
     return report
-
-
-def get_error(response):
-    return response.status_code, response.json().get("code")

@@ -1,4 +1,5 @@
-from tests.reports.builders import get_error, lock_month
+from tests.reports.builders import lock_month
+from tests.support import get_error
 
 PATH = "/attendance/2026-12-06/weekend"
 COUNT = {"inPerson": 80, "online": 5}
@@ -25,12 +26,12 @@ def test_count_for_a_future_meeting_is_refused(elder):
 
 def test_count_of_a_locked_month_cannot_change(elder):
     elder.put(PATH, COUNT)
-    lock_month(elder)
+    lock_month(elder).raise_for_status()
 
     assert get_error(elder.put(PATH, COUNT)) == get_error(elder.delete(PATH)) == (409, "month_locked")
 
 
 def test_count_belongs_to_the_month_of_its_date_not_of_its_week(elder):
-    lock_month(elder)
+    lock_month(elder).raise_for_status()
 
     assert elder.put("/attendance/2027-01-03/weekend", COUNT).status_code == 200

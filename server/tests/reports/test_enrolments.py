@@ -2,7 +2,8 @@ from uuid import uuid4
 
 import pytest
 
-from tests.reports.builders import add_enrolment, get_error, get_only_report, lock_month, send_report
+from tests.reports.builders import add_enrolment, get_only_report, lock_month, send_report
+from tests.support import get_error
 
 
 def save_enrolment(elder, person, enrolment_id=None, **values):
@@ -30,6 +31,12 @@ def test_enrolment_can_follow_another_directly(congregation, elder):
     add_enrolment(congregation, elder.person, end_month="2026-11")
 
     assert save_enrolment(elder, elder.person).status_code == 200
+
+
+def test_enrolment_that_started_more_than_ten_years_ago_can_be_ended(congregation, elder):
+    enrolment = add_enrolment(congregation, elder.person, start_month="2009-09")
+
+    assert save_enrolment(elder, elder.person, enrolment.id, startMonth="2009-09").status_code == 200
 
 
 def test_enrolment_that_ends_before_it_starts_is_refused(elder):

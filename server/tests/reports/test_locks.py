@@ -10,11 +10,11 @@ from tests.reports.builders import (
     add_enrolment,
     build_report_body,
     file_late_report,
-    get_error,
     get_only_report,
     lock_month,
     send_report,
 )
+from tests.support import get_error
 
 
 def test_lock_stores_the_totals_that_the_elder_saw(elder):
@@ -57,7 +57,7 @@ def test_lock_with_outdated_totals_is_refused(congregation, elder, change_data):
 
 def test_unrelated_change_does_not_outdate_the_totals(congregation, elder):
     base_version = congregation.get_version()
-    elder.post("/report-months/2026-12/reminders")
+    elder.post("/report-months/2026-12/reminders").raise_for_status()
 
     assert lock_month(elder, base_version=base_version).status_code == 200
 

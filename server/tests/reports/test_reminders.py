@@ -4,7 +4,8 @@ import pytest
 
 from lampstand.notifications.models import Notification
 from lampstand.reports.jobs import send_automatic_reminders
-from tests.reports.builders import get_error, lock_month, send_report
+from tests.reports.builders import lock_month, send_report
+from tests.support import get_error
 
 PATH = "/report-months/2026-12/reminders"
 

@@ -5,7 +5,8 @@ import pytest
 
 from lampstand.people.models import Role
 from lampstand.reports.models import ServiceReport
-from tests.reports.builders import add_enrolment, build_report_body, get_error, get_only_report, send_report
+from tests.reports.builders import add_enrolment, build_report_body, get_only_report, send_report
+from tests.support import get_error
 
 
 def test_report_syncs_back_with_its_category_and_author(publisher):

@@ -14,7 +14,7 @@ def device_without_right(request, congregation):
 
 
 def test_sync_without_the_right_holds_only_own_reports(elder, device_without_right):
-    send_report(elder)
+    send_report(elder).raise_for_status()
     send_report(device_without_right)
 
     reports = device_without_right.list_records("serviceReports")
@@ -23,7 +23,7 @@ def test_sync_without_the_right_holds_only_own_reports(elder, device_without_rig
 
 
 def test_sync_without_the_right_holds_the_lock_but_no_figures(elder, device_without_right):
-    elder.put("/attendance/2026-12-06/weekend", {"inPerson": 80, "online": 0})
+    elder.put("/attendance/2026-12-06/weekend", {"inPerson": 80, "online": 0}).raise_for_status()
     lock_month(elder)
 
     assert list(device_without_right.sync()["partitions"]["reports:2026-12"]) == ["monthLocks"]
@@ -83,8 +83,12 @@ def test_history_pages_hold_each_older_month_once(elder):
     assert second_page["nextBefore"] is None
 
 
+def test_history_has_pages_beyond_ten_years(elder):
+    assert elder.get("/reports", before="2009-09").status_code == 200
+
+
 def test_history_holds_nothing_of_another_congregation(elder, other_congregation):
-    file_late_report(elder, elder.person, month="2024-03")
+    file_late_report(elder, elder.person, month="2024-03").raise_for_status()
     other_admin = other_congregation.sign_in(other_congregation.add_person(role=Role.ADMIN))
 
     assert other_admin.get("/reports", before="2025-09").json() == {"months": {}, "nextBefore": None}

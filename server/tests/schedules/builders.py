@@ -2,7 +2,6 @@ from dataclasses import dataclass
 from datetime import date, timedelta
 from uuid import UUID, uuid4, uuid5
 
-from lampstand.notifications.models import Notification
 from lampstand.schedules.models import Meeting
 
 PART_TYPES = {
@@ -89,14 +88,5 @@ def assign_person(device, part_id, person, field="assigneeId", *, room=0, base_v
     return device.post("/parts/assignments", body, base_version=base_version)
 
 
-def get_error(response):
-    return response.status_code, response.json().get("code")
-
-
 def get_part_order(congregation, meeting):
     return congregation.get_row(Meeting, meeting.id).part_order
-
-
-def list_notification_types(congregation, person):
-    notifications = congregation.list_rows(Notification, Notification.person_id == person.id)
-    return [row.type for row in sorted(notifications, key=lambda row: row.changed_version)]

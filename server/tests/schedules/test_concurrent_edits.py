@@ -11,10 +11,10 @@ from tests.schedules.builders import (
     assign_person,
     edit_meeting,
     edit_part,
-    get_error,
     get_part_order,
     move_part,
 )
+from tests.support import get_error
 
 
 @pytest.fixture

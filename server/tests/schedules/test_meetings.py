@@ -5,15 +5,16 @@ import pytest
 from lampstand.people.models import Role
 from lampstand.schedules.models import Meeting, Part
 from tests.schedules.builders import (
+    assign_person,
     build_meeting_input,
     build_part_input,
     edit_meeting,
     edit_part,
-    get_error,
     get_part_order,
     publish_meetings,
     start_meeting,
 )
+from tests.support import get_error
 
 
 def test_started_meeting_is_a_draft_with_its_parts_in_order(congregation, draft):
@@ -58,9 +59,9 @@ def test_editing_requires_the_schedules_right(congregation, draft, values):
 
 
 def test_another_congregations_meeting_is_a_404(other_congregation, draft):
-    stranger = other_congregation.sign_in(other_congregation.add_person(role=Role.ELDER))
+    outsider = other_congregation.sign_in(other_congregation.add_person(role=Role.ELDER))
 
-    assert stranger.post("/weeks/publish", {"meetingIds": [draft.id]}).status_code == 404
+    assert outsider.post("/weeks/publish", {"meetingIds": [draft.id]}).status_code == 404
 
 
 def test_week_must_start_on_a_monday(elder):
@@ -104,9 +105,8 @@ def test_cancelling_one_meeting_leaves_the_weekend_and_later_weeks_unchanged(eld
 
     edit_meeting(elder, cancelled, type="cancelled", noMeetingReason="Memorial")
 
-    assert sorted(
-        (m["date"], m["type"], m["noMeetingReason"]) for m in publisher.list_records("meetings")
-    ) == [
+    records = publisher.list_records("meetings")
+    assert sorted((record["date"], record["type"], record["noMeetingReason"]) for record in records) == [
         ("2027-03-25", "cancelled", "Memorial"),
         ("2027-03-28", "regular", ""),
         ("2027-04-01", "regular", ""),
@@ -128,6 +128,18 @@ def test_deleting_a_draft_deletes_its_parts(congregation, elder, draft):
     elder.delete(draft.path)
 
     assert congregation.list_rows(Meeting) == congregation.list_rows(Part) == []
+
+
+def test_deleting_a_draft_deletes_the_declines_of_its_parts(congregation, elder, published, add_candidate):
+    part_id, speaker = published.part_ids["treasures_talk"], add_candidate()
+    assign_person(elder, part_id, speaker)
+    decline = {"targetId": part_id, "date": "2027-01-21", "reason": ""}
+    congregation.sign_in(speaker).post("/declines", decline).raise_for_status()
+    elder.post(f"{published.path}/unpublish")
+
+    elder.delete(published.path).raise_for_status()
+
+    assert elder.list_records("declines") == []
 
 
 def test_published_meeting_cannot_be_deleted(elder, published):

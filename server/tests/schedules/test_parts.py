@@ -11,10 +11,10 @@ from tests.schedules.builders import (
     build_assignment,
     build_part_input,
     edit_part,
-    get_error,
     get_part_order,
     start_meeting,
 )
+from tests.support import get_error
 
 
 def test_every_part_type_has_rules():
@@ -54,8 +54,11 @@ def test_minutes_above_120_are_refused(elder, draft):
 def test_meeting_edit_with_one_invalid_part_stores_nothing(congregation, elder, draft):
     added = build_part_input("public_talk", positions=[], precedingPartIds=[])
 
-    elder.send("PATCH", draft.path, {"changes": {"bibleReading": "Isaiah 1"}, "addedParts": [added]})
+    response = elder.send(
+        "PATCH", draft.path, {"changes": {"bibleReading": "Isaiah 1"}, "addedParts": [added]}
+    )
 
+    assert get_error(response) == (422, "part_type_unavailable")
     assert congregation.get_row(Meeting, draft.id).bible_reading == ""
 
 
@@ -69,9 +72,9 @@ def test_only_an_active_and_eligible_person_is_assigned(elder, draft, add_candid
 
 
 def test_another_congregations_person_is_a_404(other_congregation, elder, draft):
-    stranger = other_congregation.add_person(eligibility=list(Eligibility))
+    outsider = other_congregation.add_person(eligibility=list(Eligibility))
 
-    assert assign_person(elder, draft.part_ids["bible_reading"], stranger).status_code == 404
+    assert assign_person(elder, draft.part_ids["bible_reading"], outsider).status_code == 404
 
 
 def test_new_type_requires_its_own_eligibility(elder, draft, add_candidate):
@@ -100,7 +103,7 @@ def test_lost_eligibility_does_not_block_a_title_edit(congregation, elder, draft
         ("starting_conversation", Gender.FEMALE, False, 422),
     ],
 )
-def test_assistant_of_a_male_student(
+def test_assistant_has_the_students_gender_unless_the_part_allows_a_household_member(
     elder, draft, add_candidate, part_type, gender, is_same_household, expected_status
 ):
     household_id = uuid4() if is_same_household else None

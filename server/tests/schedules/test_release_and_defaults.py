@@ -3,7 +3,8 @@ from datetime import date
 from lampstand.schedules.defaults import apply_default_start
 from lampstand.schedules.models import Meeting, MeetingKind, Part
 from lampstand.schedules.release import release_person
-from tests.schedules.builders import assign_person, list_notification_types, publish_meetings, start_meeting
+from tests.schedules.builders import assign_person, publish_meetings, start_meeting
+from tests.support import list_notification_types
 
 
 def change_midweek_day(congregation, day):
@@ -46,4 +47,4 @@ def test_new_default_day_notifies_each_assignee_once(congregation, elder, add_ca
 
     change_midweek_day(congregation, 3)
 
-    assert list_notification_types(congregation, person) == ["assignments_published", "meeting_changed"]
+    assert list_notification_types(congregation, person.id) == ["assignments_published", "meeting_changed"]

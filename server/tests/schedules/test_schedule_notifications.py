@@ -8,11 +8,11 @@ from tests.schedules.builders import (
     assign_person,
     edit_meeting,
     edit_part,
-    list_notification_types,
     move_part,
     publish_meetings,
     start_meeting,
 )
+from tests.support import list_notification_types
 
 
 @pytest.fixture
@@ -29,7 +29,7 @@ def speaker(elder, talk_id, add_candidate):
 
 
 def test_draft_notifies_nobody(congregation, elder, draft, add_candidate):
-    assign_person(elder, draft.part_ids["treasures_talk"], add_candidate())
+    assign_person(elder, draft.part_ids["treasures_talk"], add_candidate()).raise_for_status()
 
     assert congregation.list_rows(Notification) == []
 
@@ -52,7 +52,7 @@ def test_publishing_a_range_counts_parts_and_duties_in_one_notification(congrega
 def test_publishing_again_notifies_nobody(congregation, elder, published, speaker):
     publish_meetings(elder, published)
 
-    assert list_notification_types(congregation, speaker) == ["assignment_added"]
+    assert list_notification_types(congregation, speaker.id) == ["assignment_added"]
 
 
 def test_reassignment_notifies_the_old_and_new_assignee(congregation, elder, talk_id, speaker, add_candidate):
@@ -60,38 +60,38 @@ def test_reassignment_notifies_the_old_and_new_assignee(congregation, elder, tal
 
     assign_person(elder, talk_id, replacement)
 
-    assert list_notification_types(congregation, speaker)[1:] == ["assignment_removed"]
-    assert list_notification_types(congregation, replacement) == ["assignment_added"]
+    assert list_notification_types(congregation, speaker.id)[1:] == ["assignment_removed"]
+    assert list_notification_types(congregation, replacement.id) == ["assignment_added"]
 
 
 def test_new_title_notifies_the_assignee(congregation, elder, talk_id, speaker):
     edit_part(elder, talk_id, title="Comfort")
 
-    assert list_notification_types(congregation, speaker)[1:] == ["assignment_changed"]
+    assert list_notification_types(congregation, speaker.id)[1:] == ["assignment_changed"]
 
 
 def test_move_notifies_the_assignee(congregation, elder, published, talk_id, speaker):
     move_part(elder, published, talk_id, preceding_ids=[published.part_ids["bible_reading"]])
 
-    assert list_notification_types(congregation, speaker)[1:] == ["assignment_changed"]
+    assert list_notification_types(congregation, speaker.id)[1:] == ["assignment_changed"]
 
 
 def test_edit_of_another_part_does_not_notify(congregation, elder, published, speaker):
-    edit_part(elder, published.part_ids["bible_reading"], title="Isaiah 1")
+    edit_part(elder, published.part_ids["bible_reading"], title="Isaiah 1").raise_for_status()
 
-    assert list_notification_types(congregation, speaker)[1:] == []
+    assert list_notification_types(congregation, speaker.id)[1:] == []
 
 
 def test_deletion_notifies_the_assignee(congregation, elder, talk_id, speaker):
     elder.delete(f"/parts/{talk_id}")
 
-    assert list_notification_types(congregation, speaker)[1:] == ["assignment_removed"]
+    assert list_notification_types(congregation, speaker.id)[1:] == ["assignment_removed"]
 
 
 def test_unpublishing_notifies_the_assignee(congregation, elder, published, speaker):
     elder.post(f"{published.path}/unpublish")
 
-    assert list_notification_types(congregation, speaker)[1:] == ["assignment_removed"]
+    assert list_notification_types(congregation, speaker.id)[1:] == ["assignment_removed"]
 
 
 def test_closing_a_classroom_notifies_its_student(congregation, elder, published, add_candidate):
@@ -101,7 +101,7 @@ def test_closing_a_classroom_notifies_its_student(congregation, elder, published
 
     edit_meeting(elder, published, classroomCount=0)
 
-    assert list_notification_types(congregation, student)[1:] == ["assignment_removed"]
+    assert list_notification_types(congregation, student.id)[1:] == ["assignment_removed"]
 
 
 def test_edit_of_a_past_meeting_does_not_notify(congregation, elder, talk_id, speaker, clock):
@@ -109,7 +109,7 @@ def test_edit_of_a_past_meeting_does_not_notify(congregation, elder, talk_id, sp
 
     edit_part(elder, talk_id, title="Comfort").raise_for_status()
 
-    assert list_notification_types(congregation, speaker)[1:] == []
+    assert list_notification_types(congregation, speaker.id)[1:] == []
 
 
 @pytest.mark.parametrize(
@@ -121,6 +121,6 @@ def test_edit_of_a_past_meeting_does_not_notify(congregation, elder, talk_id, sp
     ],
 )
 def test_meeting_change_notifies_everyone(congregation, elder, publisher, published, changes, expected_types):
-    edit_meeting(elder, published, **changes)
+    edit_meeting(elder, published, **changes).raise_for_status()
 
-    assert list_notification_types(congregation, publisher.person) == expected_types
+    assert list_notification_types(congregation, publisher.person.id) == expected_types

@@ -1,7 +1,6 @@
 from datetime import UTC, date, datetime
 from uuid import uuid4
 
-from lampstand.notifications.models import Notification
 from lampstand.shifts.models import ShiftKind, ShiftSignup, ShiftSlot
 
 # The Saturday after the frozen Monday. 10:00 in Berlin is 09:00 UTC.
@@ -49,7 +48,3 @@ def list_slots(congregation):
 def create_series(elder, **values):
     elder.post("/shifts", build_new_slot(repeatsWeekly=True, **values)).raise_for_status()
     return list_slots(elder.congregation)
-
-
-def list_notification_types(congregation, person_id):
-    return [row.type for row in congregation.list_rows(Notification, Notification.person_id == person_id)]

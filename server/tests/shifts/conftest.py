@@ -1,6 +1,6 @@
 import pytest
 
-from tests.shifts.slot_factories import add_slot
+from tests.shifts.builders import add_slot
 
 
 @pytest.fixture

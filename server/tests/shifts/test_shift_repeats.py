@@ -3,14 +3,14 @@ from datetime import UTC, date, datetime, timedelta
 from lampstand.shifts import slots as slot_service
 from lampstand.shifts.jobs import extend_repeating_slots
 from lampstand.shifts.release import release_person
-from tests.shifts.slot_factories import (
+from tests.shifts.builders import (
     add_signup,
     build_new_slot,
     build_slot_input,
     create_series,
-    list_notification_types,
     list_slots,
 )
+from tests.support import list_notification_types
 
 FOLLOWING = {"includesFollowing": True}
 

@@ -6,7 +6,8 @@ import pytest
 
 from lampstand.shifts.models import ShiftSignup, ShiftSlot
 from lampstand.shifts.release import release_person
-from tests.shifts.slot_factories import add_signup, add_slot, list_notification_types
+from tests.shifts.builders import add_signup, add_slot
+from tests.support import list_notification_types
 
 
 def sign_up(device, slot, person=None):
@@ -15,7 +16,7 @@ def sign_up(device, slot, person=None):
     )
 
 
-def withdraw(device, slot, person=None):
+def withdraw_signup(device, slot, person=None):
     return device.delete(f"/shifts/{slot.id}/signups/{(person or device.person).id}")
 
 
@@ -57,7 +58,7 @@ def test_signup_closes_at_the_start(publisher, slot, clock):
     assert sign_up(publisher, slot).json()["code"] == "shift_started"
 
 
-@pytest.mark.parametrize("send_request", [sign_up, withdraw])
+@pytest.mark.parametrize("send_request", [sign_up, withdraw_signup])
 def test_publisher_cannot_act_for_another_person(congregation, publisher, slot, send_request):
     assert send_request(publisher, slot, congregation.add_person()).status_code == 403
 
@@ -89,14 +90,14 @@ def test_withdrawal_closes_two_hours_before_the_start(
     add_signup(congregation, slot, publisher.person)
     clock.move_to(now)
 
-    assert withdraw(publisher, slot).status_code == expected_status
+    assert withdraw_signup(publisher, slot).status_code == expected_status
 
 
 def test_elder_removes_a_person_after_withdrawals_close(congregation, elder, publisher, slot, clock):
     add_signup(congregation, slot, publisher.person)
     clock.move_to(datetime(2027, 1, 16, 8, tzinfo=UTC))
 
-    withdraw(elder, slot, publisher.person)
+    withdraw_signup(elder, slot, publisher.person)
 
     assert congregation.list_rows(ShiftSignup) == []
     assert list_notification_types(congregation, publisher.person.id) == ["assignment_removed"]

@@ -3,13 +3,13 @@ from datetime import date
 import pytest
 
 from lampstand.people.models import Right, Role
-from tests.shifts.slot_factories import (
+from tests.shifts.builders import (
     add_signup,
     add_slot,
     build_new_slot,
     build_slot_input,
-    list_notification_types,
 )
+from tests.support import list_notification_types
 
 
 def test_created_slot_is_synced_to_publishers(elder, publisher):
@@ -68,7 +68,7 @@ def test_slot_moved_to_another_month_takes_its_signups_along(congregation, elder
 def test_signups_are_notified_of_a_new_time_or_location(congregation, elder, slot, values, expected_types):
     signup = add_signup(congregation, slot)
 
-    elder.put(f"/shifts/{slot.id}", build_slot_input(**values))
+    elder.put(f"/shifts/{slot.id}", build_slot_input(**values)).raise_for_status()
 
     assert list_notification_types(congregation, signup.person_id) == expected_types
 

@@ -1,7 +1,7 @@
 from uuid import uuid4
 
 from lampstand.people.models import Person
-from tests.people.test_people import build_person_input
+from tests.people.builders import build_person_input
 
 
 def test_repeated_idempotency_key_is_applied_once(congregation, elder):

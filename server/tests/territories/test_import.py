@@ -1,10 +1,10 @@
 import json
 from io import BytesIO
-from zipfile import ZIP_DEFLATED, ZipFile
+from zipfile import ZIP_BZIP2, ZIP_DEFLATED, ZipFile
 
 import pytest
 
-from lampstand.territories.file_formats import MAX_KML_BYTES
+from lampstand.archives import MAX_UNPACKED_BYTES
 from lampstand.territories.labels import extract_labels
 from tests.territories.builders import add_territory, build_ring, build_upload
 
@@ -29,6 +29,13 @@ def build_geojson(*features):
     return json.dumps({"type": "FeatureCollection", "features": features})
 
 
+def build_kmz(kml, compression=ZIP_DEFLATED):
+    content = BytesIO()
+    with ZipFile(content, "w", compression) as archive:
+        archive.writestr("doc.kml", kml)
+    return content.getvalue()
+
+
 def preview_import(device, content):
     return device.post("/imports/territories/preview", build_upload(content)).json()
 
@@ -44,19 +51,21 @@ def test_kml_preview_lists_a_polygon_and_skips_a_point(elder):
 
 
 def test_kmz_gives_the_same_preview_as_its_kml(elder):
-    content = BytesIO()
-    with ZipFile(content, "w") as archive:
-        archive.writestr("doc.kml", KML)
-
-    assert preview_import(elder, content.getvalue()) == preview_import(elder, KML)
+    assert preview_import(elder, build_kmz(KML)) == preview_import(elder, KML)
 
 
 def test_kmz_that_unpacks_past_the_limit_is_refused(elder):
-    content = BytesIO()
-    with ZipFile(content, "w", ZIP_DEFLATED) as archive:
-        archive.writestr("doc.kml", KML.ljust(MAX_KML_BYTES + 1))
+    assert preview_import(elder, build_kmz(KML.ljust(MAX_UNPACKED_BYTES + 1)))["code"] == "body_too_large"
 
-    assert preview_import(elder, content.getvalue())["code"] == "body_too_large"
+
+def test_kmz_whose_compression_has_no_output_limit_is_refused(elder):
+    assert preview_import(elder, build_kmz(KML, ZIP_BZIP2))["code"] == "territory_file_invalid"
+
+
+def test_nested_placemarks_are_refused(elder):
+    content = "<kml><Placemark><Placemark/></Placemark></kml>"
+
+    assert preview_import(elder, content)["code"] == "territory_file_invalid"
 
 
 def test_kml_number_is_read_from_extended_data(elder):
@@ -73,7 +82,7 @@ def test_geojson_with_a_byte_order_mark_is_read(elder, encoding):
 
 
 def test_preview_stores_nothing(elder):
-    preview_import(elder, KML)
+    assert preview_import(elder, KML)["items"]
 
     assert elder.list_records("territories") == []
 
