@@ -103,7 +103,8 @@ test('a declined part alerts an elder, who picks a replacement', async ({ seed, 
   await elder.synchronize();
   await expect.poll(() => listSentTitles(elder)).toEqual(['Assignment declined']);
   await tapMessage(elder, (await readPushState(elder)).sent[0]);
-  await elder.press(/I am ill/);
+  await expect(elder.getText('I am ill')).toBeVisible();
+  await elder.press('Choose a replacement');
   await elder.fill('Search', 'Grace Liu');
   await elder.press(/Grace Liu/);
   await elder.synchronize();
@@ -116,7 +117,7 @@ test("an elder resolves the demo congregation's own decline", async ({ seed, ope
   const elder = await openPhone((await seed()).logins.elder);
   await elder.press('1 declined assignment');
 
-  await elder.press(/can’t do it/);
+  await elder.press('Choose a replacement');
   await elder.press(/Suggested/);
   await elder.synchronize();
 

@@ -1,4 +1,5 @@
 import { createEmptyTables } from '../../src/sync/tables';
+import { resetSchedule } from '../../src/testing/schedule';
 import { updatePushState } from '../support/push';
 import { test } from '../support/screenshots';
 
@@ -15,7 +16,7 @@ test('home of an elder', async ({ seed, openPhone, t, capture }) => {
   await phone.press(t('home.declined', { count: 1 }));
   await capture(phone, 'declines');
 
-  await phone.press(new RegExp(t('assignments.declines.person', { name: '' })));
+  await phone.press(t('assignments.declines.replace'));
   await capture(phone, 'declines-picker');
 });
 
@@ -57,6 +58,23 @@ test('home of a new congregation', async ({ seed, openPhone, t, capture }) => {
 
   await phone.press(t('notifications.title'));
   await capture(phone, 'notifications-empty');
+});
+
+test('home without assignments or notices', async ({ seed, openPhone, t, capture }) => {
+  const { logins } = await seed(({ tables }) => {
+    resetSchedule(tables);
+    Object.assign(tables, { notices: {}, noticeReads: {} });
+  });
+  const phone = await openPhone(logins.admin);
+  await phone.getText(t('notices.empty.title')).scrollIntoViewIfNeeded();
+  await capture(phone, 'home-empty');
+
+  await phone.press(`${t('common.seeAll')} · ${t('assignments.title')}`);
+  await capture(phone, 'assignments-empty');
+
+  await phone.press(t('common.back'));
+  await phone.press(`${t('common.seeAll')} · ${t('notices.title')}`);
+  await capture(phone, 'notices-empty');
 });
 
 test('my assignments', async ({ seed, openPhone, t, capture }) => {

@@ -13,12 +13,10 @@ import { useOpenTarget } from './useOpenTarget';
 
 interface AssignmentRowProps {
   assignment: Assignment;
-  /** Replaces opening the assignment's schedule. */
-  onPress?: () => void;
   children?: ReactNode;
 }
 
-export function AssignmentRow({ assignment, onPress, children }: AssignmentRowProps): ReactElement {
+export function AssignmentRow({ assignment, children }: AssignmentRowProps): ReactElement {
   const openTarget = useOpenTarget();
   const locale = useLocale();
   const { title, timeText, details } = describeAssignment(assignment, locale, useAppSelector(selectTables));
@@ -30,7 +28,7 @@ export function AssignmentRow({ assignment, onPress, children }: AssignmentRowPr
       leading={<DateTile date={assignment.date} />}
       title={title}
       subtitle={joinDetails([dateText, timeText, details])}
-      onPress={onPress ?? (() => openTarget(assignment))}
+      onPress={() => openTarget(assignment)}
     >
       {children}
     </ListRow>

@@ -26,10 +26,16 @@ function declinePart(tables: Tables): void {
 }
 
 async function pickReplacement(name: string): Promise<void> {
-  await pressButton(/Ana Ribeiro can’t do it/);
+  await pressButton(/^Choose a replacement · Ana Ribeiro/);
   await typeInto(/^Search/, name);
   await pressButton(new RegExp(name));
 }
+
+it('shows the reason of a decline', async () => {
+  await renderScreen('Declines', undefined, { arrange: declinePart });
+
+  expect(screen.getByText('Ill')).toBeOnTheScreen();
+});
 
 it('resolves a declined part by picking a replacement', async () => {
   await renderScreen('Declines', undefined, { arrange: declinePart });
@@ -66,7 +72,7 @@ it('acknowledges a declined shift', async () => {
     },
   });
 
-  await pressButton(/Ana Ribeiro can’t do it/);
+  await pressButton(/^Resolve · Ana Ribeiro/);
   await pressButton('No replacement needed');
 
   expect(server.tables.declines.decline.isAcknowledged).toBe(true);

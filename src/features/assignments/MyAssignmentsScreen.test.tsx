@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import type { Tables } from '../../sync/tables';
-import { pressButton, renderScreen, typeInto } from '../../testing/renderScreen';
+import { pressButton, pressControl, renderScreen, typeInto } from '../../testing/renderScreen';
 import { addShift, getMeeting, resetSchedule, updatePart } from '../../testing/schedule';
 
 function assignReading(tables: Tables, viewerId: string): void {
@@ -17,6 +17,33 @@ it('declines an assignment with a reason', async () => {
   await pressButton('Tell the elders');
 
   expect(Object.values(server.tables.declines)).toEqual([expect.objectContaining({ reason: 'I am ill' })]);
+});
+
+it('declines an assignment with a suggested reason', async () => {
+  const { server } = await renderScreen('MyAssignments', undefined, { arrange: assignReading });
+
+  await pressButton(/^Can’t do it/);
+  await pressControl('radio', 'I have to work');
+  await pressButton('Tell the elders');
+
+  expect(Object.values(server.tables.declines)).toMatchObject([{ reason: 'I have to work' }]);
+});
+
+it('hides the suggested reasons once a reason is typed', async () => {
+  await renderScreen('MyAssignments', undefined, { arrange: assignReading });
+  await pressButton(/^Can’t do it/);
+
+  await typeInto('Reason (optional)', 'My car is broken');
+
+  expect(screen.queryByRole('radio')).toBeNull();
+});
+
+it('marks a declined assignment', async () => {
+  await renderScreen('MyAssignments', undefined, { arrange: assignReading });
+
+  await pressButton(/^Can’t do it/);
+  await pressButton('Tell the elders');
+
   expect(screen.getByText('Declined · elders told')).toBeOnTheScreen();
 });
 

@@ -7,6 +7,7 @@ import { selectTables } from '../../store/selectors';
 import { DutyAssigneePicker } from '../duties/DutyAssigneePicker';
 import { PartAssigneePicker } from '../planning/AssigneePicker';
 import { assignPositions } from '../schedules/mutations';
+import { hasSingleAssignee } from './declines';
 import { describeAssignment } from './describeAssignment';
 import { acknowledgeDecline } from './mutations';
 import type { OpenDecline } from './selectors';
@@ -39,7 +40,7 @@ export function ReplacementSheet({
       />
     );
   }
-  if (assignment.targetType === 'duty' && assignment.duty.personId) {
+  if (assignment.targetType === 'duty' && hasSingleAssignee(assignment)) {
     return <DutyAssigneePicker dutyId={assignment.targetId} onClose={onClose} />;
   }
   return (

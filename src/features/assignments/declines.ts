@@ -1,5 +1,6 @@
 import type { Right, Schemas } from '../../api/types';
 import { deriveId } from '../../lib/ids';
+import type { Assignment } from './personAssignments';
 
 export type Decline = Schemas['DeclineRecord'];
 export type TargetType = Schemas['TargetType'];
@@ -21,4 +22,9 @@ export const TARGET_RIGHTS: Record<TargetType, Right> = {
 /** The server's id for the decline and the reminder of one person's assignment. */
 export function deriveAssignmentId(personId: string, { targetId, date }: Target): string {
   return deriveId(personId, `${targetId}:${date}`);
+}
+
+/** False for a shift and for a group's cleaning, which can take place without a replacement. */
+export function hasSingleAssignee(assignment: Assignment): boolean {
+  return assignment.targetType === 'part' || (assignment.targetType === 'duty' && assignment.duty.personId !== null);
 }

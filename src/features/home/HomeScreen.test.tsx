@@ -35,6 +35,12 @@ it('skips a cancelled meeting and gives its reason', async () => {
   expect(screen.getByText('Cancelled · Memorial')).toBeOnTheScreen();
 });
 
+it('gives the date of a cancelled meeting', async () => {
+  await renderWeek(tables => (getMeeting(tables, 'midweek').type = 'cancelled'));
+
+  expect(screen.getByText('Thu 14 Jan')).toBeOnTheScreen();
+});
+
 it("shows next week once Sunday's meeting has ended", async () => {
   jest.setSystemTime(Date.parse('2027-01-17T11:00:00Z'));
 

@@ -9,7 +9,7 @@ import { Touchable } from '../../components/Touchable';
 import { type Locale, useLocale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
 import { countDaysBetween } from '../../lib/dates';
-import { joinDetails } from '../../lib/text';
+import { joinDetails, preventLineBreaks } from '../../lib/text';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables, selectToday } from '../../store/selectors';
@@ -22,17 +22,16 @@ function formatDistance(dayCount: number, { t }: Locale): string {
   if (dayCount < 2) {
     return t(dayCount < 1 ? 'home.today' : 'home.tomorrow');
   }
-  // No-break spaces keep the phrase on one line.
-  return t('home.inDays', { count: dayCount }).replace(/ /g, '\u00A0');
+  return preventLineBreaks(t('home.inDays', { count: dayCount }));
 }
 
-/** A weekday alone is unambiguous only within the next seven days. */
+/** A weekday alone is unambiguous only for a held meeting within the next seven days. */
 function formatStart(slot: MeetingSlot, today: string, { formatDate }: Locale): string {
-  const day = formatDate(
-    slot.date,
-    countDaysBetween(today, slot.date) < 7 ? 'weekday' : 'weekdayDayMonthShort',
-  );
-  return capitalizeText(isSlotHeld(slot) ? `${day}, ${slot.time}` : day);
+  if (!isSlotHeld(slot)) {
+    return capitalizeText(formatDate(slot.date, 'weekdayDayMonthShort'));
+  }
+  const style = countDaysBetween(today, slot.date) < 7 ? 'weekday' : 'weekdayDayMonthShort';
+  return capitalizeText(`${formatDate(slot.date, style)}, ${slot.time}`);
 }
 
 function GradientBackground(): ReactElement {

@@ -78,7 +78,7 @@ export function NoticesSection(): ReactElement {
       {notices
         .filter(notice => shownNotices.includes(notice))
         .map(notice => (
-          <NoticeRow key={notice.id} notice={notice} previewLineCount={1} />
+          <NoticeRow key={notice.id} notice={notice} isCompact />
         ))}
       {notices.length === 0 && (
         <ListRow

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { RowCard } from '../../components/Card';
 import { SectionLabel } from '../../components/Headings';
@@ -26,13 +25,13 @@ export function MoreScreen(): ReactElement {
   return (
     <Screen isRoot title={t('common.tabs.More')}>
       <RowCard>
-        <ListRow leading={<Avatar name={name} size={48} />} title={name} subtitle={congregation.name} />
+        <ListRow hasAvatar title={name} subtitle={congregation.name} />
       </RowCard>
       <RowCard>
         <ListRow
           icon="megaphone-outline"
           title={t('notices.title')}
-          trailing={unreadCount > 0 && <Badge label={String(unreadCount)} />}
+          trailing={unreadCount > 0 && <Badge label={t('home.unread', { count: unreadCount })} />}
           onPress={() => navigation.navigate('Notices')}
         />
         <ListRow

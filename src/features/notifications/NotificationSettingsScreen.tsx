@@ -39,7 +39,7 @@ export function NotificationSettingsScreen(): ReactElement {
   }
 
   return (
-    <Screen title={t('notifications.title')}>
+    <Screen overline={t('settings.title')} title={t('notifications.title')}>
       <PermissionNotice />
       <SectionLabel label={t('notifications.tabs.reminders')} />
       <RowCard>

@@ -84,7 +84,7 @@ export function NotificationsScreen(): ReactElement {
       hasList
       actions={
         <>
-          {unreadIds.length > 0 && (
+          {tab === 'inbox' && unreadIds.length > 0 && (
             <IconButton
               icon="checkmark-done"
               label={t('notifications.markAllRead')}
