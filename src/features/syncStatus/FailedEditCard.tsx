@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ErrorInfo } from '../../api/errors';
 import { Button } from '../../components/Button';
@@ -15,6 +16,7 @@ import { selectTables } from '../../store/selectors';
 import { getDefinition } from '../../sync/mutation';
 import type { QueuedMutation } from '../../sync/MutationQueue';
 import { findRecord } from '../../sync/tables';
+import { type ColorName, SPACING, useTheme } from '../../theme';
 
 export function FailedEditCard({
   mutation,
@@ -52,11 +54,12 @@ export function FailedEditCard({
       <FieldError
         message={otherEditor ? t('sync.changedBy', { name: getFullName(otherEditor) }) : describeError(error)}
       />
-      <LabelledText
+      <Version
         label={t('sync.yourEdit', { time: locale.formatTimestamp(mutation.createdAt) })}
         text={description}
+        color="accent"
       />
-      {currentText ? <LabelledText label={t('sync.currentVersion')} text={currentText} /> : null}
+      {currentText ? <Version label={t('sync.currentVersion')} text={currentText} color="textMuted" /> : null}
       <ButtonRow>
         <Button variant="danger" label={t('common.discard.confirm')} onPress={discardEdit} />
         <Button
@@ -69,15 +72,22 @@ export function FailedEditCard({
   );
 }
 
-function LabelledText({ label, text }: { label: string; text: string }): ReactElement {
+interface VersionProps {
+  label: string;
+  text: string;
+  color: ColorName;
+}
+
+/** One version of the edited record, beside a rule in `color`. */
+function Version({ label, text, color }: VersionProps): ReactElement {
   return (
-    <Stack gap="none">
-      <Text variant="secondary" color="textMuted">
+    <Stack gap="none" style={[styles.version, { borderColor: useTheme().colors[color] }]}>
+      <Text variant="secondaryStrong" color={color}>
         {label}
       </Text>
-      <Text variant="bodyStrong" selectable>
-        {text}
-      </Text>
+      <Text selectable>{text}</Text>
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({ version: { paddingLeft: SPACING.md, borderLeftWidth: 3 } });

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -18,9 +18,12 @@ export function SyncBanner(): ReactElement | null {
   );
   const errorCode = useAppSelector(({ sync }) => sync.syncError?.code);
   const staleSince = useAppSelector(({ sync }) => sync.syncError && sync.syncedAt);
+  // The list of unsent edits shows the edits themselves, and needs no link to itself.
+  const hasLinks = useRoute().name !== 'UnsentEdits';
+  const showsFailures = hasLinks && failedCount > 0;
   const openEdits = (): void => navigation.navigate('UnsentEdits');
 
-  if (failedCount === 0 && !staleSince) {
+  if (!showsFailures && !staleSince) {
     return null;
   }
   return (
@@ -32,13 +35,13 @@ export function SyncBanner(): ReactElement | null {
             time: formatTimestamp(staleSince),
           })}
           action={
-            waitingCount > 0
+            hasLinks && waitingCount > 0
               ? { label: t('sync.waitingCount', { count: waitingCount }), onPress: openEdits }
               : undefined
           }
         />
       ) : null}
-      {failedCount > 0 && (
+      {showsFailures && (
         <Banner
           icon="alert-circle"
           color="primaryText"

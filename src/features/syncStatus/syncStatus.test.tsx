@@ -40,7 +40,24 @@ it('shows the time of the last update while offline', async () => {
 it('counts the queued edits while offline', async () => {
   await renderAfterEdit({ error: NETWORK_ERROR });
 
+  await pressButton('Back');
+
   expect(screen.getByRole('button', { name: '1 waiting' })).toBeOnTheScreen();
+});
+
+it('links from another screen to a refused edit', async () => {
+  await renderAfterEdit(buildConflict());
+  await pressButton('Back');
+
+  await pressButton('Review');
+
+  expect(screen.getByRole('heading', { name: 'Unsent edits' })).toBeOnTheScreen();
+});
+
+it('does not link the list of unsent edits to itself', async () => {
+  await renderAfterEdit(buildConflict());
+
+  expect(screen.queryByRole('button', { name: 'Review' })).toBeNull();
 });
 
 it('names who won a conflict', async () => {
