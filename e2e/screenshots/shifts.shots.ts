@@ -44,3 +44,24 @@ test('shifts of a publisher', async ({ seed, openPhone, t, capture }) => {
   await phone.press('07:30–09:30');
   await capture(phone, 'shifts-withdrawal-closed');
 });
+
+test('shifts during an absence', async ({ seed, openPhone, t, capture }) => {
+  const { logins } = await seed(({ tables, publisherId }) => {
+    const absence = Object.values(tables.absences).find(({ personId }) => personId === publisherId)!;
+    Object.assign(absence, { startDate: '2027-01-15', endDate: '2027-01-17' });
+  });
+  const phone = await openPhone(logins.admin);
+  await phone.openTab(t('common.tabs.Ministry'));
+  await phone.press(t('shifts.add'));
+  await capture(phone, 'shifts-form');
+  await phone.press(t('common.back'));
+
+  await phone.press(SATURDAY, 'radio');
+  await phone.press('12:00–14:00');
+  await phone.press(t('shifts.addPerson'));
+  await phone.fill(t('common.search'), 'Ribeiro');
+  await capture(phone, 'shifts-picker');
+
+  await phone.press('Ana Ribeiro', 'radio');
+  await capture(phone, 'shifts-absence');
+});

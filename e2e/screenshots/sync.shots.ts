@@ -2,14 +2,22 @@ import type { Phone } from '../support/Phone';
 import { test } from '../support/screenshots';
 
 /** Answers the requests that match `pattern` with an API error. */
-async function refuseRequests({ page }: Phone, pattern: string, status: number, code: string, details = {}): Promise<void> {
+async function refuseRequests(
+  { page }: Phone,
+  pattern: string,
+  status: number,
+  code: string,
+  details = {},
+): Promise<void> {
   await page.route(pattern, route => route.fulfill({ status, json: { code, message: code, details } }));
 }
 
 test('unsent edits', async ({ seed, openPhone, t, capture }) => {
   const { logins } = await seed();
   const phone = await openPhone(logins.admin);
-  await refuseRequests(phone, '**/api/notices/*', 409, 'conflict', { changedByPersonId: logins.elder.personId });
+  await refuseRequests(phone, '**/api/notices/*', 409, 'conflict', {
+    changedByPersonId: logins.elder.personId,
+  });
   await phone.press('Hall cleaning on Saturday');
   await phone.press(t('notices.edit'));
   await phone.fill(t('notices.form.body'), 'We start at 15:00.');

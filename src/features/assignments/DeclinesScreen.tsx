@@ -20,14 +20,13 @@ export function DeclinesScreen(): ReactElement {
     return <UnavailableScreen reason="forbidden" />;
   }
   return (
-    <Screen
-      title={t('assignments.declines.title')}
-      hasList
-    >
+    <Screen title={t('assignments.declines.title')} hasList>
       <VirtualList
         sections={[{ items: openDeclines }]}
         getKey={({ decline }) => decline.id}
-        renderItem={openDecline => <OpenDeclineRow {...openDecline} onResolve={() => setSelected(openDecline)} />}
+        renderItem={openDecline => (
+          <OpenDeclineRow {...openDecline} onResolve={() => setSelected(openDecline)} />
+        )}
         emptyState={
           <EmptyState
             icon="checkmark-done"

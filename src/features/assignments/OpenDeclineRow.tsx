@@ -15,12 +15,18 @@ import { hasSingleAssignee } from './declines';
 import type { OpenDecline } from './selectors';
 
 /** A declined assignment, with the person, their reason, and the button that resolves it. */
-export function OpenDeclineRow({ decline, assignment, onResolve }: OpenDecline & { onResolve: () => void }): ReactElement {
+export function OpenDeclineRow({
+  decline,
+  assignment,
+  onResolve,
+}: OpenDecline & { onResolve: () => void }): ReactElement {
   const locale = useLocale();
   const { t } = locale;
   const isLargeText = useIsLargeText();
   const name = getPersonName(useTable('people'), decline.personId, locale);
-  const label = t(hasSingleAssignee(assignment) ? 'assignments.declines.replace' : 'assignments.declines.resolve');
+  const label = t(
+    hasSingleAssignee(assignment) ? 'assignments.declines.replace' : 'assignments.declines.resolve',
+  );
   return (
     <>
       <AssignmentRow assignment={assignment} />

@@ -26,5 +26,8 @@ export function deriveAssignmentId(personId: string, { targetId, date }: Target)
 
 /** False for a shift and for a group's cleaning, which can take place without a replacement. */
 export function hasSingleAssignee(assignment: Assignment): boolean {
-  return assignment.targetType === 'part' || (assignment.targetType === 'duty' && assignment.duty.personId !== null);
+  return (
+    assignment.targetType === 'part' ||
+    (assignment.targetType === 'duty' && assignment.duty.personId !== null)
+  );
 }

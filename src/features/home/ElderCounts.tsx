@@ -72,5 +72,11 @@ export function ElderCounts(): ReactElement | null {
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, flexBasis: '40%', gap: 0, paddingHorizontal: 14, paddingVertical: SPACING.sm + 2 },
-  fullWidth: { flexBasis: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', gap: SPACING.sm },
+  fullWidth: {
+    flexBasis: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    gap: SPACING.sm,
+  },
 });

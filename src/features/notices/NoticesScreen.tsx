@@ -17,7 +17,11 @@ export function NoticesScreen(): ReactElement {
   const canPost = useHasRight('notices');
   const addButton = { label: t('notices.add'), onPress: () => navigation.navigate('NoticeForm', {}) };
   return (
-    <Screen title={t('notices.title')} hasList addButton={canPost && notices.length > 0 ? addButton : undefined}>
+    <Screen
+      title={t('notices.title')}
+      hasList
+      addButton={canPost && notices.length > 0 ? addButton : undefined}
+    >
       <VirtualList
         sections={[
           { label: t('notices.pinned'), items: notices.filter(notice => notice.pinned) },
@@ -31,8 +35,8 @@ export function NoticesScreen(): ReactElement {
             title={t('notices.empty.title')}
             message={t(canPost ? 'notices.empty.elder' : 'notices.empty.publisher')}
           >
-{canPost && <Button {...addButton} />}
-</EmptyState>
+            {canPost && <Button {...addButton} />}
+          </EmptyState>
         }
       />
     </Screen>

@@ -3,12 +3,14 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '../../components/Button';
 import { PeriodSwitcher } from '../../components/PeriodSwitcher';
 import { Sheet } from '../../components/Sheet';
-import { Stack } from '../../components/Stack';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import { addMonths, getFirstDay, getLastDay, getMonth, listWeekStarts } from '../../lib/dates';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { WeekStrip } from './WeekStrip';
+import { DayMarker } from './DayMarker';
+import { WeekdayHeader, WeekStrip } from './WeekStrip';
 
 interface CalendarSheetProps {
   selectedDate: string;
@@ -16,11 +18,23 @@ interface CalendarSheetProps {
   onClose: () => void;
 }
 
+function LegendEntry({ shape, label }: { shape: 'dot' | 'bar'; label: string }): ReactElement {
+  return (
+    <Row gap="sm">
+      <DayMarker shape={shape} />
+      <Text variant="secondary" color="textMuted" maxScale={1.5}>
+        {label}
+      </Text>
+    </Row>
+  );
+}
+
 /** A month of days, for jumping to one. */
 export function CalendarSheet({ selectedDate, onSelect, onClose }: CalendarSheetProps): ReactElement {
   const { t, formatMonth } = useLocale();
   const today = useAppSelector(selectToday);
   const [month, setMonth] = useState(getMonth(selectedDate));
+  const weekStarts = listWeekStarts(getFirstDay(month), getLastDay(month));
 
   function selectDate(date: string): void {
     onClose();
@@ -30,7 +44,6 @@ export function CalendarSheet({ selectedDate, onSelect, onClose }: CalendarSheet
   return (
     <Sheet
       title={t('shifts.calendar')}
-      subtitle={t('shifts.calendarLegend')}
       onClose={onClose}
       footer={<Button variant="outline" label={t('shifts.today')} onPress={() => selectDate(today)} />}
     >
@@ -40,17 +53,21 @@ export function CalendarSheet({ selectedDate, onSelect, onClose }: CalendarSheet
         onStep={step => setMonth(addMonths(month, step))}
       />
       <Stack gap="xs" role="radiogroup">
-        {listWeekStarts(getFirstDay(month), getLastDay(month)).map((weekStart, index) => (
+        <WeekdayHeader weekStart={weekStarts[0]} />
+        {weekStarts.map(weekStart => (
           <WeekStrip
             key={weekStart}
             weekStart={weekStart}
             month={month}
-            hasWeekdayNames={index === 0}
             selectedDate={selectedDate}
             onSelect={selectDate}
           />
         ))}
       </Stack>
+      <Row wrap gap="lg" justify="center">
+        <LegendEntry shape="dot" label={t('shifts.title')} />
+        <LegendEntry shape="bar" label={t('shifts.ownShifts')} />
+      </Row>
     </Sheet>
   );
 }

@@ -5,6 +5,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import type { ShiftSlot } from '../../api/types';
 import { FormFields } from '../../components/form/FormFields';
 import { FormScreen } from '../../components/form/FormScreen';
+import { Row, Stack } from '../../components/Stack';
 import { showToast } from '../../components/toast';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
@@ -17,8 +18,10 @@ import { LocationSuggestions } from './LocationSuggestions';
 import { createShift, updateShift } from './mutations';
 import { selectShifts } from './selectors';
 import {
+  buildDateField,
   buildDetailFields,
   buildLocationFields,
+  buildTimeFields,
   DEFAULT_VALUES_BY_KIND,
   type ShiftFormValues,
 } from './shiftFields';
@@ -101,6 +104,14 @@ function ShiftForm({ slot, date }: { slot?: ShiftSlot; date?: string }): ReactEl
         value={location}
         onSelect={value => form.setValue('location', value, { shouldDirty: true, shouldValidate: true })}
       />
+      <FormFields form={form} fields={[buildDateField(context)]} />
+      <Row gap="lg" align="flex-start">
+        {buildTimeFields(context).map(field => (
+          <Stack key={field.name} fill>
+            <FormFields form={form} fields={[field]} />
+          </Stack>
+        ))}
+      </Row>
       <FormFields form={form} fields={buildDetailFields(context)} />
     </FormScreen>
   );

@@ -36,7 +36,7 @@ export function ShiftPeople({ shift }: { shift: Shift }): ReactElement {
     return (
       <ListRow
         key={`${personId}:${isConductor}`}
-        leading={<Avatar name={name} />}
+        hasAvatar
         title={name}
         subtitle={joinDetails([
           isConductor && t('schedules.roles.conductor'),

@@ -7,7 +7,7 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { type Locale, useLocale } from '../../i18n';
-import { joinDetails } from '../../lib/text';
+import { joinDetails, preventLineBreaks } from '../../lib/text';
 import { useAppSelector, useTable } from '../../store/hooks';
 import { selectViewerId } from '../../store/selectors';
 import type { Tables } from '../../sync/tables';
@@ -55,7 +55,7 @@ export function ShiftRow({ shift }: { shift: Shift }): ReactElement {
   const people = describePeople(shift, useTable('people'), viewerId, locale);
   const count = countFreeSpots(shift);
   const showsSpots = status !== 'started' && count > 0 && (count <= MAX_SHOWN_SPOT_COUNT || !people);
-  const subtitle = joinDetails([people, showsSpots && t('shifts.spotsLeft', { count })]);
+  const subtitle = joinDetails([people, showsSpots && preventLineBreaks(t('shifts.spotsLeft', { count }))]);
 
   return (
     <View style={[!isLargeText && styles.inline, isParticipant(shift, viewerId) && styles.highlighted]}>

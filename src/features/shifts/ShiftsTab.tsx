@@ -66,13 +66,13 @@ export function ShiftsTab({ toolbar, date: selectedDate, onChangeDate }: ShiftsT
       }
       addButton={canManage ? { label: t('shifts.add'), onPress: openForm } : undefined}
     >
-      <Stack gap="none" role="radiogroup">
+      <Stack gap="xs" role="radiogroup">
         <PeriodSwitcher
           unit="week"
           title={formatDateRange(weekStart, addDays(weekStart, 6))}
           onStep={step => onChangeDate(addDays(date, step * 7))}
         />
-        <WeekStrip weekStart={weekStart} hasWeekdayNames selectedDate={date} onSelect={onChangeDate} />
+        <WeekStrip weekStart={weekStart} selectedDate={date} onSelect={onChangeDate} />
       </Stack>
       {SHIFT_KINDS.map(kind => {
         const rows = shifts

@@ -9,6 +9,7 @@ import { addDays, getMonth } from '../../lib/dates';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday, selectViewerId } from '../../store/selectors';
 import { createStyles, MIN_TOUCH_SIZE, RADIUS, SPACING, tintColor, useIsNarrow } from '../../theme';
+import { DayMarker } from './DayMarker';
 import { selectShiftsByDate } from './selectors';
 import { isParticipant } from './shiftRules';
 
@@ -16,18 +17,20 @@ interface WeekStripProps {
   weekStart: string;
   selectedDate: string;
   onSelect: (date: string) => void;
-  hasWeekdayNames?: boolean;
-  /** Mutes the days of other months. */
+  /** Makes the strip a row of this month's calendar: it has no weekday names, and mutes the days of other months. */
   month?: string;
 }
 
-function DayCell({
-  date,
-  selectedDate,
-  onSelect,
-  hasWeekdayNames,
-  month,
-}: WeekStripProps & { date: string }): ReactElement {
+function WeekdayName({ date, isSelected }: { date: string; isSelected?: boolean }): ReactElement {
+  const { formatDate } = useLocale();
+  return (
+    <Text variant="caption" maxScale={1.3} align="center" color={isSelected ? 'onPrimary' : 'textMuted'}>
+      {capitalizeText(formatDate(date, 'weekdayShort').replace('.', ''))}
+    </Text>
+  );
+}
+
+function DayCell({ date, selectedDate, onSelect, month }: WeekStripProps & { date: string }): ReactElement {
   const { t, formatDate } = useLocale();
   const styles = useStyles();
   const isNarrow = useIsNarrow();
@@ -36,6 +39,7 @@ function DayCell({
   const shifts = useAppSelector(selectShiftsByDate).get(date) ?? [];
   const isSelected = date === selectedDate;
   const hasOwnShift = shifts.some(shift => isParticipant(shift, viewerId));
+  const markerShape = hasOwnShift ? 'bar' : 'dot';
   const unselectedColor = month && getMonth(date) !== month ? 'textMuted' : 'text';
   const label = [
     formatDate(date, 'weekdayDayMonth'),
@@ -52,43 +56,53 @@ function DayCell({
       style={[styles.target, isNarrow && styles.narrowTarget]}
     >
       <View style={[styles.day, isToday && styles.today, isSelected && styles.selected]}>
-        {hasWeekdayNames && (
-          <Text variant="caption" maxScale={1.3} color={isSelected ? 'onPrimary' : 'textMuted'}>
-            {capitalizeText(formatDate(date, 'weekdayShort').replace('.', ''))}
-          </Text>
-        )}
+        {!month && <WeekdayName date={date} isSelected={isSelected} />}
         <Text variant="button" maxScale={1.3} color={isSelected ? 'onPrimary' : unselectedColor}>
           {formatDate(date, 'day')}
         </Text>
-        <View
-          style={[
-            styles.marker,
-            shifts.length > 0 && (isSelected ? styles.selectedMarker : styles.shiftMarker),
-            hasOwnShift && styles.ownMarker,
-          ]}
-        />
+        <DayMarker shape={shifts.length > 0 ? markerShape : 'none'} isSelected={isSelected} />
       </View>
     </Touchable>
   );
 }
 
-/** Seven days. A dot marks a day with shifts, and a bar one with a shift of the viewer's. */
-export function WeekStrip(props: WeekStripProps): ReactElement {
+interface WeekColumnsProps {
+  weekStart: string;
+  renderDay: (date: string) => ReactElement;
+}
+
+function WeekColumns({ weekStart, renderDay }: WeekColumnsProps): ReactElement {
   const styles = useStyles();
   const isNarrow = useIsNarrow();
-  const dates = Array.from({ length: 7 }, (_, index) => addDays(props.weekStart, index));
+  const dates = Array.from({ length: 7 }, (_, index) => addDays(weekStart, index));
   return (
     <View style={[styles.week, isNarrow && styles.narrowWeek]}>
       {dates.map(date => (
-        <DayCell key={date} date={date} {...props} />
+        <View key={date} style={styles.column}>
+          {renderDay(date)}
+        </View>
       ))}
     </View>
   );
 }
 
+/** The column headings of a calendar. Each day's label already names its weekday. */
+export function WeekdayHeader({ weekStart }: { weekStart: string }): ReactElement {
+  return (
+    <View aria-hidden>
+      <WeekColumns weekStart={weekStart} renderDay={date => <WeekdayName date={date} />} />
+    </View>
+  );
+}
+
+export function WeekStrip(props: WeekStripProps): ReactElement {
+  return <WeekColumns weekStart={props.weekStart} renderDay={date => <DayCell date={date} {...props} />} />;
+}
+
 const useStyles = createStyles(({ colors }) => ({
   week: { flexDirection: 'row', marginHorizontal: -SPACING.xs },
-  target: { flex: 1, alignItems: 'center', paddingHorizontal: SPACING.xs },
+  column: { flex: 1 },
+  target: { alignItems: 'center', paddingHorizontal: SPACING.xs },
   // At 320 points, seven 44-point targets extend into the page margin. The padding insets their highlights.
   narrowWeek: { marginHorizontal: -10 },
   narrowTarget: { paddingHorizontal: 6 },
@@ -103,8 +117,4 @@ const useStyles = createStyles(({ colors }) => ({
   },
   today: { backgroundColor: tintColor(colors.accent) },
   selected: { backgroundColor: colors.primary },
-  marker: { width: 4, height: 4, marginTop: 2, borderRadius: 2 },
-  shiftMarker: { backgroundColor: colors.accent },
-  selectedMarker: { backgroundColor: colors.onPrimary },
-  ownMarker: { width: 16 },
 }));

@@ -12,6 +12,8 @@ export interface ShiftFormValues extends SlotInput {
   isSeries: boolean;
 }
 
+type ShiftField = FieldDefinition<ShiftFormValues>;
+
 interface FieldContext {
   t: Translate;
   today: string;
@@ -29,7 +31,7 @@ export const DEFAULT_VALUES_BY_KIND = {
   field_service_meeting: { startTime: '09:30', endTime: '09:45', capacity: 30 },
 };
 
-export function buildLocationFields({ t, slot }: FieldContext): (FieldDefinition<ShiftFormValues> | false)[] {
+export function buildLocationFields({ t, slot }: FieldContext): (ShiftField | false)[] {
   return [
     !slot && {
       kind: 'select',
@@ -47,16 +49,18 @@ export function buildLocationFields({ t, slot }: FieldContext): (FieldDefinition
   ];
 }
 
-export function buildDetailFields(context: FieldContext): (FieldDefinition<ShiftFormValues> | false)[] {
-  const { t, today, slot, conductors, getMinimumCapacity } = context;
+export function buildDateField({ t, today, slot }: FieldContext): ShiftField {
+  return {
+    kind: 'date',
+    name: 'date',
+    label: t('shifts.fields.date'),
+    validate: ({ date }) =>
+      date < today && date !== slot?.date ? t('shifts.validation.pastDate') : undefined,
+  };
+}
+
+export function buildTimeFields({ t }: FieldContext): ShiftField[] {
   return [
-    {
-      kind: 'date',
-      name: 'date',
-      label: t('shifts.fields.date'),
-      validate: ({ date }) =>
-        date < today && date !== slot?.date ? t('shifts.validation.pastDate') : undefined,
-    },
     { kind: 'time', name: 'startTime', label: t('shifts.fields.startTime') },
     {
       kind: 'time',
@@ -65,6 +69,12 @@ export function buildDetailFields(context: FieldContext): (FieldDefinition<Shift
       validate: ({ startTime, endTime }) =>
         endTime <= startTime ? t('shifts.validation.endBeforeStart') : undefined,
     },
+  ];
+}
+
+export function buildDetailFields(context: FieldContext): (ShiftField | false)[] {
+  const { t, slot, conductors, getMinimumCapacity } = context;
+  return [
     {
       kind: 'number',
       name: 'capacity',

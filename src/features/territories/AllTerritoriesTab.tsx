@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, type ReactNode, useCallback, useMemo, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
@@ -21,7 +22,7 @@ import { TerritoryMap } from './TerritoryMap';
 import { TerritoryRow } from './TerritoryRow';
 import { useMapPolygons } from './useMapPolygons';
 
-const MAP_HEIGHT = 260;
+const MAP_HEIGHT_RATIO = 0.31;
 const ORDERS: ListOrder[] = ['number', 'longestUnworked'];
 
 interface AllTerritoriesTabProps {
@@ -35,6 +36,7 @@ export function AllTerritoriesTab({ toolbar, filter, onChangeFilter }: AllTerrit
   const locale = useLocale();
   const { t } = locale;
   const navigation = useNavigation();
+  const mapHeight = Math.round(useWindowDimensions().height * MAP_HEIGHT_RATIO);
   const canManage = useHasRight('territories');
   const viewerId = useAppSelector(selectViewerId);
   const items = useAppSelector(state => selectTerritoryItems(state, locale));
@@ -61,7 +63,7 @@ export function AllTerritoriesTab({ toolbar, filter, onChangeFilter }: AllTerrit
         <TerritoryMap
           polygons={polygons}
           focus={allPolygons}
-          height={MAP_HEIGHT}
+          height={mapHeight}
           fallback="notice"
           hasButtons={false}
           onPressPolygon={openTerritory}

@@ -10,6 +10,7 @@ import { useLocale } from '../../i18n';
 import { generateId } from '../../lib/ids';
 import { useAppSelector, useSubmitFormMutation } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
+import { useIsNarrow } from '../../theme';
 import { recordTerritoryEvent } from './mutations';
 import type { Territory } from './types';
 import { useEventDateRule } from './useEventDateRule';
@@ -24,18 +25,20 @@ interface AssigneeButtonsProps {
 /** What the assignee, or an elder on their behalf, does with a territory. */
 export function AssigneeButtons({ territory, onReturned }: AssigneeButtonsProps): ReactElement {
   const { t } = useLocale();
+  // Without icons, the German labels fit side by side at 320 points.
+  const hasIcons = !useIsNarrow();
   const [action, setAction] = useState<AssigneeAction>();
   return (
     <>
       <ButtonRow>
         <Button
           variant="outline"
-          icon="checkmark"
+          icon={hasIcons ? 'checkmark' : undefined}
           label={t('territories.actions.worked')}
           onPress={() => setAction('worked')}
         />
         <Button
-          icon="return-down-back"
+          icon={hasIcons ? 'return-down-back' : undefined}
           label={t('territories.actions.returned')}
           onPress={() => setAction('returned')}
         />

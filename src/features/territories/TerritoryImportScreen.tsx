@@ -143,7 +143,7 @@ function PreviewList({ items }: { items: ImportItem[] }): ReactElement {
           subtitle={rejection ? t(`territories.errors.${rejection}`, { otherNumber }) : undefined}
           accessory={
             <Icon
-              name={rejection ? 'remove-circle-outline' : 'checkmark-circle'}
+              name={rejection ? 'alert-circle-outline' : 'checkmark-circle'}
               color={rejection ? 'warning' : 'success'}
             />
           }

@@ -126,6 +126,9 @@ export function MapButton(props: { icon: IconName; label: string; onPress: () =>
 const useStyles = createStyles(({ colors, isDark }) => ({
   frame: {
     overflow: 'hidden',
+    // In the dark theme, the map's ground has the colour of a card.
+    borderWidth: isDark ? 1 : 0,
+    borderColor: colors.border,
     borderRadius: RADIUS.card,
     backgroundColor: isDark ? colors.surface : colors.surfaceRaised,
   },

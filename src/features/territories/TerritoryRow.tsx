@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '../../components/ListRow';
 import { useLocale } from '../../i18n';
+import { preventLineBreaks } from '../../lib/text';
 import { useAppSelector, useIsWaiting } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
@@ -25,7 +26,7 @@ export function TerritoryRow({ item, showsLastWorked, onPress }: TerritoryRowPro
     item.dueAt && !showsLastWorked
       ? locale.t('territories.heldUntil', {
           name: item.assigneeName,
-          date: formatNearDate(item.dueAt, today, locale),
+          date: preventLineBreaks(formatNearDate(item.dueAt, today, locale)),
         })
       : describeLastWorked(item, locale);
   return (
