@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type ColorName, MIN_TOUCH_SIZE, RADIUS, SPACING, tintColor, useTheme } from '../theme';
-import { Icon } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -12,27 +12,24 @@ interface ChipProps {
   onPress: () => void;
   /** A status colour, which the chip also shows while it is not selected. */
   color?: ColorName;
+  /** A checkbox chip shows its state as its icon by default. */
+  icon?: IconName;
   role?: 'radio' | 'checkbox';
 }
 
-export function Chip({ label, isSelected, onPress, color, role = 'radio' }: ChipProps): ReactElement {
+export function Chip({ label, isSelected, onPress, color, icon, role = 'radio' }: ChipProps): ReactElement {
   const { colors } = useTheme();
   const activeColor = color ?? 'accent';
   const isTinted = isSelected || color !== undefined;
   const backgroundColor = isTinted ? tintColor(colors[activeColor]) : colors.surfaceRaised;
-  const labelColor = isTinted ? activeColor : 'text';
+  const stateIcon = isSelected ? 'checkmark' : 'add';
+  const shownIcon = icon ?? (role === 'checkbox' && stateIcon);
   const borderColor = isSelected ? colors[activeColor] : 'transparent';
   return (
     <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.target}>
       <View style={[styles.chip, { backgroundColor, borderColor }]}>
-        {role === 'checkbox' && (
-          <Icon
-            name={isSelected ? 'checkmark' : 'add'}
-            color={isSelected ? labelColor : 'textMuted'}
-            size={16}
-          />
-        )}
-        <Text variant="secondaryStrong" color={labelColor} style={styles.label}>
+        {shownIcon && <Icon name={shownIcon} color={isTinted ? activeColor : 'textMuted'} size={15} />}
+        <Text variant="secondaryStrong" color={isTinted ? activeColor : 'text'} style={styles.label}>
           {label}
         </Text>
       </View>

@@ -13,7 +13,8 @@ import { capitalizeText } from '../../i18n/format';
 import { getMonth } from '../../lib/dates';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables, selectToday } from '../../store/selectors';
-import { describeAssignment, listPersonAssignments } from '../assignments/personAssignments';
+import { describeAssignment } from '../assignments/describeAssignment';
+import { listPersonAssignments } from '../assignments/personAssignments';
 
 const PERIODS = ['upcoming', 'past'] as const;
 const INITIAL_ROW_COUNT = 4;
