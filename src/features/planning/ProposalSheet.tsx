@@ -14,7 +14,6 @@ import { Row } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
 import { useLocale } from '../../i18n';
-import { joinDetails } from '../../lib/text';
 import { useOpenTab } from '../../navigation/useOpenTab';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables } from '../../store/selectors';
@@ -95,10 +94,7 @@ export function ProposalSheet({ proposal, mainAction, onUndo, onClose }: Proposa
   return (
     <Sheet
       title={t('planning.auto.title')}
-      subtitle={joinDetails([
-        totalCount > 0 && t('planning.auto.summary', { filledCount, count: totalCount }),
-        filledCount > 0 && t('planning.picker.order'),
-      ])}
+      subtitle={totalCount > 0 ? t('planning.auto.summary', { filledCount, count: totalCount }) : undefined}
       onClose={onClose}
       hasList
       footer={

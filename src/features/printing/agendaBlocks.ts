@@ -25,15 +25,11 @@ function buildHeading(
   chairman?: ScheduleLine,
 ): Block {
   const draftTag = renderDraftTag(meeting, context.locale);
+  const draftText = draftTag ? `[${context.locale.t('schedules.draft')}]` : '';
   const dateCell = {
     content: html`<span class="date">${dateText}</span> <span class="muted">${note}</span> ${draftTag}`,
     // The date's larger type is up to half as wide again as body text.
-    text: [
-      dateText,
-      dateText.slice(dateText.length / 2),
-      note,
-      draftTag ? `[${context.locale.t('schedules.draft')}]` : '',
-    ].join(' '),
+    text: `${dateText} ${dateText.slice(dateText.length / 2)}\t${note} ${draftText}`,
   };
   const chairmanCells = chairman ? [chairman.title, buildNamesCell(chairman.namesByRoom[0])] : [];
   const spacing = isMeetingHeld(meeting)

@@ -83,11 +83,13 @@ function appendOutlineNumber(title: string, { outlineNumber }: Part, { t }: Loca
 function describePart(context: ScheduleContext, meeting: Meeting, item: AgendaItem): PartLine {
   const { locale } = context;
   const { part, section, startTime } = item;
+  // The overseer's talk has no section heading that would name it.
+  const typeName = part.type === 'circuit_talk' && part.title && locale.t('schedules.partTypes.circuit_talk');
   return {
     part,
     section,
     startTime,
-    title: appendOutlineNumber(getAgendaItemTitle(item, locale.t), part, locale),
+    title: appendOutlineNumber(joinDetails([typeName, getAgendaItemTitle(item, locale.t)]), part, locale),
     duration: PART_TYPES[part.type].hasSong ? '' : locale.t('common.minutes', { minutes: part.minutes }),
     // The meeting's heading names the chairman, who gives the opening comments.
     ...(part.type === 'opening_comments'
@@ -144,12 +146,8 @@ export function describeMeeting(context: ScheduleContext, meeting: Meeting): Mee
   };
 }
 
-/** Returns the midweek section that the line at `index` starts, if it starts one. */
-export function getStartedSection(
-  parts: PartLine[],
-  index: number,
-): 'treasures' | 'ministry' | 'living' | undefined {
+/** Returns the section that the line at `index` starts, if it starts one that has a heading. */
+export function getStartedSection(parts: PartLine[], index: number): Section | undefined {
   const { section } = parts[index];
-  const isMidweekSection = section === 'treasures' || section === 'ministry' || section === 'living';
-  return isMidweekSection && section !== parts[index - 1]?.section ? section : undefined;
+  return section !== 'opening' && section !== parts[index - 1]?.section ? section : undefined;
 }

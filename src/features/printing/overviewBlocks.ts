@@ -17,13 +17,15 @@ const DENSE_ROW = { className: 'overview dense', spacing: 0 };
 const START: Block = { content: html`<div class="overview-start"></div>`, height: 5.25 };
 const END: Block = { content: html`<div class="overview-end"></div>`, height: 4.5 };
 
+type OverviewLine = ScheduleLine & Partial<PartLine> & { songTitle?: string };
+
 /** A song has no assignee, so it shares a line with the part that follows it. */
-function mergeSongs(parts: PartLine[]): PartLine[] {
-  const lines: PartLine[] = [];
+function mergeSongs(parts: PartLine[]): OverviewLine[] {
+  const lines: OverviewLine[] = [];
   for (const line of parts) {
     const previous = lines.at(-1);
-    if (previous?.part.type === 'song') {
-      lines[lines.length - 1] = { ...line, title: joinDetails([previous.title, line.title]) };
+    if (previous?.part?.type === 'song') {
+      lines[lines.length - 1] = { ...line, songTitle: joinDetails([previous.songTitle, previous.title]) };
     } else {
       lines.push(line);
     }
@@ -31,11 +33,13 @@ function mergeSongs(parts: PartLine[]): PartLine[] {
   return lines;
 }
 
-function buildCells({ title, roles, namesByRoom, part }: ScheduleLine & Partial<PartLine>): Cell[] {
+function buildCells({ title, songTitle, roles, namesByRoom, part }: OverviewLine): Cell[] {
   const isTalk = part?.type === 'public_talk' || part?.type === 'circuit_talk';
+  // Muted, so that the part's title does not read as the song's.
+  const song = songTitle && html`<span class="muted">${songTitle} · </span>`;
   const titleCell = {
-    content: html`<span class="${isTalk ? 'strong' : !part && 'muted'}">${title}</span>`,
-    text: title,
+    content: html`${song}<span class="${isTalk ? 'strong' : !part && 'muted'}">${title}</span>`,
+    text: joinDetails([songTitle, title]),
   };
   return namesByRoom.length > 0 ? [titleCell, roles, buildNamesCell(namesByRoom[0])] : [titleCell];
 }

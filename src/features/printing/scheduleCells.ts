@@ -12,6 +12,7 @@ export const SCHEDULE_STYLES = `
 .date { font-family: ${FONT_STACKS.serif}; font-size: 16pt }
 .meeting-heading td { padding-top: 12pt; padding-bottom: 0; border: 0; line-height: 16.5pt; vertical-align: top }
 .meeting-heading .date { margin-right: 5pt; line-height: 0 }
+.meeting-heading .muted { display: inline-block; max-width: 100% }
 .meeting-heading.not-held td { padding-bottom: 3pt; border-bottom: 0.75pt solid ${COLORS.border} }
 .regular td { padding-top: 1.5pt; padding-bottom: 1.5pt }
 .dense td { padding-top: 0.75pt; padding-bottom: 0.75pt }
@@ -21,6 +22,8 @@ export const SCHEDULE_STYLES = `
 .treasures { background: ${COLORS.sectionTreasures} }
 .ministry { background: ${COLORS.sectionMinistry} }
 .living { background: ${COLORS.sectionLiving} }
+.publicTalk { background: ${COLORS.accent} }
+.watchtower { background: ${COLORS.success} }
 .overview td { padding-top: 0.75pt; padding-bottom: 0.75pt; border: 0 }
 .overview.dense td { padding-top: 0; padding-bottom: 0 }
 .overview .date { font-size: 14pt; line-height: 0 }

@@ -28,6 +28,16 @@ it('names the weekend chairman as such', () => {
   expect(buildScheduleText(fixture.getContext(), [meeting])).toContain('– Chairman: Ivo Marić\n');
 });
 
+it('puts a titled study under its section', () => {
+  const fixture = new ScheduleFixture();
+  const meeting = fixture.getMeeting('2027-01-04', 'weekend');
+  fixture.getPart(meeting, 'watchtower_study').title = 'Patience';
+
+  expect(buildScheduleText(fixture.getContext(), [meeting])).toContain(
+    '\n\nWATCHTOWER STUDY\n10:35 Song\n10:40 Patience',
+  );
+});
+
 it('writes only the date and the reason of a meeting that is not held', () => {
   const fixture = new ScheduleFixture();
   const meeting = { ...fixture.getMeeting('2027-01-04', 'weekend'), type: 'assembly' as const };

@@ -51,6 +51,11 @@ function renderFields({ tables, locale }: DocumentContext, slip: Slip): HtmlValu
   const { meeting, item, room, studentId, assistantId } = slip;
   const date = capitalizeText(locale.formatDate(meeting.date, 'full'));
   const duration = t('common.minutes', { minutes: item.part.minutes });
+  // A typed title replaces the type's name, which the student also needs.
+  const title = joinDetails([
+    getAgendaItemTitle(item, t),
+    item.part.title && t(`schedules.partTypes.${item.part.type}`),
+  ]);
   return [
     renderField(t('printing.slip.name'), getPersonName(tables.people, studentId, locale)),
     PART_TYPES[item.part.type].assistant &&
@@ -60,7 +65,7 @@ function renderFields({ tables, locale }: DocumentContext, slip: Slip): HtmlValu
       joinDetails([date, item.startTime]),
       renderDraftTag(meeting, locale),
     ),
-    renderField(t('printing.slip.part'), `${getAgendaItemTitle(item, t)} (${duration})`),
+    renderField(t('printing.slip.part'), `${title} (${duration})`),
     renderField(t('printing.slip.room'), getRoomName(room, locale.t)),
   ];
 }

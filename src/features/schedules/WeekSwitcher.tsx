@@ -76,7 +76,7 @@ export function WeekSwitcher({ weekStart, agenda, onStep, onReset }: WeekSwitche
         <WaitingBadge recordId={agenda?.meeting.id} />
         {onReset && (
           <Touchable onPress={onReset} style={styles.link}>
-            <Icon name="today-outline" size={isLargeText ? 22 : 14} />
+            <Icon name="arrow-undo" size={isLargeText ? 22 : 14} />
             <Text variant="secondaryStrong" color="accent">
               {t('schedules.today')}
             </Text>

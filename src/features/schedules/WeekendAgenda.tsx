@@ -115,10 +115,8 @@ export function WeekendAgenda({ agenda, editor }: { agenda: Agenda; editor?: Par
 
 const styles = StyleSheet.create({
   studyTitle: { paddingHorizontal: ROW_PADDING, paddingVertical: SPACING.md },
-  // A line between two cards, whose touch target overlaps the gaps around it.
   song: {
     minHeight: MIN_TOUCH_SIZE,
-    marginVertical: -SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
