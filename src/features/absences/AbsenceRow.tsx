@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Avatar } from '../../components/Avatar';
 import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
 import { Text } from '../../components/Text';
@@ -22,7 +21,8 @@ export function AbsenceRow({ absence, personName }: { absence: Absence; personNa
   const duration = t('absences.dayCount', { count: countDaysBetween(startDate, endDate) + 1 });
   return (
     <ListRow
-      leading={personName ? <Avatar name={personName} /> : <DateTile date={startDate} />}
+      hasAvatar={Boolean(personName)}
+      leading={!personName && <DateTile date={startDate} />}
       title={personName ?? dates}
       subtitle={joinDetails([personName ? dates : duration, note])}
       trailing={<WaitingBadge recordId={id} />}

@@ -14,6 +14,7 @@ import { useLocale } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
 import { groupBy } from '../../lib/collections';
 import { getWeekStart } from '../../lib/dates';
+import { joinDetails, preventLineBreaks } from '../../lib/text';
 import { useAppSelector, useHasRight, useSubmitMutation } from '../../store/hooks';
 import { selectTables, selectToday } from '../../store/selectors';
 import { useProposalReview } from '../planning/useProposalReview';
@@ -59,8 +60,7 @@ export function DutiesWeek({ weekStart }: { weekStart: string }): ReactElement {
         : formatDate(date, 'weekdayDayMonthShort'),
     );
     // A narrow row wraps between dates, not within one.
-    const text = dates.map(date => date.replace(/ /g, '\u00a0')).join(' · ');
-    return capitalizeText(text);
+    return joinDetails(dates.map(date => preventLineBreaks(capitalizeText(date))));
   }
 
   function renderAutoAssignButton(variant: 'outline' | 'text'): ReactElement | null {

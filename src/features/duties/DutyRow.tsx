@@ -10,7 +10,7 @@ import { Row, Stack } from '../../components/Stack';
 import { useLocale } from '../../i18n';
 import { useAppSelector } from '../../store/hooks';
 import { selectTables, selectViewer } from '../../store/selectors';
-import { createStyles, SPACING, tintColor } from '../../theme';
+import { createStyles, SPACING, tintColor, useIsLargeText } from '../../theme';
 import { AssigneeWarning } from '../planning/AssigneeWarning';
 import { WaitingBadge } from '../syncStatus/WaitingBadge';
 import { getDutyAssigneeName, getDutyName } from './dutyTypes';
@@ -27,6 +27,7 @@ export function DutyRow({ duty, subtitle, onAssign }: DutyRowProps): ReactElemen
   const locale = useLocale();
   const { t } = locale;
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const viewer = useAppSelector(selectViewer);
   const name = useAppSelector(state => getDutyAssigneeName(duty, selectTables(state), locale));
@@ -42,10 +43,12 @@ export function DutyRow({ duty, subtitle, onAssign }: DutyRowProps): ReactElemen
         <ListRow
           aria-label={`${label}, ${subtitle}`}
           leading={
-            <Avatar
-              name={duty.personId ? name : undefined}
-              icon={duty.groupId ? 'people' : onAssign ? 'add' : 'person-outline'}
-            />
+            !isLargeText && (
+              <Avatar
+                name={duty.personId ? name : undefined}
+                icon={duty.groupId ? 'people' : onAssign ? 'add' : 'person-outline'}
+              />
+            )
           }
           title={title}
           titleColor={name ? (isOwn || isOwnGroup ? 'accent' : 'text') : openColor}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
@@ -42,7 +41,7 @@ export function CandidateRow({
   const warning = !conflict && describeWarning(assignment, candidate, locale);
   return (
     <ListRow
-      leading={<Avatar name={name} />}
+      hasAvatar
       title={name}
       subtitle={
         conflict ? describeConflict(conflict, locale) : describeLastUse(assignment, candidate, locale)

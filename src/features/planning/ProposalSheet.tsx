@@ -2,7 +2,6 @@ import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Eligibility } from '../../api/types';
-import { Avatar } from '../../components/Avatar';
 import { Badge } from '../../components/Badge';
 import { Button, type ButtonProps } from '../../components/Button';
 import { ButtonRow } from '../../components/ButtonRow';
@@ -32,12 +31,7 @@ function DecisionRow({ row, onLeave }: { row: ProposalRow; onLeave: () => void }
   }
 
   return assigneeName ? (
-    <ListRow
-      leading={<Avatar name={assigneeName} />}
-      overline={title}
-      title={assigneeName}
-      subtitle={details}
-    >
+    <ListRow hasAvatar overline={title} title={assigneeName} subtitle={details}>
       {reason ? (
         <Row style={styles.reason}>
           <Badge color="success" label={reason} />

@@ -1,6 +1,5 @@
 import { type ReactElement, useState } from 'react';
 
-import { Avatar } from '../../components/Avatar';
 import { RowCard } from '../../components/Card';
 import { DateTile } from '../../components/DateTile';
 import { ListRow } from '../../components/ListRow';
@@ -23,14 +22,12 @@ export function WorkloadRow({ workload, maxCount }: { workload: Workload; maxCou
   const { person, assignments } = workload;
   const name = getFullName(person);
   if (assignments.length === 0) {
-    return (
-      <ListRow leading={<Avatar name={name} />} title={name} subtitle={t('planning.workload.nothing')} />
-    );
+    return <ListRow hasAvatar title={name} subtitle={t('planning.workload.nothing')} />;
   }
   return (
     <>
       <ListRow
-        leading={<Avatar name={name} />}
+        hasAvatar
         title={name}
         subtitle={describeWorkload(workload, t)}
         accessory={<Text variant="figureSmall">{assignments.length}</Text>}

@@ -1,5 +1,6 @@
 import type { Eligibility, Person } from '../../api/types';
 import { groupBy, sortBy, sumBy } from '../../lib/collections';
+import { preventLineBreaks } from '../../lib/text';
 import type { Translate } from '../../i18n';
 import type { Assignment } from './assignment';
 import type { Roster } from './Roster';
@@ -52,5 +53,8 @@ export function describeWorkload({ assignments }: Workload, t: Translate): strin
         t(`people.eligibility.${eligibility}`) + (length > 1 ? `\u00a0×\u00a0${length}` : ''),
     );
   const otherCount = sumBy(groups.slice(NAMED_KIND_COUNT), ([, items]) => items.length);
-  return [...texts, ...(otherCount > 0 ? [t('planning.workload.more', { otherCount })] : [])].join(' · ');
+  return [
+    ...texts,
+    ...(otherCount > 0 ? [preventLineBreaks(t('planning.workload.more', { otherCount }))] : []),
+  ].join(' · ');
 }

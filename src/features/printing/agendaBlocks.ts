@@ -1,3 +1,4 @@
+import { preventLineBreaks } from '../../lib/text';
 import { isMeetingHeld, getRoomName } from '../schedules/agenda';
 import { html } from './html';
 import { getStartedSection, type MeetingLines, type PartLine, type ScheduleLine } from './meetingLines';
@@ -54,7 +55,7 @@ function buildAssigneeCells({ roles, namesByRoom }: ScheduleLine, hasClassrooms:
 }
 
 function buildTitleCell({ title, duration }: ScheduleLine & Partial<PartLine>): Cell {
-  const suffix = duration ? `(${duration.replace(' ', '\u00A0')})` : '';
+  const suffix = duration ? `(${preventLineBreaks(duration)})` : '';
   return { content: html`${title} <span class="muted">${suffix}</span>`, text: `${title} ${suffix}` };
 }
 

@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
+import { preventLineBreaks } from '../../lib/text';
 import { useAppSelector, useHasRight } from '../../store/hooks';
 import { applyProgramme, findProgrammeError } from './programme';
 import { parseProgramme, type Programme } from './programmeParser';
@@ -24,7 +25,7 @@ const MAX_TEXT_LENGTH = 20_000;
 function ProgrammeExample(): ReactElement {
   const { t } = useLocale();
   const formatMinutes = (minutes: number): string =>
-    `(${t('common.minutes', { minutes }).replace(' ', '\u00a0')})`;
+    `(${preventLineBreaks(t('common.minutes', { minutes }))})`;
   return (
     <Card>
       <Text variant="secondaryStrong">{t('schedules.paste.exampleTitle')}</Text>
