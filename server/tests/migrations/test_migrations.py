@@ -4,6 +4,8 @@ import psycopg
 import pytest
 from alembic import command
 from alembic.script import ScriptDirectory
+from sqlalchemy import inspect
+from sqlmodel import SQLModel
 
 from lampstand.migration import create_alembic_config, migrate_database
 from tests.databases import create_temporary_database
@@ -40,6 +42,14 @@ def test_migrations_build_the_schema_that_the_models_describe(client):
     command.check(config)
 
     assert messages == ["No new upgrade operations detected."]
+
+
+def test_migrations_build_the_primary_keys_of_the_models(client):
+    """Alembic's check does not compare primary keys."""
+    stored_keys = inspect(client.app.state.engine).get_multi_pk_constraint()
+
+    for name, table in SQLModel.metadata.tables.items():
+        assert stored_keys[None, name]["constrained_columns"] == table.primary_key.columns.keys(), name
 
 
 @pytest.mark.parametrize("revision", REVISIONS)
