@@ -5,6 +5,8 @@ from uuid import UUID, uuid5
 
 from sqlmodel import col
 
+from lampstand.duties.models import Duty
+from lampstand.duties.notifications import list_commitments, notify_differences
 from lampstand.errors import ApiError, NotFoundError
 from lampstand.schedules import parts
 from lampstand.schedules.inputs import MeetingEdit, NewMeeting
@@ -94,8 +96,11 @@ def publish_meetings(write: RequestWrite, meeting_ids: Sequence[UUID]) -> None:
 
 def unpublish_meeting(write: RequestWrite, meeting_id: UUID) -> None:
     meeting = write.get_row(Meeting, meeting_id)
+    duties = write.list_rows(Duty, Duty.week_start == meeting.week_start)
+    commitments = list_commitments(write, duties)
     with notify_of_part_changes(write, [meeting]):
         write.save_row(meeting, {"status": MeetingStatus.DRAFT})
+    notify_differences(write, before=commitments, after=list_commitments(write, duties))
 
 
 def delete_meeting(write: RequestWrite, meeting_id: UUID) -> None:

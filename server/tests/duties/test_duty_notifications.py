@@ -3,7 +3,7 @@ import pytest
 from lampstand.notifications.models import Notification
 from lampstand.people.models import Eligibility
 from tests.duties.builders import CLEANING, assign_duties, create_duty
-from tests.schedules.builders import start_meeting
+from tests.schedules.builders import publish_meetings, start_meeting
 from tests.support import list_notification_types
 
 
@@ -59,6 +59,16 @@ def test_deletion_notifies_the_assignee(congregation, elder, technician):
     elder.delete(f"/duties/{duty_id}")
 
     assert "assignment_removed" in list_notification_types(congregation, technician.id)
+
+
+def test_unpublishing_the_meeting_notifies_the_assignee(congregation, elder, technician):
+    meeting = start_meeting(elder)
+    publish_meetings(elder, meeting)
+    create_duty(elder, personId=technician.id)
+
+    elder.post(f"{meeting.path}/unpublish")
+
+    assert list_notification_types(congregation, technician.id) == ["assignment_added", "assignment_removed"]
 
 
 def test_past_duty_notifies_nobody(congregation, elder, technician):
