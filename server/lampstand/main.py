@@ -21,6 +21,8 @@ from lampstand.sync.transaction import RepeatedWriteError, handle_repeated_write
 async def run_lifespan(app: FastAPI) -> AsyncIterator[None]:
     # Start-up objects live as long as the process, so collections need not scan them during requests.
     gc.freeze()
+    # A sync allocates thousands of short-lived records, which the default of 700 would scan many times.
+    gc.set_threshold(20_000)
     job = asyncio.create_task(repeat_periodic_job(app.state.engine, settings=app.state.settings))
     yield
     job.cancel()
@@ -46,7 +48,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(AppVersionMiddleware, minimum_version=settings.minimum_app_version)
     app.add_middleware(RequestLogMiddleware)
-    app.add_middleware(GZipMiddleware, compresslevel=5)
+    app.add_middleware(GZipMiddleware, compresslevel=3)
     register_error_handlers(app)
     app.exception_handler(RepeatedWriteError)(handle_repeated_write)
     for router in ROUTERS:

@@ -59,6 +59,8 @@ Month = Annotated[
 # For a stored value, which ages past the limit of `Month`.
 AnyMonth = Annotated[str, StringConstraints(pattern=r"^(19|20)[0-9]{2}-(0[1-9]|1[0-2])$")]
 LocalTime = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5][0-9]$")]
+# A UUID in a record of which a sync holds thousands. Leaving it unparsed halves the record's cost.
+UuidText = Annotated[str, Field(json_schema_extra={"format": "uuid"})]
 Language = Literal["en", "de", "es", "fr"]
 
 

@@ -1,6 +1,9 @@
 """Readers that the tests of several packages share."""
 
-from lampstand.notifications.models import Notification
+from sqlmodel import Session
+
+from lampstand.notifications.service import list_notifications
+from lampstand.people.models import Person
 
 
 def get_error(response):
@@ -9,5 +12,6 @@ def get_error(response):
 
 def list_notification_types(congregation, person_id):
     """Return the types of the person's notifications, oldest first."""
-    notifications = congregation.list_rows(Notification, Notification.person_id == person_id)
+    with Session(congregation.engine) as database:
+        notifications = list_notifications(database, congregation.get_row(Person, person_id))
     return [row.type for row in sorted(notifications, key=lambda row: row.changed_version)]

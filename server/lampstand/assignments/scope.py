@@ -19,7 +19,7 @@ from lampstand.sync.write import Write
 
 @dataclass(frozen=True)
 class Scope:
-    """A set of assignments. None stands for every target, or everyone."""
+    """The assignments of `target_ids`, or those of `person_ids`, or with neither, all."""
 
     target_ids: Mapping[TargetType, Collection[UUID]] | None = None
     person_ids: Collection[UUID] | None = None

@@ -3,10 +3,8 @@
 import datetime
 from collections.abc import Collection, Iterator, Sequence
 from dataclasses import dataclass
+from typing import TypeVar
 from uuid import UUID, uuid5
-
-from sqlalchemy import ColumnElement
-from sqlmodel import col, select
 
 from lampstand.assignments.models import TargetType
 from lampstand.assignments.scope import Scope
@@ -14,11 +12,10 @@ from lampstand.auth.context import CongregationContext
 from lampstand.duties.models import Duty
 from lampstand.groups.membership import list_member_ids
 from lampstand.people.models import Person
-from lampstand.schedules.models import Meeting, MeetingStatus, Part
+from lampstand.schedules.models import Meeting, MeetingStatus, Part, WeekRow
 from lampstand.shifts.models import ShiftSignup, ShiftSlot
 
-PARTS_WITH_MEETINGS = select(Part, Meeting).join(Meeting)
-SLOTS_WITH_SIGNUPS = select(ShiftSlot, ShiftSignup.person_id).outerjoin(ShiftSignup)
+WeekRowT = TypeVar("WeekRowT", bound=WeekRow)
 
 
 def derive_assignment_id(person_id: UUID, target_id: UUID, date: datetime.date) -> UUID:
@@ -48,25 +45,27 @@ class Assignment:
         return str(self.target.kind if isinstance(self.target, ShiftSlot) else self.target.type)
 
 
-def match_ids(id_column: UUID, ids: Collection[UUID] | None) -> list[ColumnElement[bool]]:
-    """Return the conditions that limit `id_column` to `ids`: none if `ids` is None."""
-    return [] if ids is None else [col(id_column).in_(ids)]
-
-
 def assign_at_meeting(person_id: UUID, target: Part | Duty, meeting: Meeting) -> Assignment:
     return Assignment(person_id, target, meeting.date, meeting.time, meeting.status == MeetingStatus.DRAFT)
+
+
+def list_week_rows(
+    context: CongregationContext, model: type[WeekRowT], row_ids: Collection[UUID] | None
+) -> Collection[WeekRowT]:
+    """Return the rows with `row_ids`, or if it is None, those of this week and later."""
+    if row_ids is None:
+        return context.list_rows(model, model.week_start > context.today - datetime.timedelta(days=7))
+    return context.find_rows(model, row_ids).values()
 
 
 def list_part_assignments(
     context: CongregationContext, part_ids: Collection[UUID] | None
 ) -> Iterator[Assignment]:
-    query = PARTS_WITH_MEETINGS.where(
-        Meeting.congregation_id == context.congregation.id,
-        Meeting.date >= context.today,
-        *match_ids(Part.id, part_ids),
-    )
-    for part, meeting in context.database.exec(query):
-        if meeting.is_held:
+    parts = list_week_rows(context, Part, part_ids)
+    meetings = context.find_rows(Meeting, (part.meeting_id for part in parts))
+    for part in parts:
+        meeting = meetings.get(part.meeting_id)
+        if meeting and meeting.is_held:
             for person_id in part.list_person_ids(meeting.classroom_count):
                 yield assign_at_meeting(person_id, part, meeting)
 
@@ -74,10 +73,8 @@ def list_part_assignments(
 def list_duty_assignments(
     context: CongregationContext, duty_ids: Collection[UUID] | None
 ) -> Iterator[Assignment]:
-    duties = context.list_rows(
-        Duty, Duty.week_start > context.today - datetime.timedelta(days=7), *match_ids(Duty.id, duty_ids)
-    )
-    meetings = context.list_rows(Meeting, col(Meeting.week_start).in_({duty.week_start for duty in duties}))
+    duties = list_week_rows(context, Duty, duty_ids)
+    meetings = context.list_rows_by(Meeting, "week_start", {duty.week_start for duty in duties})
     held_meetings = {(meeting.week_start, meeting.kind): meeting for meeting in meetings if meeting.is_held}
     member_ids = list_member_ids(context, {duty.group_id for duty in duties if duty.group_id})
     for duty in duties:
@@ -93,14 +90,14 @@ def list_duty_assignments(
 def list_shift_assignments(
     context: CongregationContext, slot_ids: Collection[UUID] | None
 ) -> Iterator[Assignment]:
-    query = SLOTS_WITH_SIGNUPS.where(
-        ShiftSlot.congregation_id == context.congregation.id,
-        ShiftSlot.date >= context.today,
-        *match_ids(ShiftSlot.id, slot_ids),
-    )
-    for slot, signed_up_id in context.database.exec(query):
-        for person_id in filter(None, (signed_up_id, slot.conductor_id)):
-            yield Assignment(person_id, slot, slot.date, slot.start_time)
+    if slot_ids is None:
+        slots = {slot.id: slot for slot in context.list_rows(ShiftSlot, ShiftSlot.date >= context.today)}
+    else:
+        slots = context.find_rows(ShiftSlot, slot_ids)
+    conductors = [(slot.conductor_id, slot) for slot in slots.values() if slot.conductor_id]
+    signups = context.list_rows_by(ShiftSignup, "slot_id", slots)
+    for person_id, slot in [*conductors, *((signup.person_id, slots[signup.slot_id]) for signup in signups)]:
+        yield Assignment(person_id, slot, slot.date, slot.start_time)
 
 
 def list_upcoming_assignments(context: CongregationContext, scope: Scope) -> dict[UUID, Assignment]:
@@ -115,7 +112,7 @@ def list_upcoming_assignments(context: CongregationContext, scope: Scope) -> dic
         if target_ids is None or target_ids:
             assignments.extend(list_assignments(context, target_ids))
     person_ids = scope.person_ids or {assignment.person_id for assignment in assignments}
-    active_ids = set(context.list_ids(Person, col(Person.id).in_(person_ids), col(Person.active).is_(True)))
+    active_ids = {person.id for person in context.find_rows(Person, person_ids).values() if person.active}
     today = context.today
     return {
         assignment.id: assignment

@@ -1,5 +1,6 @@
 """Authentication of the bearer token, and the role and right that a route declares."""
 
+from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import datetime
 from typing import Annotated, Any
@@ -77,13 +78,17 @@ def authorize_read(access: Access) -> Any:
 
     def begin_read(
         request: Request, database: Database, credentials: Credentials, now: Now
-    ) -> RequestContext:
+    ) -> Iterator[RequestContext]:
         token_hash = get_token_hash(credentials)
-        database.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+        database.connection(
+            execution_options={"isolation_level": "REPEATABLE READ", "postgresql_readonly": True}
+        )
         settings = request.app.state.settings
-        return authorize_caller(database, settings=settings, now=now, token_hash=token_hash, access=access)
+        yield authorize_caller(database, settings=settings, now=now, token_hash=token_hash, access=access)
+        # After a rollback, psycopg would discard the connection's prepared statements.
+        database.commit()
 
-    return Depends(begin_read)
+    return Depends(begin_read, scope="function")
 
 
 MemberRead = Annotated[RequestContext, authorize_read(Access())]

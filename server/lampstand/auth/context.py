@@ -1,14 +1,12 @@
-from collections.abc import Sequence
-from dataclasses import dataclass
+from collections.abc import Collection, Iterable, Sequence
+from dataclasses import dataclass, field
 from datetime import date, datetime
-from functools import cache
-from typing import Any, TypeVar
+from typing import TypeVar
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import ColumnElement, bindparam
+from sqlalchemy import ColumnElement
 from sqlmodel import Session, col, delete, select
-from sqlmodel.sql.expression import Select
 
 from lampstand.auth.models import AuthSession
 from lampstand.clock import format_month
@@ -16,18 +14,12 @@ from lampstand.config import Settings
 from lampstand.congregations.models import Congregation
 from lampstand.errors import NotFoundError
 from lampstand.people.models import Person, Right, Role
+from lampstand.queries import build_list_adapter, build_lookup_query, build_record_query
 from lampstand.schemas import ResponseModel
 from lampstand.tables import CongregationRow
 
 RowT = TypeVar("RowT", bound=CongregationRow)
 RecordT = TypeVar("RecordT", bound=ResponseModel)
-
-
-@cache
-def build_record_query(record_model: type[ResponseModel], model: type[CongregationRow]) -> Select[Any]:
-    columns = [getattr(model, name).label(field.alias) for name, field in record_model.model_fields.items()]
-    query: Select[Any] = Select(*columns)
-    return query.where(col(model.congregation_id) == bindparam("congregation_id"))
 
 
 @dataclass(kw_only=True)
@@ -38,6 +30,8 @@ class CongregationContext:
     settings: Settings
     now: datetime
     congregation: Congregation
+    # The session references rows weakly. Holding them here lets a later lookup by id skip its query.
+    loaded_rows: list[CongregationRow] = field(default_factory=list)
 
     @property
     def today(self) -> date:
@@ -58,7 +52,31 @@ class CongregationContext:
 
     def list_rows(self, model: type[RowT], *conditions: ColumnElement[bool] | bool) -> Sequence[RowT]:
         query = select(model).where(model.congregation_id == self.congregation.id, *conditions)
-        return self.database.exec(query).all()
+        rows = self.database.exec(query).all()
+        self.loaded_rows.extend(rows)
+        return rows
+
+    def list_rows_by(self, model: type[RowT], column_name: str, values: Collection[object]) -> Sequence[RowT]:
+        """Return the rows whose `column_name` is in `values`. Faster than `list_rows` with `in_`."""
+        if not values:
+            return []
+        parameters = {"congregation_id": self.congregation.id, "values": list(values)}
+        rows = self.database.exec(build_lookup_query(model, column_name), params=parameters).all()
+        self.loaded_rows.extend(rows)
+        return rows
+
+    def find_rows(self, model: type[RowT], row_ids: Iterable[UUID | None]) -> dict[UUID, RowT]:
+        """Return the rows that exist, by id. One query reads those that are not loaded yet."""
+        rows: dict[UUID, RowT] = {}
+        missing_ids = []
+        deleted_rows = self.database.deleted
+        for row_id in set(filter(None, row_ids)):
+            row = self.database.identity_map.get(Session.identity_key(model, (self.congregation.id, row_id)))
+            if row is None:
+                missing_ids.append(row_id)
+            elif row not in deleted_rows:
+                rows[row_id] = row
+        return rows | {row.id: row for row in self.list_rows_by(model, "id", missing_ids)}
 
     def list_ids(self, model: type[RowT], *conditions: ColumnElement[bool] | bool) -> Sequence[UUID]:
         query = select(model.id).where(model.congregation_id == self.congregation.id, *conditions)
@@ -75,9 +93,10 @@ class CongregationContext:
     ) -> list[RecordT]:
         """Read only the columns of `record_model`. Several times faster than converting `list_rows`."""
         query = build_record_query(record_model, model).where(*conditions)
-        result = self.database.connection().execute(query, {"congregation_id": self.congregation.id})
-        names = list(result.keys())
-        return [record_model.model_validate(dict(zip(names, row, strict=True))) for row in result.all()]
+        records_json = (
+            self.database.connection().execute(query, {"congregation_id": self.congregation.id}).scalar_one()
+        )
+        return build_list_adapter(record_model).validate_json(records_json)
 
 
 @dataclass(kw_only=True)

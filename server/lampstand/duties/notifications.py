@@ -7,8 +7,6 @@ from dataclasses import dataclass
 from datetime import date
 from uuid import UUID
 
-from sqlmodel import col
-
 from lampstand.duties.models import Duty
 from lampstand.groups.membership import list_member_ids
 from lampstand.notifications.models import NotificationType
@@ -32,12 +30,11 @@ MeetingDates = dict[tuple[date, MeetingKind], date]
 
 
 def load_meeting_dates(write: Write, duties: Sequence[Duty]) -> MeetingDates:
-    meetings = write.list_rows(
-        Meeting,
-        col(Meeting.week_start).in_({duty.week_start for duty in duties}),
-        Meeting.status == MeetingStatus.PUBLISHED,
-    )
-    return {(meeting.week_start, meeting.kind): meeting.date for meeting in meetings if meeting.is_held}
+    return {
+        (meeting.week_start, meeting.kind): meeting.date
+        for meeting in write.list_rows_by(Meeting, "week_start", {duty.week_start for duty in duties})
+        if meeting.status == MeetingStatus.PUBLISHED and meeting.is_held
+    }
 
 
 def list_commitments(

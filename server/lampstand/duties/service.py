@@ -1,8 +1,6 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col
-
 from lampstand.duties.models import Duty
 from lampstand.duties.notifications import list_commitments, notify_changes, notify_differences
 from lampstand.duties.schemas import DutyAssignment, DutyTiming, NewDuty
@@ -11,15 +9,10 @@ from lampstand.errors import NotFoundError
 from lampstand.sync.write import RequestWrite
 
 
-def load_duties(write: RequestWrite, duty_ids: Sequence[UUID]) -> dict[UUID, Duty]:
-    """Return the duties that exist, by id."""
-    return {duty.id: duty for duty in write.list_rows(Duty, col(Duty.id).in_(duty_ids))}
-
-
 def create_duties(write: RequestWrite, *, values: Sequence[NewDuty]) -> None:
     """Create the duties whose id is unused, so that two phones that start one week agree."""
     values_by_id = {duty_values.id: duty_values for duty_values in values}
-    existing_duties = load_duties(write, list(values_by_id))
+    existing_duties = write.find_rows(Duty, values_by_id)
     duties = [
         Duty(congregation_id=write.congregation.id, **duty_values.model_dump())
         for duty_id, duty_values in values_by_id.items()
@@ -37,7 +30,7 @@ def create_duties(write: RequestWrite, *, values: Sequence[NewDuty]) -> None:
 
 
 def assign_duties(write: RequestWrite, *, assignments: Sequence[DutyAssignment]) -> None:
-    duties_by_id = load_duties(write, [assignment.duty_id for assignment in assignments])
+    duties_by_id = write.find_rows(Duty, (assignment.duty_id for assignment in assignments))
     duties = list(duties_by_id.values())
     with notify_changes(write, duties):
         for assignment in assignments:

@@ -26,11 +26,9 @@ def check_timing(duty: Duty) -> None:
 
 
 def check_assignees(context: CongregationContext, duties: Sequence[Duty]) -> None:
-    # Holding the rows keeps them in the identity map, so that the loop sends no query.
-    _loaded_rows = [
-        context.list_rows(Person, col(Person.id).in_({duty.person_id for duty in duties})),
-        context.list_rows(Group) if any(duty.group_id for duty in duties) else [],
-    ]
+    # Two queries load every row that the loop looks up.
+    context.find_rows(Person, (duty.person_id for duty in duties))
+    context.find_rows(Group, (duty.group_id for duty in duties))
     for duty in duties:
         if duty.person_id:
             get_eligible_person(context, duty.person_id, Eligibility(duty.type))

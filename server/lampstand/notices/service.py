@@ -1,12 +1,13 @@
 from uuid import UUID, uuid5
 
-from sqlmodel import col, func, select
+from sqlmodel import func, select
 
 from lampstand.errors import ApiError
 from lampstand.notices.models import Notice, NoticeRead
 from lampstand.notices.schemas import NewNotice, NoticeInput
-from lampstand.notifications.models import Notification, NotificationType
+from lampstand.notifications.models import NotificationType
 from lampstand.notifications.sending import delete_notifications, notify_everyone
+from lampstand.notifications.service import mark_notifications_read
 from lampstand.sync.write import RequestWrite, Write
 
 MAX_NOTICE_COUNT = 200
@@ -64,11 +65,6 @@ def mark_notice_read(write: RequestWrite, *, notice_id: UUID) -> None:
             read_at=write.now,
         )
     )
-    notifications = write.list_rows(
-        Notification,
-        Notification.person_id == write.person.id,
-        col(Notification.parameters).contains({"noticeId": str(notice_id)}),
-        col(Notification.read_at).is_(None),
+    mark_notifications_read(
+        write, lambda notification: notification.parameters.get("noticeId") == str(notice_id)
     )
-    for notification in notifications:
-        write.save_row(notification, {"read_at": write.now})

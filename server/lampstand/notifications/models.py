@@ -1,8 +1,8 @@
 import datetime
 from enum import StrEnum
-from uuid import UUID
+from uuid import UUID, uuid5
 
-from sqlalchemy import ARRAY, CheckConstraint
+from sqlalchemy import ARRAY, CheckConstraint, Uuid
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlmodel import Field
 
@@ -11,6 +11,9 @@ from lampstand.tables import CongregationRow, SyncedRow, build_enum_type, declar
 
 DEFAULT_REMINDER_HOURS = 24
 MAX_REMINDER_HOURS = 168
+PERSONAL_KEY_PREFIX = "notifications:"
+# No phone holds this partition. When it changes, each person syncs their personal one.
+BROADCAST_PARTITION_KEY = "broadcasts"
 
 
 class NotificationType(StrEnum):
@@ -55,7 +58,7 @@ class NotificationCategory(StrEnum):
 
 
 def get_personal_partition_key(person_id: UUID) -> str:
-    return f"notifications:{person_id}"
+    return f"{PERSONAL_KEY_PREFIX}{person_id}"
 
 
 class PersonalRow(SyncedRow):
@@ -75,6 +78,30 @@ class Notification(PersonalRow, table=True):
     parameters: dict[str, str | int] = Field(sa_type=JSONB)
     created_at: datetime.datetime
     read_at: datetime.datetime | None = None
+
+
+class Broadcast(SyncedRow, table=True):
+    """A notification to everyone, stored once. A recipient gets their own row only when they read it."""
+
+    __tablename__ = "broadcasts"
+
+    type: NotificationType = Field(sa_type=build_enum_type(NotificationType))
+    parameters: dict[str, str | int] = Field(sa_type=JSONB)
+    created_at: datetime.datetime
+    recipient_ids: list[UUID] = Field(sa_type=ARRAY(Uuid))
+
+    def get_partition_key(self) -> str:
+        return BROADCAST_PARTITION_KEY
+
+    def build_notification(self, person_id: UUID) -> Notification:
+        return Notification(
+            id=uuid5(self.id, str(person_id)),
+            congregation_id=self.congregation_id,
+            person_id=person_id,
+            type=self.type,
+            parameters=self.parameters,
+            created_at=self.created_at,
+        )
 
 
 class Reminder(PersonalRow, table=True):
@@ -102,7 +129,7 @@ class NotificationSettings(SyncedRow, table=True):
 
     reminder_hours: int = DEFAULT_REMINDER_HOURS
     muted_categories: list[NotificationCategory] = Field(
-        default_factory=list, sa_type=ARRAY(build_enum_type(NotificationCategory))
+        default=[], sa_type=ARRAY(build_enum_type(NotificationCategory))
     )
 
     def get_partition_key(self) -> str:

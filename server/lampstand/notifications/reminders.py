@@ -1,8 +1,6 @@
 from collections.abc import Sequence
 from datetime import datetime, timedelta
 
-from sqlmodel import col
-
 from lampstand.assignments.upcoming import Assignment
 from lampstand.clock import convert_to_utc
 from lampstand.notifications.models import DEFAULT_REMINDER_HOURS, NotificationSettings, Reminder
@@ -13,8 +11,8 @@ def update_reminders(
     write: Write, *, assignments: Sequence[Assignment], reminders: Sequence[Reminder]
 ) -> None:
     """Replace `reminders` with one for each of `assignments`, writing only the rows that differ."""
-    is_assignee = col(NotificationSettings.id).in_({assignment.person_id for assignment in assignments})
-    lead_hours = {row.id: row.reminder_hours for row in write.list_rows(NotificationSettings, is_assignee)}
+    settings = write.find_rows(NotificationSettings, (assignment.person_id for assignment in assignments))
+    lead_hours = {person_id: row.reminder_hours for person_id, row in settings.items()}
     unmatched_reminders = {reminder.id: reminder for reminder in reminders}
     for assignment in assignments:
         reminder = unmatched_reminders.pop(assignment.id, None)

@@ -16,7 +16,8 @@ router = APIRouter(prefix="/notifications", tags=["notifications"])
 
 @router.post("/reads")
 def mark_notifications_read(write: MemberWrite, body: NotificationIds) -> WriteResult:
-    service.mark_notifications_read(write, notification_ids=body.ids)
+    # Other ids are ignored, since an offline phone can name a deleted notification.
+    service.mark_notifications_read(write, lambda notification: notification.id in body.ids)
     return commit_write(write)
 
 

@@ -10,6 +10,7 @@ from lampstand.schemas import (
     OptionalName,
     RequestModel,
     ResponseModel,
+    UuidText,
     constrain_text,
     declare_collection,
 )
@@ -59,10 +60,10 @@ class PersonalCodes(ResponseModel):
 class PersonRecord(ResponseModel):
     """What every member of the congregation sees of a person."""
 
-    id: UUID
+    id: UuidText
     first_name: str
     last_name: str
-    group_id: UUID | None
+    group_id: UuidText | None
     active: bool
     is_erased: bool
 

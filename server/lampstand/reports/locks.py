@@ -25,7 +25,7 @@ def get_first_report_month(context: CongregationContext) -> str:
 
 
 def check_unlocked(context: CongregationContext, *months: str) -> None:
-    if locks := context.list_rows(MonthLock, col(MonthLock.month).in_(months)):
+    if locks := context.list_rows_by(MonthLock, "month", months):
         raise ApiError(409, "month_locked", f"Month {locks[0].month} is locked.", {"month": locks[0].month})
 
 

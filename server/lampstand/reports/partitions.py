@@ -36,7 +36,7 @@ def load_months(context: RequestContext, months: Mapping[str, MonthCollections])
         ServiceReportRecord, ServiceReport, col(ServiceReport.counted_month).in_(months), is_visible
     ):
         months[report.counted_month].service_reports.append(report)
-    locks = context.list_rows(MonthLock, col(MonthLock.month).in_(months))
+    locks = context.list_rows_by(MonthLock, "month", months)
     for lock in locks:
         months[lock.month].month_locks.append(MonthLockRecord.model_validate(lock))
     if not has_right:

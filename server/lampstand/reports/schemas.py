@@ -6,7 +6,15 @@ from pydantic import Field, model_validator
 
 from lampstand.reports.models import MAX_ATTENDANCE, MAX_HOURS, MAX_STUDIES, ReportCategory
 from lampstand.schedules.models import MeetingKind
-from lampstand.schemas import AnyMonth, Comment, Month, RequestModel, ResponseModel, declare_collection
+from lampstand.schemas import (
+    AnyMonth,
+    Comment,
+    Month,
+    RequestModel,
+    ResponseModel,
+    UuidText,
+    declare_collection,
+)
 
 Hours = Annotated[int, Field(ge=0, le=MAX_HOURS)]
 Headcount = Annotated[int, Field(ge=0, le=MAX_ATTENDANCE)]
@@ -62,8 +70,8 @@ class AttendanceInput(RequestModel):
 
 
 class ServiceReportRecord(ResponseModel):
-    id: UUID
-    person_id: UUID
+    id: UuidText
+    person_id: UuidText
     month: str
     counted_month: str
     category: ReportCategory
@@ -74,7 +82,7 @@ class ServiceReportRecord(ResponseModel):
     comment: str
     is_late: bool
     submitted_at: datetime.datetime
-    entered_by_id: UUID | None
+    entered_by_id: UuidText | None
 
 
 class MonthLockRecord(ResponseModel):

@@ -4,8 +4,6 @@ from collections import defaultdict
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlmodel import col, select
-
 from lampstand.errors import ApiError, NotFoundError
 from lampstand.people.models import Person
 from lampstand.schedules.inputs import MAX_PART_COUNT, AddedPart, PartEdit, PartInput, PositionAssignment
@@ -72,20 +70,18 @@ def assign_positions(write: RequestWrite, assignments: Sequence[PositionAssignme
     assignments_by_part_id = defaultdict(list)
     for assignment in assignments:
         assignments_by_part_id[assignment.part_id].append(assignment)
-    rows = write.database.exec(
-        select(Part, Meeting)
-        .join(Meeting)
-        .where(Part.congregation_id == write.congregation.id, col(Part.id).in_(assignments_by_part_id))
-    ).all()
-    parts, meetings = [part for part, _ in rows], [meeting for _, meeting in rows]
-    if missing_ids := assignments_by_part_id.keys() - {part.id for part in parts}:
+    parts = write.find_rows(Part, assignments_by_part_id)
+    if missing_ids := assignments_by_part_id.keys() - parts.keys():
         raise NotFoundError("Part", min(missing_ids))
-    person_ids = {assignment.person_id for assignment in assignments}
-    person_ids.update(person_id for part in parts for person_id in part.list_person_ids(len(part.classrooms)))
-    # While this list is referenced, `get_row` finds each person in the session without a query.
-    _people = write.list_rows(Person, col(Person.id).in_(person_ids))
+    meetings = write.find_rows(Meeting, (part.meeting_id for part in parts.values()))
+    old_person_ids = [
+        person_id for part in parts.values() for person_id in part.list_person_ids(len(part.classrooms))
+    ]
+    # One query loads every person that the checks look up.
+    write.find_rows(Person, [*old_person_ids, *(assignment.person_id for assignment in assignments)])
 
-    with notify_of_part_changes(write, meetings, parts):
-        for part, meeting in rows:
-            changed_positions = merge_positions(write, part, assignments_by_part_id[part.id])
-            check_positions(write, meeting, part, changed_positions)
+    with notify_of_part_changes(write, list(meetings.values()), list(parts.values())):
+        for part_id, part_assignments in assignments_by_part_id.items():
+            part = parts[part_id]
+            changed_positions = merge_positions(write, part, part_assignments)
+            check_positions(write, meetings[part.meeting_id], part, changed_positions)

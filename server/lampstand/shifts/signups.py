@@ -22,7 +22,7 @@ def add_signup(write: RequestWrite, *, slot_id: UUID, person_id: UUID) -> None:
     check_can_act_for(write, person_id)
     slot = write.get_row(ShiftSlot, slot_id)
     get_active_person(write, person_id)
-    signups = write.list_rows(ShiftSignup, ShiftSignup.slot_id == slot_id)
+    signups = write.list_rows_by(ShiftSignup, "slot_id", [slot_id])
     if any(signup.person_id == person_id for signup in signups):
         return
     if has_started(write, slot) and not write.has_right(Right.SHIFTS):

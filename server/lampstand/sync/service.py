@@ -1,7 +1,8 @@
 import hashlib
 from collections import defaultdict
 
-from sqlmodel import select
+from sqlalchemy import bindparam
+from sqlmodel import col, select
 
 from lampstand.absences import partitions as absences
 from lampstand.assignments import partitions as assignments
@@ -10,6 +11,11 @@ from lampstand.congregations import partitions as congregations
 from lampstand.duties import partitions as duties
 from lampstand.notices import partitions as notices
 from lampstand.notifications import partitions as notifications
+from lampstand.notifications.models import (
+    BROADCAST_PARTITION_KEY,
+    PERSONAL_KEY_PREFIX,
+    get_personal_partition_key,
+)
 from lampstand.people import partitions as people
 from lampstand.reports import partitions as reports
 from lampstand.schedules import partitions as schedules
@@ -37,6 +43,14 @@ SOURCES: list[PartitionSource] = [
     *territories.SOURCES,
 ]
 
+CHANGED_KEYS_QUERY = select(PartitionVersion.key).where(
+    PartitionVersion.congregation_id == bindparam("congregation_id"),
+    PartitionVersion.version > bindparam("version"),
+    # Other people's partitions are most of a large congregation's keys.
+    ~col(PartitionVersion.key).startswith(PERSONAL_KEY_PREFIX)
+    | (col(PartitionVersion.key) == bindparam("personal_key")),
+)
+
 
 def compute_scope(context: RequestContext) -> str:
     """Digest everything, apart from the data itself, that decides what the caller receives."""
@@ -53,15 +67,20 @@ def parse_cursor(cursor: str, *, scope: str, current_version: int) -> int | None
     return int(version)
 
 
+def list_changed_keys(context: RequestContext, *, after_version: int) -> set[str]:
+    personal_key = get_personal_partition_key(context.person.id)
+    parameters = {
+        "congregation_id": context.congregation.id,
+        "version": after_version,
+        "personal_key": personal_key,
+    }
+    keys = context.database.connection().scalars(CHANGED_KEYS_QUERY, parameters).all()
+    return {personal_key if key == BROADCAST_PARTITION_KEY else key for key in keys}
+
+
 def load_partitions(context: RequestContext, *, after_version: int) -> dict[str, Collections]:
-    changed_keys = context.database.exec(
-        select(PartitionVersion.key).where(
-            PartitionVersion.congregation_id == context.congregation.id,
-            PartitionVersion.version > after_version,
-        )
-    ).all()
     keys_by_prefix = defaultdict(list)
-    for key in changed_keys:
+    for key in sorted(list_changed_keys(context, after_version=after_version)):
         keys_by_prefix[key.partition(":")[0]].append(key)
     partitions: dict[str, Collections] = defaultdict(Collections)
     for source in SOURCES:

@@ -6,11 +6,13 @@ from uuid import UUID
 
 from fastapi import Depends, Header, Query, Request
 from fastapi.responses import JSONResponse
-from sqlalchemy import bindparam, text
+from sqlalchemy import bindparam, insert, text
+from sqlalchemy.orm.attributes import set_committed_value
 from sqlmodel import Session, col, select
 
 from lampstand.assignments.reconciliation import reconcile_assignments
 from lampstand.auth.access import Access, Credentials, authorize_caller, get_token_hash
+from lampstand.auth.context import CongregationContext
 from lampstand.auth.models import AuthSession
 from lampstand.clock import Now
 from lampstand.config import Settings
@@ -28,11 +30,18 @@ LOCK_QUERY = (
     .with_for_update(of=Congregation, key_share=True)
 )
 
-PARTITION_VERSIONS_UPSERT = text("""
+VERSIONS_UPDATE = text("""
+    WITH congregation AS (UPDATE congregations SET version = :version WHERE id = :congregation_id)
     INSERT INTO partition_versions (congregation_id, key, version)
     SELECT :congregation_id, unnest(CAST(:keys AS text[])), :version
     ON CONFLICT (congregation_id, key) DO UPDATE SET version = excluded.version
 """)
+
+APPLIED_VERSION_QUERY = select(AppliedWrite.version).where(
+    AppliedWrite.congregation_id == bindparam("congregation_id"),
+    AppliedWrite.idempotency_key == bindparam("key"),
+)
+APPLIED_WRITE_INSERT = insert(AppliedWrite)
 
 
 class WriteResult(ResponseModel):
@@ -50,6 +59,13 @@ async def handle_repeated_write(_request: Request, error: RepeatedWriteError) ->
     return JSONResponse({"congregationVersion": error.version})
 
 
+def check_not_repeated(context: CongregationContext, idempotency_key: UUID) -> None:
+    parameters = {"congregation_id": context.congregation.id, "key": idempotency_key}
+    version = context.database.connection().scalar(APPLIED_VERSION_QUERY, parameters)
+    if version is not None:
+        raise RepeatedWriteError(version)
+
+
 def authorize_write(access: Access) -> Any:
     """Return the dependency of a route that writes: a `RequestWrite`, to be ended by `commit_write`."""
 
@@ -63,13 +79,11 @@ def authorize_write(access: Access) -> Any:
     ) -> RequestWrite:
         token_hash = get_token_hash(credentials)
         # The lock precedes authorization, so that the caller's role is read after any concurrent write.
-        database.exec(LOCK_QUERY, params={"token_hash": token_hash})
+        database.connection().execute(LOCK_QUERY, {"token_hash": token_hash})
         settings = request.app.state.settings
         context = authorize_caller(database, settings=settings, now=now, token_hash=token_hash, access=access)
-        if idempotency_key and (
-            applied := database.get(AppliedWrite, (context.congregation.id, idempotency_key))
-        ):
-            raise RepeatedWriteError(applied.version)
+        if idempotency_key:
+            check_not_repeated(context, idempotency_key)
         return RequestWrite(
             **vars(context),
             author_id=context.person.id,
@@ -91,13 +105,24 @@ def begin_write(database: Session, *, settings: Settings, now: datetime, congreg
 
 def publish_changes(write: Write) -> None:
     """Increment the congregation's version and set it on the partitions that `write` changed."""
-    write.congregation.version += 1
+    version = write.congregation.version + 1
     parameters = {
         "congregation_id": write.congregation.id,
         "keys": list(write.changed_partition_keys),
-        "version": write.congregation.version,
+        "version": version,
     }
-    write.database.connection().execute(PARTITION_VERSIONS_UPSERT, parameters)
+    write.database.connection().execute(VERSIONS_UPDATE, parameters)
+    set_committed_value(write.congregation, "version", version)
+
+
+def record_applied_write(write: RequestWrite) -> None:
+    values = {
+        "congregation_id": write.congregation.id,
+        "idempotency_key": write.idempotency_key,
+        "version": write.congregation.version,
+        "created_at": write.now,
+    }
+    write.database.connection().execute(APPLIED_WRITE_INSERT, values)
 
 
 def commit_write(write: Write) -> WriteResult:
@@ -105,14 +130,7 @@ def commit_write(write: Write) -> WriteResult:
         reconcile_assignments(write)
         publish_changes(write)
     if isinstance(write, RequestWrite) and write.idempotency_key:
-        write.database.add(
-            AppliedWrite(
-                congregation_id=write.congregation.id,
-                idempotency_key=write.idempotency_key,
-                version=write.congregation.version,
-                created_at=write.now,
-            )
-        )
+        record_applied_write(write)
     write.database.commit()
     return WriteResult(congregation_version=write.congregation.version)
 
