@@ -59,6 +59,15 @@ test('a publisher reports in three taps from Home', async ({ seed, openPhone }) 
   await expect(phone.getText(/^Sent$/)).toBeVisible();
 });
 
+test('a sent report’s status is in view on a small screen', async ({ seed, openPhone }) => {
+  const viewport = { width: 320, height: 480 };
+  const phone = await openReports(await openPhone((await seed()).logins.publisher, { viewport }));
+
+  await sendReport(phone, 'December', '54');
+
+  await expect(phone.getText(/^Sent$/)).toBeInViewport();
+});
+
 test('a report queued offline stays on screen when it meets a lock', async ({ seed, openPhone }) => {
   const { logins } = await seed();
   const publisher = await openReports(await openPhone(logins.publisher));

@@ -8,6 +8,7 @@ async function renderOptions(optionCount: number) {
   const options = Array.from({ length: optionCount }, (_, index) => ({
     value: index,
     label: `Hall ${index}`,
+    description: index === 20 ? 'Annexe' : undefined,
   }));
   const handlers = { onSelect: jest.fn(), onClose: jest.fn() };
   await renderComponent(() => <OptionSheet title="Hall" options={options} {...handlers} />);
@@ -27,6 +28,14 @@ it('has no search box for a short list', async () => {
   await renderOptions(3);
 
   expect(screen.queryByLabelText('Search')).toBeNull();
+});
+
+it('finds an option by its description', async () => {
+  await renderOptions(30);
+
+  await typeInto('Search', 'annexe');
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/^Hall 20/);
 });
 
 it('filters a long list by the query', async () => {

@@ -57,7 +57,15 @@ export function OptionSheet<Value>({
       {isLong ? (
         <VirtualList
           header={<SearchBox label={t('common.search')} value={query} onChange={setQuery} />}
-          sections={[{ items: filterByQuery(options, query, option => option.label) }]}
+          sections={[
+            {
+              items: filterByQuery(
+                options,
+                query,
+                ({ label, description = '' }) => `${label} ${description}`,
+              ),
+            },
+          ]}
           getKey={option => String(option.value)}
           renderItem={renderOption}
           emptyState={

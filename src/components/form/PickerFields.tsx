@@ -23,7 +23,7 @@ interface PickerFieldProps extends Pick<FieldProps<unknown>, 'label' | 'hint' | 
 }
 
 /** A field whose value is chosen in a sheet or dialog. */
-export function PickerField({
+function PickerField({
   text,
   icon = 'chevron-down',
   onPress,

@@ -2,7 +2,7 @@ import { FIELD_RULES } from '../../api/metadata';
 import type { Schemas } from '../../api/types';
 import type { FieldDefinition } from '../../components/form/FormFields';
 import type { Option } from '../../components/OptionSheet';
-import { LANGUAGE_NAMES, LANGUAGES, type Locale } from '../../i18n';
+import { LANGUAGE_NAMES, LANGUAGES, type Locale, type Translate } from '../../i18n';
 import { capitalizeText } from '../../i18n/format';
 import { moment } from '../../lib/moment';
 
@@ -10,17 +10,34 @@ export type CongregationInput = Schemas['CongregationInput'];
 type Field = FieldDefinition<CongregationInput>;
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-const GEOGRAPHIC_ZONE_PATTERN = /^(Africa|America|Arctic|Asia|Atlantic|Australia|Europe|Indian|Pacific)\//;
+const REGIONS = [
+  'Africa',
+  'America',
+  'Arctic',
+  'Asia',
+  'Atlantic',
+  'Australia',
+  'Europe',
+  'Indian',
+  'Pacific',
+] as const;
 
 export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({ value, label: LANGUAGE_NAMES[value] }));
 
-function listTimeZoneOptions(initialTimeZone: string): Option<string>[] {
-  const names = moment.tz.names().filter(name => GEOGRAPHIC_ZONE_PATTERN.test(name));
-  return [...new Set([initialTimeZone, ...names])].map(value => ({
-    value,
-    label: value.slice(value.lastIndexOf('/') + 1).replace(/_/g, ' '),
-    description: value,
-  }));
+function findRegion(timeZone: string): (typeof REGIONS)[number] | undefined {
+  return REGIONS.find(region => timeZone.startsWith(`${region}/`));
+}
+
+function listTimeZoneOptions(initialTimeZone: string, t: Translate): Option<string>[] {
+  const descriptions = new Map(REGIONS.map(region => [region, t(`auth.regions.${region}`)]));
+  return [...new Set([initialTimeZone, ...moment.tz.names().filter(findRegion)])].map(value => {
+    const region = findRegion(value);
+    return {
+      value,
+      label: value.slice(value.lastIndexOf('/') + 1).replace(/_/g, ' '),
+      description: region && descriptions.get(region),
+    };
+  });
 }
 
 export function buildDetailFields({ t }: Locale, initialTimeZone: string): Field[] {
@@ -43,7 +60,7 @@ export function buildDetailFields({ t }: Locale, initialTimeZone: string): Field
       kind: 'select',
       name: 'timeZone',
       label: t('auth.fields.timeZone'),
-      options: listTimeZoneOptions(initialTimeZone),
+      options: listTimeZoneOptions(initialTimeZone, t),
     },
   ];
 }

@@ -54,15 +54,13 @@ export function RowPreview({ kind, preview }: { kind: ImportKind; preview: Impor
   const { t } = locale;
   return (
     <VirtualList
-      header={
-        <>
-          <RowCounts preview={preview} />
-          {countRows(preview, 'matched') > 0 && (
-            <Text variant="secondary" color="textMuted">
-              {t(`imports.${kind}.matchedHint`)}
-            </Text>
-          )}
-        </>
+      header={<RowCounts preview={preview} />}
+      footer={
+        countRows(preview, 'matched') > 0 && (
+          <Text variant="secondary" color="textMuted">
+            {t(`imports.${kind}.matchedHint`)}
+          </Text>
+        )
       }
       sections={(['skipped', 'new', 'matched'] as const).map(status => ({
         label: t(`imports.status.${status}`),

@@ -55,12 +55,14 @@ export function CodeCardsScreen({ route }: StaticScreenProps<{ groupId?: string 
       subtitle={group?.name}
       hasList
       footer={
-        <Button
-          label={t('people.cards.generate', { count: checkedMembers.length })}
-          isDisabled={checkedMembers.length === 0}
-          isLoading={isIssuing}
-          onPress={() => issueCodes(checkedMembers)}
-        />
+        members.length > 0 && (
+          <Button
+            label={t('people.cards.generate', { count: checkedMembers.length })}
+            isDisabled={checkedMembers.length === 0}
+            isLoading={isIssuing}
+            onPress={() => issueCodes(checkedMembers)}
+          />
+        )
       }
     >
       <MemberChecklist

@@ -17,6 +17,9 @@ import { ELIGIBILITY_AREAS } from './eligibility';
 import { listRelatives } from './personForm';
 import { type Member, selectMembers } from './selectors';
 
+/** Lets a long email address wrap between its two parts. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 export function ContactCard({ member }: { member: Member }): ReactElement {
   const { t } = useLocale();
   const navigation = useNavigation();
@@ -46,7 +49,7 @@ export function ContactCard({ member }: { member: Member }): ReactElement {
         <ListRow
           icon="mail-outline"
           overline={t('people.email')}
-          title={member.email}
+          title={member.email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
           onPress={() => openUrl(`mailto:${encodeURIComponent(member.email).replace('%40', '@')}`)}
         />
       )}
