@@ -39,9 +39,7 @@ def insert_reports(write: Write, entries: Sequence[ReportEntry]) -> None:
         "congregation_id": write.congregation.id,
         "submitted_at": write.now,
         "entered_by_id": write.author_id,
-        "changed_version": write.congregation.version + 1,
-        "changed_by_device_id": write.device_id,
-        "changed_by_person_id": write.author_id,
+        **write.get_change_columns(),
     }
     rows = [
         {"id": derive_report_id(entry.person_id, entry.month), "counted_month": entry.month, **vars(entry)}

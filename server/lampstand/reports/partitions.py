@@ -1,6 +1,6 @@
 from collections.abc import Mapping
 
-from sqlmodel import col, func, select
+from sqlmodel import col, func
 
 from lampstand.auth.context import RequestContext
 from lampstand.clock import format_month
@@ -18,14 +18,10 @@ from lampstand.reports.schemas import (
     MonthCollections,
     MonthLockRecord,
     PioneerEnrolmentRecord,
-    ReportHistoryPage,
     ReportReminderRecord,
     ServiceReportRecord,
 )
-from lampstand.sync.models import PartitionVersion
 from lampstand.sync.sources import Partitions, PartitionSource, is_within_service_years
-
-HISTORY_PAGE_MONTH_COUNT = 6
 
 
 def load_months(context: RequestContext, months: Mapping[str, MonthCollections]) -> None:
@@ -36,34 +32,18 @@ def load_months(context: RequestContext, months: Mapping[str, MonthCollections])
         ServiceReportRecord, ServiceReport, col(ServiceReport.counted_month).in_(months), is_visible
     ):
         months[report.counted_month].service_reports.append(report)
-    locks = context.list_rows_by(MonthLock, "month", months)
-    for lock in locks:
-        months[lock.month].month_locks.append(MonthLockRecord.model_validate(lock))
+    is_in_months = col(MonthLock.month).in_(months)
+    locks = {lock.id: lock for lock in context.list_records(MonthLockRecord, MonthLock, is_in_months)}
+    for lock in locks.values():
+        months[lock.month].month_locks.append(lock)
     if not has_right:
         return
-    for lock in locks:
-        months[lock.month].locked_totals.append(LockedTotalsRecord.model_validate(lock))
+    for totals in context.list_records(LockedTotalsRecord, MonthLock, is_in_months):
+        months[locks[totals.id].month].locked_totals.append(totals)
     for count in context.list_records(
         AttendanceCountRecord, AttendanceCount, func.to_char(AttendanceCount.date, "YYYY-MM").in_(months)
     ):
         months[format_month(count.date)].attendance_counts.append(count)
-
-
-def load_history_page(context: RequestContext, *, before: str) -> ReportHistoryPage:
-    """Return the latest months that precede `before` and hold data."""
-    keys = context.database.exec(
-        select(PartitionVersion.key)
-        .where(
-            PartitionVersion.congregation_id == context.congregation.id,
-            col(PartitionVersion.key).startswith("reports:"),
-            PartitionVersion.key < f"reports:{before}",
-        )
-        .order_by(col(PartitionVersion.key).desc())
-        .limit(HISTORY_PAGE_MONTH_COUNT + 1)
-    ).all()
-    months = {key.removeprefix("reports:"): MonthCollections() for key in keys[:HISTORY_PAGE_MONTH_COUNT]}
-    load_months(context, months)
-    return ReportHistoryPage(months=months, next_before=min(months) if len(keys) > len(months) else None)
 
 
 def load_enrolments(context: RequestContext, partitions: Partitions) -> None:

@@ -6,7 +6,7 @@ from fastapi import APIRouter
 from lampstand.auth.access import Access, MemberRead
 from lampstand.people.models import Right
 from lampstand.reports import attendance, enrolments, locks, reminders, service
-from lampstand.reports.partitions import load_history_page
+from lampstand.reports.history import load_history_page
 from lampstand.reports.schemas import (
     AttendanceInput,
     EnrolmentInput,

@@ -33,6 +33,14 @@ class Write(CongregationContext):
     def mark_changed(self, partition_key: str) -> None:
         self.changed_partition_keys.add(partition_key)
 
+    def get_change_columns(self) -> dict[str, object]:
+        """Return the `Synced` columns of a row that this write changes."""
+        return {
+            "changed_version": self.congregation.version + 1,
+            "changed_by_device_id": self.device_id,
+            "changed_by_person_id": self.author_id,
+        }
+
     def save_row(self, row: Synced, changes: Mapping[str, Any] | None = None) -> None:
         """Insert `row`, or apply `changes` to it, without a conflict check."""
         self.mark_changed(row.get_partition_key())
@@ -44,9 +52,8 @@ class Write(CongregationContext):
         if changes:
             row.sqlmodel_update(dict(changes))
             self.mark_changed(row.get_partition_key())
-        row.changed_version = self.congregation.version + 1
-        row.changed_by_device_id = self.device_id
-        row.changed_by_person_id = self.author_id
+        for name, value in self.get_change_columns().items():
+            setattr(row, name, value)
         self.database.add(row)
 
     def delete_row(self, row: Synced) -> None:
