@@ -3,7 +3,7 @@ import { AppError, type ErrorInfo, getErrorInfo } from '../api/errors';
 import { type ApiRequest, buildRequest } from '../api/request';
 import { generateId } from '../lib/ids';
 import type { KeyValueStorage } from '../platform/types';
-import { dependsOn } from './dependencies';
+import { checkDependencies } from './dependencies';
 import { getDefinition, type MutationDefinition, type MutationRegistry } from './mutation';
 import { isUnsent, MutationQueue, type QueuedMutation } from './MutationQueue';
 import { PartitionCache } from './PartitionCache';
@@ -13,7 +13,6 @@ import type { Tables } from './tables';
 const MAX_SERVER_ERROR_COUNT = 5;
 const FIRST_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 30_000;
-const FAILED_DEPENDENCY_STATUS = 424;
 /** Statuses that say nothing about the mutation itself; 0 is no response. */
 const TRANSIENT_STATUSES = [0, 401, 408, 426, 429, 502, 503, 504];
 
@@ -126,17 +125,8 @@ export class SyncEngine {
     return { id: generateId(), type, payload, baseVersion, createdAt: Date.now() };
   }
 
-  /** Throws if `mutation` depends on one of `earlierMutations` that the server has refused. */
   private checkDependencies(mutation: Mutation, earlierMutations: QueuedMutation[]): void {
-    const { registry, viewerId } = this.options;
-    const refused = earlierMutations.find(
-      earlier =>
-        earlier.error && dependsOn(mutation, earlier, { tables: this.getTables(), registry, viewerId }),
-    );
-    if (refused) {
-      const message = `Mutation ${mutation.type} depends on the refused mutation ${refused.id}.`;
-      throw new AppError('dependency_failed', message, { status: FAILED_DEPENDENCY_STATUS });
-    }
+    checkDependencies(mutation, earlierMutations, { ...this.options, tables: this.getTables() });
   }
 
   private async sendAfterQueue<Response>(sendRequest: () => Promise<Response>): Promise<Response> {
