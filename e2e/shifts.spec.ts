@@ -1,3 +1,4 @@
+import { MIN_TOUCH_SIZE, SPACING } from '../src/theme/tokens';
 import { expect, test } from './support/fixtures';
 import { readExportedPdf } from './support/pdf';
 import type { Phone } from './support/Phone';
@@ -98,3 +99,13 @@ for (const paper of ['A4', 'Letter']) {
     expect(pdf.pageTexts.at(-1)).toContain(`Page ${pdf.pageTexts.length} of ${pdf.pageTexts.length}`);
   });
 }
+
+test('the days of the week are full-size targets inside a 320 pt screen', async ({ seed, openPhone }) => {
+  const phone = await openPhone((await seed()).logins.publisher, { viewport: { width: 320, height: 640 } });
+  await openFriday(phone);
+
+  const monday = phone.getControl('radio', 'Monday 11 January');
+
+  expect((await monday.boundingBox())?.width).toBe(MIN_TOUCH_SIZE);
+  expect((await monday.locator('> div').boundingBox())?.x).toBe(SPACING.md);
+});

@@ -5,7 +5,7 @@ export interface CredentialDescriptor {
   id: string;
 }
 
-export interface PasskeyCreationOptions {
+interface PasskeyCreationOptions {
   challenge: string;
   rp: { id: string; name: string };
   user: { id: string; name: string; displayName: string };
@@ -15,14 +15,14 @@ export interface PasskeyCreationOptions {
   attestation: 'none';
 }
 
-export interface PasskeyRequestOptions {
+interface PasskeyRequestOptions {
   challenge: string;
   rpId: string;
   allowCredentials: CredentialDescriptor[];
   userVerification: 'required';
 }
 
-export interface PasskeyRegistration {
+interface PasskeyRegistration {
   response: { clientDataJSON: string; attestationObject: string };
 }
 

@@ -18,7 +18,7 @@ export interface SecureStorage {
   removeItem: (key: string) => Promise<void>;
 }
 
-export interface DeviceSettings {
+interface DeviceSettings {
   /** ISO 639 codes, most preferred first. */
   languages: string[];
   /** An ISO 3166 code. */

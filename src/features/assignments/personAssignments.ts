@@ -5,8 +5,6 @@ import { findRecord, type Tables } from '../../sync/tables';
 import { buildAgenda, isMeetingHeld, listMeetingParts } from '../schedules/agenda';
 import { getPositionId, listPositions, type Position } from '../schedules/positions';
 
-export { describeAssignment } from './describeAssignment';
-
 /** Cleaning stores no end time, so this is its assumed duration. */
 const CLEANING_MINUTES = 60;
 

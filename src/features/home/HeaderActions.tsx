@@ -11,7 +11,7 @@ import { getFullName } from '../../lib/names';
 import { joinDetails } from '../../lib/text';
 import { useAppSelector } from '../../store/hooks';
 import { selectViewer } from '../../store/selectors';
-import { createStyles, MIN_TOUCH_SIZE, SPACING } from '../../theme';
+import { createStyles, MIN_TOUCH_SIZE, SPACING, useIsNarrow } from '../../theme';
 import { selectUnreadNotificationIds } from '../notifications/selectors';
 
 const MAX_SHOWN_COUNT = 9;
@@ -24,6 +24,8 @@ export function HeaderActions(): ReactElement {
   const navigation = useNavigation();
   const viewer = useAppSelector(selectViewer);
   const count = useAppSelector(selectUnreadNotificationIds).length;
+  // On a narrow screen the greeting needs the avatar's width. More also links to Settings.
+  const hasAvatar = !useIsNarrow();
   return (
     <>
       <Touchable
@@ -40,13 +42,15 @@ export function HeaderActions(): ReactElement {
           </View>
         )}
       </Touchable>
-      <Touchable
-        aria-label={t('home.openSettings')}
-        onPress={() => navigation.navigate('Settings')}
-        style={[styles.button, styles.avatar]}
-      >
-        <Avatar name={getFullName(viewer)} />
-      </Touchable>
+      {hasAvatar && (
+        <Touchable
+          aria-label={t('home.openSettings')}
+          onPress={() => navigation.navigate('Settings')}
+          style={[styles.button, styles.avatar]}
+        >
+          <Avatar name={getFullName(viewer)} />
+        </Touchable>
+      )}
     </>
   );
 }

@@ -15,7 +15,7 @@ import { useAppSelector, useHasRight } from '../../store/hooks';
 import { selectViewerId } from '../../store/selectors';
 import { FilterChips } from './FilterChips';
 import { RefusedDrawings } from './RefusedDrawings';
-import { selectTerritoryItems } from './selectors';
+import { selectRefusedDrawings, selectTerritoryItems } from './selectors';
 import { TerritoriesMenu } from './TerritoriesMenu';
 import { filterItems, type ListFilter, type ListOrder, orderItems, searchItems } from './territoryList';
 import { TerritoryMap } from './TerritoryMap';
@@ -40,6 +40,7 @@ export function AllTerritoriesTab({ toolbar, filter, onChangeFilter }: AllTerrit
   const canManage = useHasRight('territories');
   const viewerId = useAppSelector(selectViewerId);
   const items = useAppSelector(state => selectTerritoryItems(state, locale));
+  const hasRefusedDrawings = useAppSelector(selectRefusedDrawings).length > 0;
   const [query, setQuery] = useState('');
   const [order, setOrder] = useState<ListOrder>('number');
   const [isOrderOpen, setIsOrderOpen] = useState(false);
@@ -127,10 +128,12 @@ export function AllTerritoriesTab({ toolbar, filter, onChangeFilter }: AllTerrit
     >
       <VirtualList
         header={
-          <>
-            <RefusedDrawings />
-            {hasItems && header}
-          </>
+          (hasItems || hasRefusedDrawings) && (
+            <>
+              <RefusedDrawings />
+              {hasItems && header}
+            </>
+          )
         }
         sections={[{ items: orderItems(matches, order) }]}
         getKey={item => item.id}

@@ -12,6 +12,7 @@ import { UnavailableScreen } from '../../components/UnavailableScreen';
 import { useLocale } from '../../i18n';
 import { useAppSelector, useHasRight } from '../../store/hooks';
 import { selectIsElder, selectViewerId } from '../../store/selectors';
+import { useIsLargeText } from '../../theme';
 import { AssigneeButtons } from './AssigneeButtons';
 import { describeLastWorked } from './descriptions';
 import { DueSummary } from './DueSummary';
@@ -29,6 +30,7 @@ export function TerritoryScreen({ route }: StaticScreenProps<{ territoryId: stri
   const locale = useLocale();
   const { t } = locale;
   const navigation = useNavigation();
+  const isLargeText = useIsLargeText();
   const canManage = useHasRight('territories');
   const isElder = useAppSelector(selectIsElder);
   const viewerId = useAppSelector(selectViewerId);
@@ -74,7 +76,7 @@ export function TerritoryScreen({ route }: StaticScreenProps<{ territoryId: stri
       </TerritoryMap>
       <Card>
         <Row wrap>
-          {item.assigneeId && <Avatar name={item.assigneeName} />}
+          {item.assigneeId && !isLargeText && <Avatar name={item.assigneeName} />}
           <Stack fill gap="none" style={styles.summary}>
             <Text variant="bodyStrong">{item.assigneeName || t('territories.notAssigned')}</Text>
             <Text variant="secondary" color="textMuted">

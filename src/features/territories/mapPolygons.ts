@@ -17,7 +17,7 @@ export const POLYGON_STYLES: Record<TerritoryStatus | 'neighbour' | 'selected', 
   available: { color: STATUS_COLORS.available, fillOpacity: 0, strokeWidth: 1.5 },
   assigned: { color: STATUS_COLORS.assigned, fillOpacity: 0.3, strokeWidth: 1.5 },
   overdue: { color: STATUS_COLORS.overdue, fillOpacity: 0.3, strokeWidth: 3 },
-  neighbour: { color: 'textMuted', fillOpacity: 0.08, strokeWidth: 0.5 },
+  neighbour: { color: 'textMuted', fillOpacity: 0.12, strokeWidth: 1 },
   selected: { color: 'text', fillOpacity: 0.3, strokeWidth: 4 },
 };
 
