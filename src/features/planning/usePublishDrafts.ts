@@ -2,6 +2,7 @@ import type { Meeting } from '../../api/types';
 import { useConfirm } from '../../components/confirm';
 import { showToast } from '../../components/toast';
 import { useLocale } from '../../i18n';
+import { preventLineBreaks } from '../../lib/text';
 import { useSubmitMutation } from '../../store/hooks';
 import { publishMeetings } from '../schedules/mutations';
 import { prependWarnings } from './publishWarnings';
@@ -17,7 +18,9 @@ export function usePublishDrafts(): (drafts: Meeting[]) => Promise<boolean> {
   return async drafts => {
     const count = drafts.length;
     const dates = drafts.map(({ date }) => date).sort();
-    const message = t('planning.publish.message', { dates: formatDateRange(dates[0], dates[count - 1]) });
+    const message = t('planning.publish.message', {
+      dates: preventLineBreaks(formatDateRange(dates[0], dates[count - 1])),
+    });
     const isPublished =
       (await confirm({
         title: t('planning.publish.title', { count }),

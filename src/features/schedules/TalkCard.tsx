@@ -8,7 +8,7 @@ import { RowCard } from '../../components/Card';
 import { Row, Stack } from '../../components/Stack';
 import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
-import { joinDetails } from '../../lib/text';
+import { joinDetails, preventLineBreaks } from '../../lib/text';
 import { useTable } from '../../store/hooks';
 import { SPACING, useIsLargeText } from '../../theme';
 import { getPersonName } from '../people/selectors';
@@ -73,7 +73,7 @@ export function TalkCard({ meeting, part, startTime, editor }: TalkCardProps): R
                 part.externalCongregation &&
                 t('schedules.talks.inCongregation', { name: part.externalCongregation }),
               part.outlineNumber !== null && t('schedules.numberedOutline', { number: part.outlineNumber }),
-              t('common.minutes', { minutes: part.minutes }),
+              preventLineBreaks(t('common.minutes', { minutes: part.minutes })),
             ])}
           </Text>
           <Text variant={isOutgoing ? 'bodyStrong' : 'figureSmall'}>{title}</Text>
