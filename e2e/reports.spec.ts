@@ -63,7 +63,10 @@ test('a sent report’s status is in view on a small screen', async ({ seed, ope
   const viewport = { width: 320, height: 480 };
   const phone = await openReports(await openPhone((await seed()).logins.publisher, { viewport }));
 
-  await sendReport(phone, 'December', '54');
+  await phone.fill('Hours', '54');
+  await phone.getControl('button', 'Send December report').scrollIntoViewIfNeeded();
+
+  await phone.press('Send December report');
 
   await expect(phone.getText(/^Sent$/)).toBeInViewport();
 });

@@ -16,6 +16,7 @@ test('my report', async ({ seed, openPhone, t, capture }) => {
   await phone.fill(t('reports.figures.studies'), '2');
   await capture(phone, 'reports-mine');
 
+  await phone.getControl('button', DECEMBER).scrollIntoViewIfNeeded();
   await phone.setOffline(true);
   await phone.press(DECEMBER);
   await capture(phone, 'reports-mine-waiting');

@@ -16,6 +16,8 @@ import { Text } from './Text';
 import { ScalingTouchable } from './Touchable';
 
 const ADD_BUTTON_SIZE = 56;
+/** A longer title, such as a long name, is set smaller so that its words stay whole. */
+const MAX_LARGE_TITLE_LENGTH = 32;
 
 export interface ScreenProps {
   title?: string;
@@ -81,7 +83,11 @@ export function Screen(props: ScreenProps): ReactElement {
             {overline}
           </Text>
         ) : null}
-        <Text variant="heading" color="heading" role="heading">
+        <Text
+          variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'figureSmall' : 'heading'}
+          color="heading"
+          role="heading"
+        >
           {title}
         </Text>
         {subtitle ? (

@@ -1,19 +1,19 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Screen } from '../../components/Screen';
+import { Row, Stack } from '../../components/Stack';
+import { Text } from '../../components/Text';
 import { VirtualList } from '../../components/VirtualList';
 import { useLocale } from '../../i18n';
 import { getServiceYear, listServiceYearMonths } from '../../lib/dates';
 import { getFullName } from '../../lib/names';
 import { useAppSelector } from '../../store/hooks';
 import { selectToday } from '../../store/selectors';
-import { SPACING } from '../../theme';
 import { selectActivePeople } from '../people/selectors';
 import { GoalBadge } from './GoalBadge';
 import { HistoryState } from './HistoryState';
@@ -57,17 +57,18 @@ export function PioneersScreen({ route }: StaticScreenProps<{ month: string }>):
         renderItem={({ person, progress }) => (
           <ListRow
             title={getFullName(person)}
-            subtitle={`${progress.hours} ${t('reports.goal.ofHours', { goal: progress.goalHours })}`}
-            trailing={
-              <View style={styles.badge}>
-                <GoalBadge progress={progress} />
-              </View>
-            }
+
             onPress={() => navigation.navigate('RecordCard', { personId: person.id, serviceYear })}
           >
-            <View style={styles.bar}>
+            <Stack gap="sm">
+              <Row justify="space-between" wrap gap="xs">
+                <Text variant="secondary" color="textMuted">
+                  {`${progress.hours} ${t('reports.goal.ofHours', { goal: progress.goalHours })}`}
+                </Text>
+                <GoalBadge progress={progress} />
+              </Row>
               <ProgressBar color="accent" fraction={progress.hours / progress.goalHours} />
-            </View>
+            </Stack>
           </ListRow>
         )}
         emptyState={
@@ -93,9 +94,3 @@ export function PioneersScreen({ route }: StaticScreenProps<{ month: string }>):
     </Screen>
   );
 }
-
-// The badge's minimum width gives every row's bar the same length.
-const styles = StyleSheet.create({
-  badge: { minWidth: 88, alignItems: 'flex-end' },
-  bar: { marginTop: SPACING.xs },
-});

@@ -105,7 +105,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surfaceRaised,
   },
   input: { width: 60, minHeight: MIN_TOUCH_SIZE, padding: 0, textAlign: 'center' },
-  fourDigitInput: { width: 72 },
+  fourDigitInput: { width: 66 },
   wideInput: { width: 104 },
   invalid: { color: colors.primaryText },
 }));

@@ -132,7 +132,7 @@ export function TotalsCard({ tables, month, totals }: TotalsCardProps): ReactEle
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: 14 },
-  headline: { flexGrow: 1, flexShrink: 1, paddingVertical: SPACING.md },
+  headline: { flexGrow: 1, flexShrink: 1, minWidth: '36%', paddingVertical: SPACING.md },
   label: { flex: 1 },
   stackedLabel: { width: '100%' },
   labelText: { paddingVertical: SPACING.xs },
