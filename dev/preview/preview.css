@@ -38,3 +38,8 @@ textarea {
 * {
   scrollbar-width: none;
 }
+
+/* react-native-web ignores `thumbColor` while a switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}
