@@ -1,6 +1,8 @@
 import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 
+import { inlineRequiresPlugin } from './inlineRequires.mts';
+
 const WORKLET_FILES = /(react-native-(reanimated|worklets|gesture-handler|reorderable-list))\/.*\.js$/;
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
@@ -21,6 +23,13 @@ const workletsPlugin: Plugin = {
   },
 };
 
+/** Chromium reuses the bytecode of a classic script, as the phone does, but compiles a module at every launch. */
+const classicScriptPlugin: Plugin = {
+  name: 'classic-script',
+  apply: 'build',
+  transformIndexHtml: html => html.replace('type="module"', 'defer'),
+};
+
 export default defineConfig(({ mode }) => {
   const proxy = {
     '/api': {
@@ -32,8 +41,13 @@ export default defineConfig(({ mode }) => {
   const moduleTypes = { '.js': 'jsx' } as const;
   return {
     root: import.meta.dirname,
-    plugins: [workletsPlugin],
-    define: { __DEV__: mode === 'development', global: 'globalThis' },
+    plugins: [workletsPlugin, inlineRequiresPlugin, classicScriptPlugin],
+    define: {
+      __DEV__: mode === 'development',
+      global: 'globalThis',
+      // Moment's locales import Moment only if `require` exists, and the classic script defines none.
+      'typeof require': '"function"',
+    },
     oxc: { jsx: { runtime: 'automatic' } },
     resolve: {
       alias: { 'react-native': 'react-native-web' },
@@ -48,7 +62,8 @@ export default defineConfig(({ mode }) => {
       emptyOutDir: true,
       chunkSizeWarningLimit: 6000,
       reportCompressedSize: false,
-      rolldownOptions: { moduleTypes },
+      cssCodeSplit: false,
+      rolldownOptions: { moduleTypes, output: { format: 'iife', strict: true } },
     },
     server: { port: 5173, strictPort: true, proxy },
     preview: { strictPort: true, proxy },

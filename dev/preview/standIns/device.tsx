@@ -62,9 +62,14 @@ export const deviceStandIns: DeviceAdapters = {
     document.documentElement.style.colorScheme = scheme ?? 'light dark';
   },
   getDeviceSettings: () => ({
-    languages: navigator.languages.map(tag => new Intl.Locale(tag).language),
-    region: new Intl.Locale(navigator.language).region ?? 'DE',
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+    languages: navigator.languages.map(tag => tag.split('-')[0]),
+    // Getters, because the launch reads only `languages` and the first use of `Intl` is slow.
+    get region() {
+      return new Intl.Locale(navigator.language).region ?? 'DE';
+    },
+    get timeZone() {
+      return Intl.DateTimeFormat().resolvedOptions().timeZone;
+    },
   }),
   subscribeToConnectivity(listener) {
     const controller = new AbortController();
