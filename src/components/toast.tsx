@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
@@ -48,13 +48,16 @@ function ToastBody({
 
   return (
     <View role="alert" aria-hidden={!isVisible} style={styles.toast}>
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        color={isError ? 'primaryText' : 'success'}
-      />
-      <Text variant="secondaryStrong" maxScale={1.5} style={styles.message}>
-        {text1}
-      </Text>
+      {/* A tap dismisses the toast, which can cover the back button. */}
+      <Pressable accessible={false} onPress={() => hide()} style={styles.content}>
+        <Icon
+          name={isError ? 'alert-circle' : 'checkmark-circle'}
+          color={isError ? 'primaryText' : 'success'}
+        />
+        <Text variant="secondaryStrong" maxScale={1.5} style={styles.message}>
+          {text1}
+        </Text>
+      </Pressable>
       {action && <Button variant="text" isCompact label={action.label} onPress={runAction} />}
     </View>
   );
@@ -85,5 +88,6 @@ const useStyles = createStyles(({ colors, isDark }) => ({
     backgroundColor: isDark ? colors.surfaceRaised : colors.surface,
     boxShadow: '0 4px 16px #00000047',
   },
+  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   message: { flex: 1, paddingVertical: SPACING.md },
 }));

@@ -3,7 +3,7 @@ export function joinDetails(details: (string | false | 0 | null | undefined)[]):
   return details.filter(Boolean).join(' · ');
 }
 
-/** Replaces spaces with no-break spaces, so that a date or a short phrase stays on one line. */
+/** Keeps a date or a short phrase on one line, with no-break spaces and a word joiner after each en dash. */
 export function preventLineBreaks(text: string): string {
-  return text.replace(/ /g, '\u00A0');
+  return text.replace(/ /g, '\u00A0').replace(/–/g, '–\u2060');
 }

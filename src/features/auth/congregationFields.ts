@@ -30,7 +30,9 @@ function findRegion(timeZone: string): (typeof REGIONS)[number] | undefined {
 
 function listTimeZoneOptions(initialTimeZone: string, t: Translate): Option<string>[] {
   const descriptions = new Map(REGIONS.map(region => [region, t(`auth.regions.${region}`)]));
-  return [...new Set([initialTimeZone, ...moment.tz.names().filter(findRegion)])].map(value => {
+  // The countries' zones exclude former names, such as Europe/Kiev.
+  const timeZones = moment.tz.countries().flatMap(country => moment.tz.zonesForCountry(country));
+  return [...new Set([initialTimeZone, ...timeZones.filter(findRegion).sort()])].map(value => {
     const region = findRegion(value);
     return {
       value,
