@@ -8,6 +8,7 @@ import { Text } from '../components/Text';
 import { useLocale } from '../i18n';
 import { SCREENS, TAB_SCREENS } from './screens';
 import { StackNavigator } from './StackNavigator';
+import { TabStoreProvider } from './TabStoreProvider';
 import type { TabName } from './types';
 import { usePreloadedTabCount } from './usePreloadedTabCount';
 
@@ -25,7 +26,9 @@ const Tab = createBottomTabNavigator();
 
 // A constant element lets React skip a tab's stack when the tab navigator renders.
 const TAB_STACKS = TAB_NAMES.map(name => (
-  <StackNavigator key={name} screens={{ [name]: TAB_SCREENS[name], ...SCREENS }} />
+  <TabStoreProvider key={name}>
+    <StackNavigator screens={{ [name]: TAB_SCREENS[name], ...SCREENS }} />
+  </TabStoreProvider>
 ));
 
 function buildTabOptions(name: TabName, label: string): BottomTabNavigationOptions {

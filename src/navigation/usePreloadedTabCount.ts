@@ -1,6 +1,6 @@
 import { startTransition, useEffect, useState } from 'react';
 
-const PRELOAD_INTERVAL_MS = 400;
+const PRELOAD_INTERVAL_MS = 600;
 
 /**
  * Counts from 1 up to `tabCount` after launch, so that the tabs mount one at a time in the background
@@ -12,7 +12,9 @@ export function usePreloadedTabCount(tabCount: number): number {
     if (count >= tabCount) {
       return undefined;
     }
-    const timer = setTimeout(() => startTransition(() => setCount(count + 1)), PRELOAD_INTERVAL_MS);
+    // The second tab is the usual first tap, so it does not wait.
+    const delayMs = count === 1 ? 0 : PRELOAD_INTERVAL_MS;
+    const timer = setTimeout(() => startTransition(() => setCount(count + 1)), delayMs);
     return () => clearTimeout(timer);
   }, [count, tabCount]);
   return count;
