@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { getInitials } from '../lib/names';
@@ -13,7 +13,7 @@ interface AvatarProps {
   size?: number;
 }
 
-export function Avatar({ name, icon = 'add', size = 40 }: AvatarProps): ReactElement {
+function AvatarView({ name, icon = 'add', size = 40 }: AvatarProps): ReactElement {
   return (
     <View aria-hidden style={[useStyles().avatar, { width: size, height: size, borderRadius: size / 2 }]}>
       {name ? (
@@ -31,6 +31,8 @@ export function Avatar({ name, icon = 'add', size = 40 }: AvatarProps): ReactEle
     </View>
   );
 }
+
+export const Avatar = memo(AvatarView);
 
 const useStyles = createStyles(({ colors }) => ({
   avatar: { alignItems: 'center', justifyContent: 'center', backgroundColor: colors.surfaceRaised },

@@ -1,4 +1,4 @@
-import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { Children, isValidElement, memo, type ReactElement, type ReactNode } from 'react';
 import { type StyleProp, View, type ViewStyle } from 'react-native';
 
 import { createStyles, RADIUS, SPACING } from '../theme';
@@ -24,9 +24,11 @@ export function Card({ children, onPress, style }: CardProps): ReactElement {
   );
 }
 
-export function Divider(): ReactElement {
+function DividerView(): ReactElement {
   return <View style={useStyles().divider} />;
 }
+
+export const Divider = memo(DividerView);
 
 /** A surface for a few rows, with a divider between each. Long lists use `VirtualList`. */
 export function RowCard({ children }: { children: ReactNode }): ReactElement {

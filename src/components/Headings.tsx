@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { type ColorName, MIN_TOUCH_SIZE, SPACING } from '../theme';
@@ -24,8 +24,7 @@ export function SectionTitle({ title, action }: SectionTitleProps): ReactElement
   );
 }
 
-/** A small upper-case label above a card. */
-export function SectionLabel({
+function SectionLabelView({
   label,
   icon,
   color = 'textMuted',
@@ -43,6 +42,9 @@ export function SectionLabel({
     </Row>
   );
 }
+
+/** A small upper-case label above a card. */
+export const SectionLabel = memo(SectionLabelView);
 
 // The negative margins pull each heading toward its card, within the page's even gaps.
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import { Ionicons, type IoniconsIconName } from '@react-native-vector-icons/ionicons/static';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { type ColorName, useTheme } from '../theme';
 
@@ -11,7 +11,9 @@ interface IconProps {
   size?: number;
 }
 
-/** Decorative: the control or text beside it carries the meaning. */
-export function Icon({ name, color = 'accent', size = 22 }: IconProps): ReactElement {
+function IconView({ name, color = 'accent', size = 22 }: IconProps): ReactElement {
   return <Ionicons name={name} size={size} color={useTheme().colors[color]} aria-hidden />;
 }
+
+/** Decorative: the control or text beside it carries the meaning. */
+export const Icon = memo(IconView);

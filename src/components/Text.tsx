@@ -1,5 +1,5 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
-import { type ReactElement, useContext } from 'react';
+import { memo, type ReactElement, useContext } from 'react';
 import {
   StyleSheet,
   Text as NativeText,
@@ -51,7 +51,7 @@ export function useFontProps(
   };
 }
 
-export function Text({
+function TextView({
   variant = 'body',
   color = 'text',
   align,
@@ -70,3 +70,6 @@ export function Text({
     />
   );
 }
+
+/** Memoized, like the other leaves, because most of them are unchanged when their screen renders. */
+export const Text = memo(TextView);

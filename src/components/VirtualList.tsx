@@ -74,7 +74,7 @@ export function VirtualList<Item>({
       onEndReached={onEndReached}
       refreshControl={useRefreshControl()}
       initialNumToRender={initialRowCount}
-      windowSize={7}
+      windowSize={5}
       // Android clips by default, which detaches a focused search box or a map in the header.
       removeClippedSubviews={false}
       keyboardShouldPersistTaps="handled"

@@ -22,7 +22,7 @@ import { type Candidate, rankCandidates, suggestCandidate } from './ranking';
 import type { Roster } from './Roster';
 
 /** The lower rows render while the sheet slides in. */
-const ROW_COUNT_WHILE_OPENING = 6;
+const ROW_COUNT_WHILE_OPENING = 4;
 
 interface CandidateSheetProps {
   roster: Roster;

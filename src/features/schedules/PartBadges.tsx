@@ -10,12 +10,14 @@ import { getPositionId, type Position } from './positions';
 export function PartBadges({ part, positions }: { part: Part; positions: Position[] }): ReactElement {
   return (
     <Row wrap gap="xs">
-      {positions.map(position => {
-        const key = getPositionId(part.id, position);
-        return (
-          <AssigneeWarning key={key} assignmentKey={key} targetId={part.id} personId={position.personId} />
-        );
-      })}
+      {positions.map(position => (
+        <AssigneeWarning
+          key={`${position.room}.${position.field}`}
+          assignmentKey={getPositionId(part.id, position)}
+          targetId={part.id}
+          personId={position.personId}
+        />
+      ))}
       <WaitingBadge recordId={part.id} />
     </Row>
   );
