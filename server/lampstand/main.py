@@ -48,7 +48,7 @@ def create_app(settings: Settings | None = None) -> FastAPI:
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(AppVersionMiddleware, minimum_version=settings.minimum_app_version)
     app.add_middleware(RequestLogMiddleware)
-    app.add_middleware(GZipMiddleware, compresslevel=3)
+    app.add_middleware(GZipMiddleware, compresslevel=2)
     register_error_handlers(app)
     app.exception_handler(RepeatedWriteError)(handle_repeated_write)
     for router in ROUTERS:

@@ -14,12 +14,10 @@ from lampstand.config import Settings
 from lampstand.congregations.models import Congregation
 from lampstand.errors import NotFoundError
 from lampstand.people.models import Person, Right, Role
-from lampstand.queries import build_list_adapter, build_lookup_query, build_record_query
-from lampstand.schemas import ResponseModel
+from lampstand.queries import build_lookup_query
 from lampstand.tables import CongregationRow
 
 RowT = TypeVar("RowT", bound=CongregationRow)
-RecordT = TypeVar("RecordT", bound=ResponseModel)
 
 
 @dataclass(kw_only=True)
@@ -87,16 +85,6 @@ class CongregationContext:
         self.database.exec(
             delete(model).where(col(model.congregation_id) == self.congregation.id, *conditions)
         )
-
-    def list_records(
-        self, record_model: type[RecordT], model: type[RowT], *conditions: ColumnElement[bool] | bool
-    ) -> list[RecordT]:
-        """Read only the columns of `record_model`. Several times faster than converting `list_rows`."""
-        query = build_record_query(record_model, model).where(*conditions)
-        records_json = (
-            self.database.connection().execute(query, {"congregation_id": self.congregation.id}).scalar_one()
-        )
-        return build_list_adapter(record_model).validate_json(records_json)
 
 
 @dataclass(kw_only=True)

@@ -3,7 +3,7 @@ from lampstand.clock import format_month
 from lampstand.duties.models import Duty, DutyType
 from lampstand.duties.schemas import DutyRecord
 from lampstand.schedules.models import MeetingStatus
-from lampstand.schedules.partitions import match_months
+from lampstand.sync.records import list_records, match_months
 from lampstand.sync.sources import Partitions, PartitionSource, is_within_schedule_window
 
 
@@ -23,7 +23,7 @@ def hide_drafts(partitions: Partitions, duties: list[DutyRecord]) -> list[DutyRe
 
 
 def load_duties(context: RequestContext, partitions: Partitions) -> None:
-    duties = context.list_records(DutyRecord, Duty, match_months(Duty, partitions))
+    duties = list_records(context, DutyRecord, Duty, match_months(Duty.week_start), suffixes=list(partitions))
     for duty in duties if context.is_elder else hide_drafts(partitions, duties):
         partitions[format_month(duty.week_start)].duties.append(duty)
 

@@ -1,6 +1,6 @@
 from collections.abc import Mapping
 
-from sqlmodel import col, func
+from sqlmodel import col
 
 from lampstand.auth.context import RequestContext
 from lampstand.clock import format_month
@@ -21,40 +21,45 @@ from lampstand.reports.schemas import (
     ReportReminderRecord,
     ServiceReportRecord,
 )
+from lampstand.sync.records import ANY_SUFFIX, list_records, match_caller, match_months
 from lampstand.sync.sources import Partitions, PartitionSource, is_within_service_years
+
+IS_COUNTED_IN_MONTHS = col(ServiceReport.counted_month) == ANY_SUFFIX
+IS_LOCK_OF_MONTHS = col(MonthLock.month) == ANY_SUFFIX
 
 
 def load_months(context: RequestContext, months: Mapping[str, MonthCollections]) -> None:
     """Fill `months`. Without the reports right, the caller gets only their own reports and the locks."""
+    suffixes = list(months)
     has_right = context.has_right(Right.REPORTS)
-    is_visible = has_right or ServiceReport.person_id == context.person.id
-    for report in context.list_records(
-        ServiceReportRecord, ServiceReport, col(ServiceReport.counted_month).in_(months), is_visible
+    is_visible = has_right or match_caller(ServiceReport.person_id)
+    for report in list_records(
+        context, ServiceReportRecord, ServiceReport, is_visible, IS_COUNTED_IN_MONTHS, suffixes=suffixes
     ):
         months[report.counted_month].service_reports.append(report)
-    is_in_months = col(MonthLock.month).in_(months)
-    locks = {lock.id: lock for lock in context.list_records(MonthLockRecord, MonthLock, is_in_months)}
-    for lock in locks.values():
+    locks = list_records(context, MonthLockRecord, MonthLock, IS_LOCK_OF_MONTHS, suffixes=suffixes)
+    for lock in locks:
         months[lock.month].month_locks.append(lock)
     if not has_right:
         return
-    for totals in context.list_records(LockedTotalsRecord, MonthLock, is_in_months):
-        months[locks[totals.id].month].locked_totals.append(totals)
-    for count in context.list_records(
-        AttendanceCountRecord, AttendanceCount, func.to_char(AttendanceCount.date, "YYYY-MM").in_(months)
+    months_by_lock_id = {lock.id: months[lock.month] for lock in locks}
+    for totals in list_records(context, LockedTotalsRecord, MonthLock, IS_LOCK_OF_MONTHS, suffixes=suffixes):
+        months_by_lock_id[totals.id].locked_totals.append(totals)
+    for count in list_records(
+        context, AttendanceCountRecord, AttendanceCount, match_months(AttendanceCount.date), suffixes=suffixes
     ):
         months[format_month(count.date)].attendance_counts.append(count)
 
 
 def load_enrolments(context: RequestContext, partitions: Partitions) -> None:
-    is_visible = context.is_elder or PioneerEnrolment.person_id == context.person.id
-    partitions[""].pioneer_enrolments = context.list_records(
-        PioneerEnrolmentRecord, PioneerEnrolment, is_visible
+    is_visible = context.is_elder or match_caller(PioneerEnrolment.person_id)
+    partitions[""].pioneer_enrolments = list_records(
+        context, PioneerEnrolmentRecord, PioneerEnrolment, is_visible
     )
 
 
 def load_reminder(context: RequestContext, partitions: Partitions) -> None:
-    partitions[""].report_reminders = context.list_records(ReportReminderRecord, ReportReminder)
+    partitions[""].report_reminders = list_records(context, ReportReminderRecord, ReportReminder)
 
 
 SOURCES = [

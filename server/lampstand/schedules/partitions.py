@@ -1,26 +1,32 @@
-from sqlalchemy import ColumnElement
-from sqlmodel import col, func
+from sqlalchemy import ARRAY, Uuid, any_, bindparam
+from sqlmodel import col
 
 from lampstand.auth.context import RequestContext
 from lampstand.clock import format_month
-from lampstand.schedules.models import Meeting, MeetingStatus, Part, WeekRow
+from lampstand.schedules.models import Meeting, MeetingStatus, Part
 from lampstand.schedules.schemas import MeetingRecord, PartRecord
+from lampstand.sync.records import list_records, match_months
 from lampstand.sync.sources import Partitions, PartitionSource, is_within_schedule_window
 
-
-def match_months(model: type[WeekRow], partitions: Partitions) -> ColumnElement[bool]:
-    return func.to_char(model.week_start, "YYYY-MM").in_(partitions)
+IS_PUBLISHED = col(Meeting.status) == MeetingStatus.PUBLISHED
+IS_IN_MEETINGS = col(Part.meeting_id) == any_(bindparam("meeting_ids", type_=ARRAY(Uuid)))
 
 
 def load_meetings(context: RequestContext, partitions: Partitions) -> None:
-    conditions = [match_months(Meeting, partitions)]
-    if not context.is_elder:
-        conditions.append(col(Meeting.status) == MeetingStatus.PUBLISHED)
-    meetings = context.list_records(MeetingRecord, Meeting, *conditions)
+    is_visible = context.is_elder or IS_PUBLISHED
+    meetings = list_records(
+        context,
+        MeetingRecord,
+        Meeting,
+        is_visible,
+        match_months(Meeting.week_start),
+        suffixes=list(partitions),
+    )
     for meeting in meetings:
         partitions[format_month(meeting.week_start)].meetings.append(meeting)
-    is_in_meetings = col(Part.meeting_id).in_([meeting.id for meeting in meetings])
-    for part in context.list_records(PartRecord, Part, is_in_meetings):
+    for part in list_records(
+        context, PartRecord, Part, IS_IN_MEETINGS, meeting_ids=[meeting.id for meeting in meetings]
+    ):
         partitions[format_month(part.week_start)].parts.append(part)
 
 
