@@ -38,6 +38,8 @@ def create_app(settings: Settings | None = None) -> FastAPI:
         lifespan=run_lifespan,
         docs_url=None,
         redoc_url=None,
+        # With `OTEL_*` variables set, FastAPI would export paths and exception messages: personal data.
+        telemetry={"auto_configure": False, "tracing": False, "metrics": False, "logs": False},
         separate_input_output_schemas=False,
         generate_unique_id_function=lambda route: route.name,
         responses={"4XX": {"model": ErrorResponse}},
