@@ -17,23 +17,24 @@ from lampstand.shifts.routes import router as shifts_router
 from lampstand.sync.routes import router as sync_router
 from lampstand.territories.routes import router as territories_router
 
+# A request is matched against these in order, so the busiest come first.
 ROUTERS = [
     sync_router,
+    schedules_router,
+    duties_router,
+    shifts_router,
+    reports_router,
+    notifications_router,
     absences_router,
     admin_router,
     assignments_router,
     audit_router,
     auth_router,
     congregations_router,
-    duties_router,
     groups_router,
     imports_router,
     notices_router,
-    notifications_router,
     operations_router,
     people_router,
-    reports_router,
-    schedules_router,
-    shifts_router,
     territories_router,
 ]

@@ -29,7 +29,7 @@ class CongregationContext:
     now: datetime
     congregation: Congregation
     # The session references rows weakly. Holding them here lets a later lookup by id skip its query.
-    loaded_rows: list[CongregationRow] = field(default_factory=list)
+    loaded_rows: list[CongregationRow | None] = field(default_factory=list)
 
     @property
     def today(self) -> date:
@@ -40,7 +40,9 @@ class CongregationContext:
         return format_month(self.today)
 
     def find_row(self, model: type[RowT], row_id: UUID) -> RowT | None:
-        return self.database.get(model, (self.congregation.id, row_id))
+        row = self.database.get(model, (self.congregation.id, row_id))
+        self.loaded_rows.append(row)
+        return row
 
     def get_row(self, model: type[RowT], row_id: UUID) -> RowT:
         row = self.find_row(model, row_id)

@@ -6,6 +6,7 @@ from lampstand.duties.notifications import list_commitments, notify_changes, not
 from lampstand.duties.schemas import DutyAssignment, DutyTiming, NewDuty
 from lampstand.duties.validation import check_assignees, check_timing, check_weekly_limit
 from lampstand.errors import NotFoundError
+from lampstand.people.models import Person
 from lampstand.sync.write import RequestWrite
 
 
@@ -32,6 +33,8 @@ def create_duties(write: RequestWrite, *, values: Sequence[NewDuty]) -> None:
 def assign_duties(write: RequestWrite, *, assignments: Sequence[DutyAssignment]) -> None:
     duties_by_id = write.find_rows(Duty, (assignment.duty_id for assignment in assignments))
     duties = list(duties_by_id.values())
+    # Loading them before the changes saves a flush.
+    write.find_rows(Person, (assignment.person_id for assignment in assignments))
     with notify_changes(write, duties):
         for assignment in assignments:
             if assignment.duty_id not in duties_by_id:
