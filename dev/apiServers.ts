@@ -7,6 +7,12 @@ export function startDevServer(port: number): Promise<LocalServer> {
   return startServer([PYTHON, 'dev/server/serve.py', '--for-tests'], port);
 }
 
+export function getDatabaseUrl(devServerPort: number): string {
+  const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql:///postgres');
+  databaseUrl.pathname = `/lampstand_test_${devServerPort}`;
+  return databaseUrl.href;
+}
+
 interface UvicornOptions {
   port: number;
   /** The port of the dev server whose database it shares. */
@@ -22,8 +28,6 @@ export function startUvicorn({
   workerCount = 1,
   factory = 'lampstand.main:create_app',
 }: UvicornOptions): Promise<LocalServer> {
-  const databaseUrl = new URL(process.env.DATABASE_URL ?? 'postgresql:///postgres');
-  databaseUrl.pathname = `/lampstand_test_${devServerPort}`;
   return startServer(
     [
       PYTHON,
@@ -39,7 +43,7 @@ export function startUvicorn({
     ],
     port,
     {
-      DATABASE_URL: databaseUrl.href,
+      DATABASE_URL: getDatabaseUrl(devServerPort),
       SECRET_KEY: readFileSync('dev/server/secret_key.txt', 'utf8').trim(),
       JOB_INTERVAL_SECONDS: '0',
       WEB_CONCURRENCY: String(workerCount),
