@@ -13,9 +13,12 @@ export interface LocalServer {
   stop: (signal?: NodeJS.Signals) => Promise<void>;
 }
 
-export async function waitForServer(url: string): Promise<void> {
+export async function waitForServer(url: string, hasExited = (): boolean => false): Promise<void> {
   const deadline = Date.now() + STARTUP_TIMEOUT_MS;
   while (!(await fetch(url).catch(() => undefined))) {
+    if (hasExited()) {
+      throw new Error(`The server for ${url} exited before it responded.`);
+    }
     if (Date.now() > deadline) {
       throw new Error(`${url} did not respond within ${STARTUP_TIMEOUT_MS} ms.`);
     }
@@ -42,7 +45,7 @@ export async function startServer(
   };
   process.once('exit', () => killGroup());
   const url = `http://127.0.0.1:${port}`;
-  await waitForServer(url);
+  await waitForServer(url, () => child.exitCode !== null);
   return {
     url,
     pid: child.pid!,
