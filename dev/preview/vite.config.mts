@@ -1,8 +1,6 @@
 import { transformAsync } from '@babel/core';
 import { defineConfig, type Plugin } from 'vite';
 
-import { inlineRequiresPlugin } from './inlineRequires.mts';
-
 const WORKLET_FILES = /(react-native-(reanimated|worklets|gesture-handler|reorderable-list))\/.*\.js$/;
 const EXTENSIONS = ['.web.tsx', '.web.ts', '.web.js', '.mjs', '.js', '.ts', '.tsx', '.json'];
 
@@ -41,7 +39,7 @@ export default defineConfig(({ mode }) => {
   const moduleTypes = { '.js': 'jsx' } as const;
   return {
     root: import.meta.dirname,
-    plugins: [workletsPlugin, inlineRequiresPlugin, classicScriptPlugin],
+    plugins: [workletsPlugin, classicScriptPlugin],
     define: {
       __DEV__: mode === 'development',
       global: 'globalThis',
