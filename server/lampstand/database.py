@@ -9,7 +9,8 @@ from sqlmodel import Session, create_engine
 
 from lampstand.errors import ApiError
 
-CONNECTION_TIMEOUT_SECONDS = 10
+# Just below the 15 seconds after which the app gives up on a request.
+CONNECTION_TIMEOUT_SECONDS = 13
 
 
 def create_database_engine(database_url: str, pool_size: int = 1) -> Engine:
