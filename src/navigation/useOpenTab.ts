@@ -9,8 +9,9 @@ type OpenTab = <Name extends TabName>(name: Name, params?: TabParams[Name]) => v
 export function useOpenTab(): OpenTab {
   const navigation = useNavigation();
   return useCallback(
-    (name, params) => {
-      const tabParams = { screen: `${name}Tab`, params: { screen: name, params, pop: true } };
+    (name: TabName, params?: object) => {
+      // `useSelection` recognizes a link by the new identity of its parameters.
+      const tabParams = { screen: `${name}Tab`, params: { screen: name, params: { ...params }, pop: true } };
       navigation.dispatch(CommonActions.navigate('Tabs', tabParams, { pop: true }));
     },
     [navigation],

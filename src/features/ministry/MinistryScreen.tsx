@@ -1,9 +1,10 @@
-import { type NavigationProp, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSegmentMotion } from '../../components/segmentMotion';
 import { useLocale } from '../../i18n';
+import { useSelection } from '../../navigation/useSelection';
 import { useAppSelector } from '../../store/hooks';
 import { selectIsElder } from '../../store/selectors';
 import { ShiftsTab } from '../shifts/ShiftsTab';
@@ -18,11 +19,9 @@ type MinistryParams = {
   filter?: ListFilter;
 };
 
-/** The selection is kept in the route's parameters, so that a link from another tab can set it. */
 export function MinistryScreen({ route }: StaticScreenProps<MinistryParams | undefined>): ReactElement {
-  const { tab = 'shifts', date, filter = 'all' } = route.params ?? {};
+  const [{ tab = 'shifts', date, filter = 'all' }, updateSelection] = useSelection(route.params);
   const { t } = useLocale();
-  const navigation = useNavigation<NavigationProp<{ Ministry: MinistryParams }, 'Ministry'>>();
   const isElder = useAppSelector(selectIsElder);
   const motion = useSegmentMotion();
   const toolbar = (
@@ -33,24 +32,20 @@ export function MinistryScreen({ route }: StaticScreenProps<MinistryParams | und
       ]}
       value={tab}
       motion={motion}
-      onChange={value => navigation.setParams({ tab: value })}
+      onChange={value => updateSelection({ tab: value })}
     />
   );
 
   if (tab === 'shifts') {
     return (
-      <ShiftsTab
-        toolbar={toolbar}
-        date={date}
-        onChangeDate={value => navigation.setParams({ date: value })}
-      />
+      <ShiftsTab toolbar={toolbar} date={date} onChangeDate={value => updateSelection({ date: value })} />
     );
   }
   return isElder ? (
     <AllTerritoriesTab
       toolbar={toolbar}
       filter={filter}
-      onChangeFilter={value => navigation.setParams({ filter: value })}
+      onChangeFilter={value => updateSelection({ filter: value })}
     />
   ) : (
     <MyTerritoriesTab toolbar={toolbar} />

@@ -4,29 +4,13 @@ import { Badge } from '../../components/Badge';
 import { useLocale } from '../../i18n';
 import { useAppSelector, useTable } from '../../store/hooks';
 import { getPersonName } from '../people/selectors';
-import { selectConflicts } from './selectors';
-
-interface AssigneeWarningProps {
-  /** The id of the position or duty. */
-  assignmentKey: string;
-  /** The id of the part or duty. */
-  targetId: string;
-  personId: string | null;
-}
+import { type Assignee, selectAssigneeWarning } from './selectors';
 
 /** Warns that an assignee has declined, is away, or has a second assignment at the meeting. */
-export function AssigneeWarning({
-  assignmentKey,
-  targetId,
-  personId,
-}: AssigneeWarningProps): ReactElement | null {
+export function AssigneeWarning(assignee: Assignee): ReactElement | null {
   const locale = useLocale();
-  const name = getPersonName(useTable('people'), personId, locale);
-  const conflictType = useAppSelector(state => selectConflicts(state).get(assignmentKey)?.type);
-  const hasDeclined = Object.values(useTable('declines')).some(
-    decline => decline.targetId === targetId && decline.personId === personId,
-  );
-  const warning = hasDeclined ? 'declined' : conflictType;
+  const name = getPersonName(useTable('people'), assignee.personId, locale);
+  const warning = useAppSelector(state => selectAssigneeWarning(state, assignee));
   return warning ? (
     <Badge
       icon="alert-circle"

@@ -35,3 +35,21 @@ export const selectConflicts = createAppSelector([selectRoster, selectToday], (r
   }
   return conflicts;
 });
+
+export interface Assignee {
+  /** The id of the position or duty. */
+  assignmentKey: string;
+  /** The id of the part or duty. */
+  targetId: string;
+  personId: string | null;
+}
+
+export function selectAssigneeWarning(
+  state: RootState,
+  { assignmentKey, targetId, personId }: Assignee,
+): Conflict['type'] | 'declined' | undefined {
+  const hasDeclined = Object.values(selectTables(state).declines).some(
+    decline => decline.targetId === targetId && decline.personId === personId,
+  );
+  return hasDeclined ? 'declined' : selectConflicts(state).get(assignmentKey)?.type;
+}

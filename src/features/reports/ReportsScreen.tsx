@@ -1,9 +1,10 @@
-import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useSegmentMotion } from '../../components/segmentMotion';
 import { useLocale } from '../../i18n';
+import { useSelection } from '../../navigation/useSelection';
 import { useHasRight } from '../../store/hooks';
 import { CongregationTab } from './CongregationTab';
 import { MyReportsTab } from './MyReportsTab';
@@ -15,27 +16,23 @@ type ReportsParams = { tab?: (typeof TABS)[number]; month?: string };
 
 export function ReportsScreen({ route }: StaticScreenProps<ReportsParams | undefined>): ReactElement {
   const { t } = useLocale();
-  const navigation = useNavigation();
+  const [selection, updateSelection] = useSelection(route.params);
   const hasRight = useHasRight('reports');
   const motion = useSegmentMotion();
-  const tab = hasRight ? (route.params?.tab ?? 'congregation') : 'mine';
-
-  function setParams(params: ReportsParams): void {
-    navigation.dispatch(CommonActions.setParams(params));
-  }
+  const tab = hasRight ? (selection.tab ?? 'congregation') : 'mine';
 
   const toolbar = hasRight && (
     <SegmentedControl
       options={TABS.map(value => ({ value, label: t(`reports.tabs.${value}`) }))}
       value={tab}
-      onChange={value => setParams({ tab: value })}
+      onChange={value => updateSelection({ tab: value })}
       motion={motion}
     />
   );
   const tabProps = {
     title: t(hasRight ? 'common.tabs.Reports' : 'reports.mine.title'),
-    requestedMonth: route.params?.month,
-    onMonthChange: (month: string) => setParams({ month }),
+    requestedMonth: selection.month,
+    onMonthChange: (month: string) => updateSelection({ month }),
   };
 
   return (

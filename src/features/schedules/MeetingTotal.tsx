@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Banner } from '../../components/Banner';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -7,8 +7,7 @@ import { Text } from '../../components/Text';
 import { useLocale } from '../../i18n';
 import { STANDARD_MEETING_MINUTES } from './agenda';
 
-/** The running total, which becomes a warning above the standard length. */
-export function MeetingTotal({ totalMinutes }: { totalMinutes: number }): ReactElement {
+function MeetingTotalView({ totalMinutes }: { totalMinutes: number }): ReactElement {
   const { t } = useLocale();
   const values = {
     total: totalMinutes,
@@ -27,3 +26,6 @@ export function MeetingTotal({ totalMinutes }: { totalMinutes: number }): ReactE
     </Stack>
   );
 }
+
+/** The running total, which becomes a warning above the standard length. */
+export const MeetingTotal = memo(MeetingTotalView);

@@ -2,8 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
-import { ButtonRow } from '../../components/ButtonRow';
 import { useLocale } from '../../i18n';
 import { useHasRight, useSubmitMutation, useTable } from '../../store/hooks';
 import { findRecord } from '../../sync/tables';
@@ -13,6 +11,7 @@ import { CancelledMeeting } from './CancelledMeeting';
 import { MeetingTotal } from './MeetingTotal';
 import { MidweekAgenda } from './MidweekAgenda';
 import { assignPositions } from './mutations';
+import { PartButtons } from './PartButtons';
 import type { PartEditor } from './partEditor';
 import type { PositionKey } from './positions';
 import { WeekendAgenda } from './WeekendAgenda';
@@ -27,15 +26,18 @@ export function MeetingView({ agenda }: { agenda: Agenda }): ReactElement {
   const canEdit = useHasRight('schedules');
   const [picked, setPicked] = useState<PositionKey & { partId: string }>();
   const pickedPart = findRecord(useTable('parts'), picked?.partId);
-  // Memoized, so that opening and closing the picker does not render the rows again.
-  const agendaView = useMemo(() => {
-    const editor: PartEditor = {
+  // Both are memoized, so that the picker renders no row again, and an edit only its own.
+  const editor = useMemo<PartEditor>(
+    () => ({
       openPart: part => navigate('PartForm', { meetingId: part.meetingId, partId: part.id }),
       pickPerson: (part, { room, field }) => setPicked({ partId: part.id, room, field }),
-    };
+    }),
+    [navigate],
+  );
+  const agendaView = useMemo(() => {
     const AgendaView = agenda.meeting.kind === 'midweek' ? MidweekAgenda : WeekendAgenda;
     return <AgendaView agenda={agenda} editor={canEdit ? editor : undefined} />;
-  }, [agenda, canEdit, navigate]);
+  }, [agenda, canEdit, editor]);
 
   if (!isMeetingHeld(meeting)) {
     return <CancelledMeeting agenda={agenda} />;
@@ -63,31 +65,7 @@ export function MeetingView({ agenda }: { agenda: Agenda }): ReactElement {
       )}
       {agendaView}
       {canEdit && !isOverlong && <MeetingTotal totalMinutes={agenda.totalMinutes} />}
-      {canEdit && (
-        <ButtonRow>
-          <Button
-            variant="text"
-            icon="add"
-            label={t('schedules.part.add')}
-            onPress={() => navigate('PartForm', { meetingId })}
-          />
-          {meeting.kind === 'midweek' ? (
-            <Button
-              variant="text"
-              icon="swap-vertical"
-              label={t('schedules.order.title')}
-              onPress={() => navigate('PartOrder', { meetingId })}
-            />
-          ) : (
-            <Button
-              variant="text"
-              icon="car-outline"
-              label={t('schedules.talks.addOutgoing')}
-              onPress={() => navigate('PartForm', { meetingId, type: 'outgoing_talk' })}
-            />
-          )}
-        </ButtonRow>
-      )}
+      {canEdit && <PartButtons meetingId={meetingId} kind={meeting.kind} />}
       {picked && pickedPart?.meetingId === meetingId && (
         <PartAssigneePicker
           meeting={meeting}

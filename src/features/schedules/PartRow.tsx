@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Meeting, Part } from '../../api/types';
@@ -50,8 +50,7 @@ function RoomPeople({ positions, showsRoom }: { positions: Position[]; showsRoom
   );
 }
 
-/** A midweek part. An editor's tap opens its form, and a link under it fills the first open position. */
-export function PartRow({ meeting, part, title, startTime, editor }: PartRowProps): ReactElement {
+function PartRowView({ meeting, part, title, startTime, editor }: PartRowProps): ReactElement {
   const { t } = useLocale();
   const isLargeText = useIsLargeText();
   const positions = listPositions(meeting, part);
@@ -115,6 +114,9 @@ export function PartRow({ meeting, part, title, startTime, editor }: PartRowProp
     </OwnHighlight>
   );
 }
+
+/** A midweek part. An editor's tap opens its form, and a link under it fills the first open position. */
+export const PartRow = memo(PartRowView);
 
 const styles = StyleSheet.create({
   row: {

@@ -101,7 +101,7 @@ export function PublicTalksScreen(): ReactElement {
       }
     >
       <VirtualList
-        header={<SearchBox label={t('schedules.talks.search')} value={query} onChange={setQuery} />}
+        header={<SearchBox label={t('schedules.talks.search')} initialValue={query} onChange={setQuery} />}
         sections={[...groupBy(talks, ({ date }) => getMonth(date))].map(([month, items]) => ({
           label: formatMonth(month),
           items,
