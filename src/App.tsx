@@ -8,12 +8,13 @@ import type { PlatformAdapters } from './platform/types';
 
 export function App({ platform }: { platform: PlatformAdapters }): ReactElement {
   return (
-    <AppProviders platform={platform}>
-      <SessionProvider>
+    // The session is outermost, so that it loads while the preferences do.
+    <SessionProvider platform={platform}>
+      <AppProviders platform={platform}>
         <AppErrorBoundary>
           <SessionSwitch />
         </AppErrorBoundary>
-      </SessionProvider>
-    </AppProviders>
+      </AppProviders>
+    </SessionProvider>
   );
 }

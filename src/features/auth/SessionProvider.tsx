@@ -1,12 +1,17 @@
 import { type ReactElement, type ReactNode, useEffect, useMemo, useState } from 'react';
 import { Linking } from 'react-native';
 
-import { usePlatform } from '../../platform/context';
+import type { PlatformAdapters } from '../../platform/types';
 import { SessionContext, type SessionState } from './session';
 import { createSessionController } from './sessionController';
 
-export function SessionProvider({ children }: { children: ReactNode }): ReactElement {
-  const platform = usePlatform();
+export function SessionProvider({
+  platform,
+  children,
+}: {
+  platform: PlatformAdapters;
+  children: ReactNode;
+}): ReactElement {
   const [state, setState] = useState<SessionState>({ status: 'loading' });
   const [controller] = useState(() => createSessionController(platform, setState));
 

@@ -4,27 +4,37 @@ import { groupBy } from '../../lib/collections';
 import type { Table, Tables } from '../../sync/tables';
 import type { ServiceReport } from './types';
 
-interface ReportIndex {
-  /** By the report's own month, then by person id. */
-  byMonth: Map<string, Map<string, ServiceReport>>;
-  byCountedMonth: Map<string, ServiceReport[]>;
+/** Builds each lookup on first use, since the launch needs only the previous month. */
+class ReportIndex {
+  private readonly byMonth: Map<string, ServiceReport[]>;
+  private readonly byMonthAndPerson = new Map<string, Map<string, ServiceReport>>();
+  private byCountedMonth: Map<string, ServiceReport[]> | undefined;
+
+  constructor(private readonly reports: ServiceReport[]) {
+    this.byMonth = groupBy(reports, report => report.month);
+  }
+
+  getMonthReports(month: string): Map<string, ServiceReport> {
+    let byPerson = this.byMonthAndPerson.get(month);
+    if (!byPerson) {
+      byPerson = new Map(this.byMonth.get(month)?.map(report => [report.personId, report]));
+      this.byMonthAndPerson.set(month, byPerson);
+    }
+    return byPerson;
+  }
+
+  listCountedReports(month: string): ServiceReport[] {
+    this.byCountedMonth ??= groupBy(this.reports, report => report.countedMonth);
+    return this.byCountedMonth.get(month) ?? [];
+  }
 }
 
-const NO_REPORTS: ReadonlyMap<string, ServiceReport> = new Map();
-
 /** Memoized on the identity of `table`, so a table must not be mutated after a lookup. */
-const indexReports = weakMapMemoize((table: Table<ServiceReport>): ReportIndex => {
-  const reports = Object.values(table);
-  const byMonth: ReportIndex['byMonth'] = new Map();
-  groupBy(reports, report => report.month).forEach((monthReports, month) =>
-    byMonth.set(month, new Map(monthReports.map(report => [report.personId, report]))),
-  );
-  return { byMonth, byCountedMonth: groupBy(reports, report => report.countedMonth) };
-});
+const getIndex = weakMapMemoize((table: Table<ServiceReport>) => new ReportIndex(Object.values(table)));
 
 /** The reports that are about `month`, by person id. */
 export function getMonthReports(tables: Tables, month: string): ReadonlyMap<string, ServiceReport> {
-  return indexReports(tables.serviceReports).byMonth.get(month) ?? NO_REPORTS;
+  return getIndex(tables.serviceReports).getMonthReports(month);
 }
 
 export function findReport(tables: Tables, personId: string, month: string): ServiceReport | undefined {
@@ -33,5 +43,5 @@ export function findReport(tables: Tables, personId: string, month: string): Ser
 
 /** The reports that the totals of `month` include, among them late reports of earlier months. */
 export function listCountedReports(tables: Tables, month: string): ServiceReport[] {
-  return indexReports(tables.serviceReports).byCountedMonth.get(month) ?? [];
+  return getIndex(tables.serviceReports).listCountedReports(month);
 }
