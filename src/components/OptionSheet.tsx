@@ -56,7 +56,7 @@ export function OptionSheet<Value>({
     <Sheet title={title} onClose={onClose} hasList={isLong}>
       {isLong ? (
         <VirtualList
-          header={<SearchBox label={t('common.search')} value={query} onChange={setQuery} />}
+          header={<SearchBox label={t('common.search')} initialValue={query} onChange={setQuery} />}
           sections={[
             {
               items: filterByQuery(

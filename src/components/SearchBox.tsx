@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, startTransition, useState } from 'react';
 import { View } from 'react-native';
 
 import { useLocale } from '../i18n';
@@ -9,13 +9,21 @@ import { Input } from './Input';
 
 interface SearchBoxProps {
   label: string;
-  value: string;
+  initialValue: string;
   onChange: (value: string) => void;
 }
 
-export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElement {
+/** Shows a typed key at once. The results render in a transition, which the next key interrupts. */
+export function SearchBox({ label, initialValue, onChange }: SearchBoxProps): ReactElement {
   const { t } = useLocale();
   const styles = useStyles();
+  const [text, setText] = useState(initialValue);
+
+  function changeText(changedText: string): void {
+    setText(changedText);
+    startTransition(() => onChange(changedText));
+  }
+
   return (
     <View style={styles.box}>
       <Icon name="search-outline" color="textMuted" size={18} />
@@ -25,18 +33,18 @@ export function SearchBox({ label, value, onChange }: SearchBoxProps): ReactElem
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        value={value}
-        onChangeText={onChange}
+        value={text}
+        onChangeText={changeText}
         autoCorrect={false}
         returnKeyType="search"
         style={styles.input}
       />
-      {value !== '' && (
+      {text !== '' && (
         <IconButton
           icon="close-circle"
           color="textMuted"
           label={t('common.clear')}
-          onPress={() => onChange('')}
+          onPress={() => changeText('')}
         />
       )}
     </View>

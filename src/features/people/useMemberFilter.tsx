@@ -49,7 +49,7 @@ export function useMemberFilter(members: Member[]): MemberFilter {
       <>
         <SearchBox
           label={t('people.search', { count: filteredMembers.length })}
-          value={query}
+          initialValue={query}
           onChange={setQuery}
         />
         <ChipBar>

@@ -100,7 +100,7 @@ export function CandidateSheet({
             {ranking.length > 0 && (
               <SearchBox
                 label={t('planning.picker.search', { count: ranking.length })}
-                value={query}
+                initialValue={query}
                 onChange={setQuery}
               />
             )}

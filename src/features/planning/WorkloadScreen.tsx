@@ -72,7 +72,7 @@ export function WorkloadScreen(): ReactElement {
               value={eligibility}
               onChange={setEligibility}
             />
-            <SearchBox label={t('common.search')} value={query} onChange={setQuery} />
+            <SearchBox label={t('common.search')} initialValue={query} onChange={setQuery} />
             <ChipBar>
               <Chip
                 label={`${t('common.all')} ${workloads.length}`}

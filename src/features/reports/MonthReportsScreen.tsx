@@ -89,7 +89,7 @@ export function MonthReportsScreen({
       }
     >
       <VirtualList
-        header={<SearchBox label={t('common.search')} value={query} onChange={setQuery} />}
+        header={<SearchBox label={t('common.search')} initialValue={query} onChange={setQuery} />}
         sections={STATE_ORDER.map(state => {
           const items = matches.filter(({ report }) => getReportState(report) === state);
           return { label: `${t(`reports.state.${state}`)} · ${items.length}`, items };

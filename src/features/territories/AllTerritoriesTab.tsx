@@ -23,6 +23,7 @@ import { TerritoryRow } from './TerritoryRow';
 import { useMapPolygons } from './useMapPolygons';
 
 const MAP_HEIGHT_RATIO = 0.31;
+const ROW_COUNT_BELOW_MAP = 4;
 const ORDERS: ListOrder[] = ['number', 'longestUnworked'];
 
 interface AllTerritoriesTabProps {
@@ -74,7 +75,7 @@ export function AllTerritoriesTab({ toolbar, filter, onChangeFilter }: AllTerrit
         <FilterChips items={items} filter={filter} onChange={onChangeFilter} />
         <Row gap="xs">
           <Stack fill>
-            <SearchBox label={t('territories.search')} value={query} onChange={setQuery} />
+            <SearchBox label={t('territories.search')} initialValue={query} onChange={setQuery} />
           </Stack>
           <IconButton
             icon="swap-vertical"
@@ -127,6 +128,7 @@ export function AllTerritoriesTab({ toolbar, filter, onChangeFilter }: AllTerrit
       }
     >
       <VirtualList
+        initialRowCount={ROW_COUNT_BELOW_MAP}
         header={
           (hasItems || hasRefusedDrawings) && (
             <>
