@@ -34,7 +34,7 @@ export function createFormatter(language: Language, patterns: DatePatterns): For
 
   function formatDate(date: string, style: DateStyle): string {
     const key = `${date} ${style}`;
-    const text = cache.get(key) ?? moment.utc(date).locale(language).format(patterns[style]);
+    const text = cache.get(key) ?? moment.utc(Date.parse(date)).locale(language).format(patterns[style]);
     cache.set(key, text);
     return text;
   }

@@ -41,8 +41,13 @@ function useDelivery(): void {
     }
 
     const handleChange = (): void => void deliverAndRegister().catch(() => undefined);
-    handleChange();
-    return store.subscribe(handleChange);
+    // The timer lets Home be drawn first.
+    const launchTimer = setTimeout(handleChange);
+    const unsubscribe = store.subscribe(handleChange);
+    return () => {
+      clearTimeout(launchTimer);
+      unsubscribe();
+    };
   }, [platform, store, locale]);
 }
 

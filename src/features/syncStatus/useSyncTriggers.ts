@@ -20,11 +20,13 @@ export function useSyncTriggers(): void {
       }
     }
 
-    refresh();
+    // The timer lets the cached data be drawn first.
+    const launchTimer = setTimeout(refresh);
     const interval = setInterval(refresh, SYNC_INTERVAL_MS);
     const appStateSubscription = AppState.addEventListener('change', refresh);
     const unsubscribeFromConnectivity = platform.subscribeToConnectivity(refresh);
     return () => {
+      clearTimeout(launchTimer);
       clearInterval(interval);
       appStateSubscription.remove();
       unsubscribeFromConnectivity();
