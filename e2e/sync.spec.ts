@@ -10,6 +10,15 @@ async function addPerson(phone: Phone, firstName: string, lastName: string): Pro
   await phone.press('Save');
 }
 
+/** Returns a text such as "80 of 83", for a month that the launch does not read. */
+async function readSeptemberProgress(phone: Phone): Promise<string> {
+  await phone.openTab('Reports');
+  await phone.press('Month');
+  await phone.press('September 2026', 'radio');
+  await expect(phone.getControl('button', /: September 2026/)).toBeVisible();
+  return phone.getText(/^[1-9]\d* of \d+/).innerText();
+}
+
 test('an offline edit survives a restart and reaches another phone', async ({ seed, openPhone }) => {
   const { logins } = await seed();
   const elder = await openPhone(logins.elder);
@@ -27,4 +36,15 @@ test('an offline edit survives a restart and reaches another phone', async ({ se
   await admin.openTab('More');
   await admin.press('People');
   await expect(admin.getText('Łukasz Aaberg')).toBeVisible();
+});
+
+test('old reports are shown after an offline restart', async ({ seed, openPhone }) => {
+  const admin = await openPhone((await seed()).logins.admin);
+  await admin.synchronize();
+  const syncedProgress = await readSeptemberProgress(admin);
+  await admin.setOffline(true);
+
+  await admin.page.reload();
+
+  expect(await readSeptemberProgress(admin)).toBe(syncedProgress);
 });

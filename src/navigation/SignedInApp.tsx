@@ -12,6 +12,7 @@ import { useSyncTriggers } from '../features/syncStatus/useSyncTriggers';
 import { useAppSelector, useWorkspace } from '../store/hooks';
 import { selectIsReady } from '../store/selectors';
 import { type Workspace, WorkspaceContext } from '../store/workspace';
+import { CacheGate } from './CacheGate';
 import { NavigationFrame } from './NavigationFrame';
 import { FORMS, SCREENS } from './screens';
 import { StackNavigator } from './StackNavigator';
@@ -65,7 +66,7 @@ function WorkspaceScreens(): ReactElement {
   }
   return (
     <ScreenChromeContext value={chrome}>
-      <StackNavigator screens={ROOT_SCREENS} />
+      <StackNavigator screens={ROOT_SCREENS} Gate={CacheGate} />
       {!isDemo && <NotificationDelivery />}
     </ScreenChromeContext>
   );

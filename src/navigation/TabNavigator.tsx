@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon } from '../components/Icon';
 import { Text } from '../components/Text';
 import { useLocale } from '../i18n';
+import { CacheGate } from './CacheGate';
 import { SCREENS, TAB_SCREENS } from './screens';
 import { StackNavigator } from './StackNavigator';
 import { TabStoreProvider } from './TabStoreProvider';
@@ -27,7 +28,7 @@ const Tab = createBottomTabNavigator();
 // A constant element lets React skip a tab's stack when the tab navigator renders.
 const TAB_STACKS = TAB_NAMES.map(name => (
   <TabStoreProvider key={name}>
-    <StackNavigator screens={{ [name]: TAB_SCREENS[name], ...SCREENS }} />
+    <StackNavigator screens={{ [name]: TAB_SCREENS[name], ...SCREENS }} Gate={CacheGate} />
   </TabStoreProvider>
 ));
 

@@ -23,7 +23,14 @@ export function createInitialState(viewerId: string): RootState {
   return {
     viewerId,
     now: roundToMinute(Date.now()),
-    sync: { tables: createEmptyTables(), version: 0, syncedAt: null, mutations: [], syncError: null },
+    sync: {
+      tables: createEmptyTables(),
+      isPartial: false,
+      version: 0,
+      syncedAt: null,
+      mutations: [],
+      syncError: null,
+    },
   };
 }
 

@@ -2,6 +2,7 @@ import { COLLECTION_NAMES } from '../api/metadata';
 import type { Schemas } from '../api/types';
 import { type Migrations, parseValue, readValue, serializeValue, writeValue } from '../lib/storedValue';
 import type { KeyValueStorage } from '../platform/types';
+import { isPartitionDeferred } from './deferredPartitions';
 import { type Collections, createEmptyTables, rebuildTables, type Tables } from './tables';
 
 const KEY_PREFIX = 'cache/';
@@ -34,40 +35,52 @@ export class PartitionCache {
 
   private partitions: Record<string, Collections> = {};
   private storedPartitions: Record<string, Collections> = {};
+  private deferredKeys: string[] = [];
 
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly ownerId: string,
   ) {}
 
-  /** A cache that is incomplete or belongs to someone else is deleted, which gives a full sync. */
+  /** True from `load` until `loadDeferred` has ended. Neither `applySync` nor `persist` may run meanwhile. */
+  get isPartial(): boolean {
+    return this.deferredKeys.length > 0;
+  }
+
+  /** Reads what the launch needs. A cache that is incomplete or someone else's is deleted, which gives a full sync. */
   async load(): Promise<void> {
     const manifest = await readValue<Manifest>(this.storage, MANIFEST_KEY, MANIFEST_MIGRATIONS);
-    const partitions =
-      manifest?.ownerId === this.ownerId && (await this.readPartitions(manifest.partitionKeys));
-    if (!partitions) {
-      await deleteCache(this.storage);
-      return;
+    if (manifest?.ownerId !== this.ownerId) {
+      return this.clear();
     }
-    this.partitions = this.storedPartitions = partitions;
-    this.tables = rebuildTables(this.tables, Object.values(partitions), COLLECTION_NAMES);
+    const now = Date.now();
+    const partitions = await this.readPartitions(
+      manifest.partitionKeys.filter(key => !isPartitionDeferred(key, now)),
+    );
+    if (!partitions) {
+      return this.clear();
+    }
+    this.addStoredPartitions(partitions);
+    this.deferredKeys = manifest.partitionKeys.filter(key => !(key in partitions));
     this.cursor = manifest.cursor;
     this.version = manifest.version;
     this.syncedAt = manifest.syncedAt;
   }
 
-  applySync(response: Schemas['SyncResponse']): void {
-    const changedPartitions = Object.entries(response.partitions).flatMap(([key, partition]) => [
-      partition,
-      this.partitions[key] ?? {},
-    ]);
-    const changedNames = COLLECTION_NAMES.filter(
-      name => response.isFull || changedPartitions.some(partition => name in partition),
-    );
-    this.partitions = response.isFull ? response.partitions : { ...this.partitions, ...response.partitions };
-    this.tables = rebuildTables(this.tables, Object.values(this.partitions), changedNames);
-    this.cursor = response.cursor;
-    this.version = response.congregationVersion;
+  async loadDeferred(): Promise<void> {
+    const partitions = await this.readPartitions(this.deferredKeys).catch(() => undefined);
+    this.deferredKeys = [];
+    return partitions ? this.addStoredPartitions(partitions) : this.clear();
+  }
+
+  applySync({ isFull, partitions, cursor, congregationVersion }: Schemas['SyncResponse']): void {
+    if (isFull) {
+      this.partitions = {};
+      this.tables = createEmptyTables();
+    }
+    this.replacePartitions(partitions);
+    this.cursor = cursor;
+    this.version = congregationVersion;
     this.syncedAt = Date.now();
   }
 
@@ -84,6 +97,31 @@ export class PartitionCache {
     await writeValue(this.storage, MANIFEST_KEY, manifest, MANIFEST_MIGRATIONS);
     await this.storage.removeMany(removedKeys.map(getStorageKey));
     this.storedPartitions = partitions;
+  }
+
+  private async clear(): Promise<void> {
+    this.partitions = this.storedPartitions = {};
+    this.tables = createEmptyTables();
+    this.cursor = '';
+    this.version = 0;
+    this.syncedAt = null;
+    await deleteCache(this.storage);
+  }
+
+  private addStoredPartitions(partitions: Record<string, Collections>): void {
+    this.replacePartitions(partitions);
+    this.storedPartitions = this.partitions;
+  }
+
+  /** Rebuilds only the tables that the old or new content of `partitions` has records for. */
+  private replacePartitions(partitions: Record<string, Collections>): void {
+    const changed = Object.entries(partitions).flatMap(([key, partition]) => [
+      partition,
+      this.partitions[key] ?? {},
+    ]);
+    const changedNames = COLLECTION_NAMES.filter(name => changed.some(partition => name in partition));
+    this.partitions = { ...this.partitions, ...partitions };
+    this.tables = rebuildTables(this.tables, Object.values(this.partitions), changedNames);
   }
 
   private async readPartitions(keys: string[]): Promise<Record<string, Collections> | undefined> {

@@ -19,6 +19,8 @@ const TRANSIENT_STATUSES = [0, 401, 408, 426, 429, 502, 503, 504];
 export interface SyncSnapshot {
   /** The synced data with the pending mutations applied. */
   tables: Tables;
+  /** True after the launch, until the first cycle has read the cache's deferred partitions. */
+  isPartial: boolean;
   version: number;
   syncedAt: number | null;
   mutations: QueuedMutation[];
@@ -150,6 +152,7 @@ export class SyncEngine {
   private async runCycle(): Promise<void> {
     clearTimeout(this.retryTimer);
     try {
+      await this.loadDeferred();
       await this.pushMutations();
       await this.pullChanges();
       this.syncError = null;
@@ -167,6 +170,13 @@ export class SyncEngine {
       this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     } else {
       this.retryDelayMs = FIRST_RETRY_DELAY_MS;
+    }
+  }
+
+  private async loadDeferred(): Promise<void> {
+    if (this.cache.isPartial) {
+      await this.cache.loadDeferred();
+      this.emitSnapshot();
     }
   }
 
@@ -234,9 +244,10 @@ export class SyncEngine {
 
   private emitSnapshot(): void {
     const { mutations } = this.queue;
-    const { version, syncedAt } = this.cache;
+    const { isPartial, version, syncedAt } = this.cache;
     this.options.onChange({
       tables: this.getTables(),
+      isPartial,
       version,
       syncedAt,
       mutations,
