@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { useReducedMotion } from './components/motion';
 import { ToastHost } from './components/toast';
 import { PreferencesProvider } from './features/settings/PreferencesProvider';
 import { PlatformContext } from './platform/context';
@@ -14,6 +15,8 @@ export function AppProviders({
   platform: PlatformAdapters;
   children: ReactNode;
 }): ReactElement {
+  // The setting arrives asynchronously. Asking for it here saves the navigators a second render.
+  useReducedMotion();
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <PlatformContext value={platform}>
