@@ -148,6 +148,8 @@ test('a copied circuit visit', async ({ seed, openPhone, t, capture }) => {
   await phone.press(t('schedules.kinds.weekend'), 'tab');
   await stepWeeks(phone, t, 5);
   await phone.press(t('schedules.copy.title'));
+  // At large text, the row lies beyond those that the list has rendered.
+  await phone.page.getByRole('dialog').getByRole('button').last().scrollIntoViewIfNeeded();
   await phone.press(/Thomas Whitfield/);
   await capture(phone, 'schedules-circuit-visit');
 

@@ -36,6 +36,8 @@ test('a failed first sync and an outdated version', async ({ seed, openPhone, t,
   const phone = await openPhone((await seed()).logins.publisher);
   await phone.synchronize();
   await phone.setOffline(true);
+  // Once a sync has failed, no earlier one can store the manifest again.
+  await phone.getText(t('sync.offline', { time: '' })).waitFor();
   await phone.page.evaluate(() => localStorage.removeItem('cache/manifest'));
   await phone.page.reload();
   await phone.getText(t('sync.firstSyncFailed')).waitFor();
