@@ -23,7 +23,7 @@ import { TerritoryRow } from './TerritoryRow';
 import { useMapPolygons } from './useMapPolygons';
 
 const MAP_HEIGHT_RATIO = 0.31;
-const ROW_COUNT_BELOW_MAP = 4;
+const ROW_COUNT_BELOW_MAP = 5;
 const ORDERS: ListOrder[] = ['number', 'longestUnworked'];
 
 interface AllTerritoriesTabProps {
