@@ -19,8 +19,11 @@ function removeDeferredRecords(workspace) {
   return updateSnapshot(workspace, { tables, isPartial: true });
 }
 
-const listTexts = () => screen.getAllByText(/./).map(({ props }) => [props.children].flat().filter(isText));
-const isText = child => typeof child !== 'object';
+function listTexts() {
+  return screen
+    .getAllByText(/./)
+    .map(({ props }) => [props.children].flat().filter(child => typeof child !== 'object'));
+}
 
 it.each(['Home', 'Schedules'])('shows the same %s without the deferred partitions', async name => {
   const { workspace } = await renderScreen(name);

@@ -54,3 +54,22 @@ it('drops the whole cache and its cursor when a deferred partition is corrupt', 
 
   expect([cache.cursor, cache.tables.people, await storage.getAllKeys()]).toEqual(['', {}, []]);
 });
+
+it('keeps the stored cache when reading the deferred partitions fails', async () => {
+  const { cache, storage } = await launchCache();
+  const storedKeys = await storage.getAllKeys();
+  storage.getMany = () => Promise.reject(new Error('The database is locked.'));
+
+  await cache.loadDeferred();
+
+  expect(await storage.getAllKeys()).toEqual(storedKeys);
+});
+
+it('needs a full sync when reading the deferred partitions fails', async () => {
+  const { cache, storage } = await launchCache();
+  storage.getMany = () => Promise.reject(new Error('The database is locked.'));
+
+  await cache.loadDeferred();
+
+  expect([cache.cursor, cache.tables.people]).toEqual(['', {}]);
+});

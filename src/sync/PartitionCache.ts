@@ -67,10 +67,16 @@ export class PartitionCache {
     this.syncedAt = manifest.syncedAt;
   }
 
+  /** If the storage fails, the stored cache is kept for the next launch, and the next sync is a full one. */
   async loadDeferred(): Promise<void> {
-    const partitions = await this.readPartitions(this.deferredKeys).catch(() => undefined);
-    this.deferredKeys = [];
-    return partitions ? this.addStoredPartitions(partitions) : this.clear();
+    try {
+      const partitions = await this.readPartitions(this.deferredKeys);
+      return partitions ? this.addStoredPartitions(partitions) : await this.clear();
+    } catch {
+      this.resetMemory();
+    } finally {
+      this.deferredKeys = [];
+    }
   }
 
   applySync({ isFull, partitions, cursor, congregationVersion }: Schemas['SyncResponse']): void {
@@ -99,12 +105,16 @@ export class PartitionCache {
     this.storedPartitions = partitions;
   }
 
-  private async clear(): Promise<void> {
+  private resetMemory(): void {
     this.partitions = this.storedPartitions = {};
     this.tables = createEmptyTables();
     this.cursor = '';
     this.version = 0;
     this.syncedAt = null;
+  }
+
+  private async clear(): Promise<void> {
+    this.resetMemory();
     await deleteCache(this.storage);
   }
 
